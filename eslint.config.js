@@ -69,7 +69,14 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          paths: ['date-fns', 'date-fns/locale', '@expo/vector-icons', 'firebase/firestore'].map((name) => ({
+          paths: [
+            'date-fns',
+            'date-fns/locale',
+            'date-fns-tz',
+            'date-fns-tz/formatInTimeZone',
+            '@expo/vector-icons',
+            'firebase/firestore',
+          ].map((name) => ({
             name,
             message: 'Import a subpath: this entry point adds the whole package to the bundle.',
           })),

@@ -1,11 +1,11 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { lightFormat } from 'date-fns/lightFormat';
 
-import { cityConfig } from '../cityConfig';
+import { toCityTime } from '../time/cityTime';
 import type { RedZone } from './redZone';
 
 /** Returns the MM-DD date of `instant` in the city's time zone. */
 export function getCityMonthDay(instant: number): string {
-  return formatInTimeZone(instant, cityConfig.timeZone, 'MM-dd');
+  return lightFormat(toCityTime(instant), 'MM-dd');
 }
 
 export function isZoneInSeason({ season }: Pick<RedZone, 'season'>, monthDay: string): boolean {
