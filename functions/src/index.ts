@@ -1,1 +1,2 @@
-export {};
+export * from './photos';
+export * from './search';
