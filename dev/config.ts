@@ -2,6 +2,8 @@ import { cityConfig } from '../domain/cityConfig';
 
 export const PROJECT_ID = 'demo-cabot';
 
+export const LOOPBACK_HOST = '127.0.0.1';
+
 export const PORTS = {
   auth: 9099,
   firestore: 8080,

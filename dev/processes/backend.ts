@@ -1,0 +1,114 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { searchAddressContract } from '../../domain/search/searchAddressContract';
+import { getFunctionsUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../config';
+import { type Command, createScriptCommand, ROOT_DIRECTORY, runCommand, startServer } from './childProcesses';
+import { assertExecutableRuns, assertPortsAreFree } from './prerequisites';
+
+interface EmulatorOptions {
+  /** The host in the links of e-mails. */
+  publicHost?: string;
+  /**
+   * Runs all functions in one process, one call at a time. Otherwise each function and each concurrent
+   * call starts its own process, as in production.
+   */
+  hasSingleWorker?: boolean;
+}
+
+/** Progress lines and the table of ports. Warnings, errors and the functions' own logs remain. */
+const EMULATOR_NOISE_PATTERN =
+  /^(i |✔ |[┌│├└ ])|"firebase-log-type":"callable-request-verification"|Debugger listening|nodejs\.org|not currently authenticated|MOTD|requested "node" version|are not running, calls to these|running the Functions emulator in debug mode/;
+
+function createBuildCommand(esbuildArgs: string[]): Command {
+  return {
+    name: 'esbuild',
+    executable: 'npm',
+    args: ['run', 'build', '--silent', '--workspace=functions', '--', ...esbuildArgs],
+  };
+}
+
+/** The emulator reads the functions' parameters from these two files, and prompts for any that is missing. */
+async function writeFunctionParameters(publicHost: string): Promise<void> {
+  await writeFile(
+    path.join(ROOT_DIRECTORY, 'functions/.env.local'),
+    `MAIL_FROM="Cabot <bonjour@cabot.example>"\nPUBLIC_FUNCTIONS_URL=${getFunctionsUrl(publicHost)}\n`,
+  );
+  await writeFile(
+    path.join(ROOT_DIRECTORY, 'functions/.secret.local'),
+    `SMTP_URL=smtp://${LOOPBACK_HOST}:${PORTS.smtp}\n`,
+  );
+}
+
+function startInbox(): Promise<void> {
+  const args = [`--smtp=${PORTS.smtp}`, `--ip=${LOOPBACK_HOST}`, `--web=${PORTS.inbox}`];
+  return startServer(
+    { name: 'inbox', executable: 'maildev', args },
+    { readyPattern: /Press Ctrl\+C/, ignoredPattern: /^(MailDev| |Received SIGTERM|Shutdown)/ },
+  );
+}
+
+function startFirebaseEmulators(hasSingleWorker: boolean): Promise<void> {
+  return startServer(
+    {
+      name: 'firebase',
+      executable: 'firebase',
+      args: [
+        'emulators:start',
+        '--only=auth,firestore,functions',
+        `--project=${PROJECT_ID}`,
+        ...(hasSingleWorker ? ['--inspect-functions'] : []),
+      ],
+      // The default of 10 seconds is too short while Metro bundles on the same cores.
+      environment: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+    },
+    { readyPattern: /All emulators ready/, ignoredPattern: EMULATOR_NOISE_PATTERN },
+  );
+}
+
+/** Starts the Auth, Firestore and Functions emulators, with an empty database, and the mail inbox. */
+export async function startEmulators({
+  publicHost = LOOPBACK_HOST,
+  hasSingleWorker = false,
+}: EmulatorOptions = {}): Promise<void> {
+  await assertPortsAreFree(['auth', 'firestore', 'functions', 'smtp', 'inbox']);
+  await assertExecutableRuns(
+    'java',
+    ['-version'],
+    'install Java 17 or later, which the Firestore emulator needs.',
+  );
+  await assertExecutableRuns(
+    'firebase',
+    ['--version'],
+    'install it with "npm install -g firebase-tools@14".',
+  );
+  await Promise.all([writeFunctionParameters(publicHost), runCommand(createBuildCommand([]))]);
+  await Promise.all([startFirebaseEmulators(hasSingleWorker), startInbox()]);
+}
+
+/** Rebuilds the functions on each change. The emulator then reloads them. */
+export function watchFunctions(): Promise<void> {
+  return startServer(createBuildCommand(['--watch=forever', '--log-level=info']), {
+    readyPattern: /watching for changes/,
+  });
+}
+
+/** Starts the functions' worker and builds the search index, so that the first search does neither. */
+async function warmUpFunctions(): Promise<void> {
+  await fetch(`${getFunctionsUrl(LOOPBACK_HOST)}/${searchAddressContract.name}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ data: { query: 'parc' } }),
+  });
+}
+
+/** Starts all that the app talks to: the emulators with the demo city, the inbox and the tile server. */
+export async function startDemoBackend(publicHost: string): Promise<void> {
+  await assertPortsAreFree(['tiles']);
+  await startEmulators({ publicHost, hasSingleWorker: true });
+  await Promise.all([
+    startServer(createScriptCommand('tiles', 'dev/tiles/run.ts'), { readyPattern: /^Serving tiles/ }),
+    runCommand(createScriptCommand('seed', 'dev/seed/run.ts')),
+  ]);
+  await warmUpFunctions();
+}
