@@ -39,7 +39,9 @@ function drawDisc(context: SKRSContext2D, radius: number, color: string): void {
 
 function drawGlyph(context: SKRSContext2D, iconSet: string, iconName: string): void {
   const glyphMapJson = readFileSync(`${ICON_SET_DIRECTORY}/glyphmaps/${iconSet}.json`, 'utf8');
-  const character = String.fromCodePoint(JSON.parse(glyphMapJson)[iconName]);
+  const codePoint = (JSON.parse(glyphMapJson) as Record<string, number>)[iconName];
+  if (codePoint === undefined) throw new Error(`Icon set ${iconSet} has no glyph "${iconName}"`);
+  const character = String.fromCodePoint(codePoint);
   GlobalFonts.registerFromPath(`${ICON_SET_DIRECTORY}/Fonts/${iconSet}.ttf`, iconSet);
   context.font = `${GLYPH_SIZE}px ${iconSet}`;
   context.fillStyle = WHITE;

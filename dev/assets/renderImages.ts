@@ -34,7 +34,7 @@ function formatPngName(name: string, pixelRatio: number): string {
 
 async function writeIllustration(name: string, svg: string): Promise<void> {
   await rasterizeSvg(svg, ILLUSTRATION_PIXEL_RATIO)
-    .webp({ quality: 88, smartSubsample: true })
+    .webp({ quality: 90 })
     .toFile(`assets/illustrations/${name}.webp`);
 }
 
