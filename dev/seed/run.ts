@@ -1,0 +1,28 @@
+import { PORTS } from '../config';
+import { createSeedContext, type SeedStep } from './context';
+import { seedPhotos, seedPlaces, seedRedZones } from './seedCity';
+
+const SEED_STEPS: SeedStep[] = [seedPhotos, seedRedZones, seedPlaces];
+
+/** The Admin SDK would retry a refused connection for a minute before reporting it. */
+async function assertEmulatorRunning(): Promise<void> {
+  await fetch(`http://127.0.0.1:${PORTS.firestore}`).catch(() => {
+    throw new Error(`the Firestore emulator is not running on port ${PORTS.firestore}`);
+  });
+}
+
+async function seedEmulators(): Promise<void> {
+  await assertEmulatorRunning();
+  const context = createSeedContext();
+  const summaries: string[] = [];
+  for (const seedStep of SEED_STEPS) {
+    summaries.push(await seedStep(context));
+  }
+  await context.firestore.terminate();
+  console.log(`Seeded ${summaries.join(', ')}.`);
+}
+
+seedEmulators().catch((error: unknown) => {
+  console.error(`Seeding failed: ${error instanceof Error ? error.message : String(error)}`);
+  process.exit(1);
+});
