@@ -54,7 +54,7 @@ export const NAMED_ZONES: RedZoneFields[] = [
     exclusions: [{ polygon: createRectangle(getFeatureCenter('Parc Liotard'), 60, 44, 30) }],
   },
   createCityZone('Île Rousseau', createRectangle({ lat: 46.2058, lon: 6.1472 }, 66, 62, 35)),
-  createCityZone('Jardin de la Paix', createRectangle({ lat: 46.2203, lon: 6.1295 }, 80, 60, 25)),
+  createCityZone('Jardin de la Paix', createRectangle({ lat: 46.2204, lon: 6.1281 }, 80, 60, 25)),
   createCityZone('Terrasse Agrippa-d’Aubigné', createRectangle({ lat: 46.2016, lon: 6.1494 }, 56, 30, -20)),
   createCityZone('Sentier des Saules', createRectangle({ lat: 46.20279, lon: 6.12722 }, 260, 30, 17)),
   createCityZone('Jetée des Pâquis', PAQUIS_JETTY_OUTLINE),
@@ -130,7 +130,7 @@ export const NAMED_ZONES: RedZoneFields[] = [
   ),
   createZone(
     'École des Trois-Noyers',
-    createRectangle({ lat: 46.1918, lon: 6.1452 }, 90, 62, 75),
+    createRectangle({ lat: 46.1918, lon: 6.1442 }, 90, 62, 75),
     SCHOOL_RULE,
   ),
 ];
