@@ -16,9 +16,16 @@ interface EmulatorOptions {
   hasSingleWorker?: boolean;
 }
 
-/** Progress lines and the table of ports. Warnings, errors and the functions' own logs remain. */
-const EMULATOR_NOISE_PATTERN =
-  /^(i |✔ |[┌│├└ ])|"firebase-log-type":"callable-request-verification"|Debugger listening|nodejs\.org|not currently authenticated|MOTD|requested "node" version|are not running, calls to these|running the Functions emulator in debug mode/;
+/** Progress lines, the table of ports and start-up notices. Errors and the functions' own logs remain. */
+const EMULATOR_NOISE_PATTERN = new RegExp(
+  [
+    '^(i |✔ |[┌│├└ ]|Serving at port|Issues\\?)',
+    'callable-request-verification',
+    'Debugger listening|nodejs\\.org|in debug mode',
+    'not currently authenticated|MOTD|Emulator UI|Env variable override|are not running, calls to these',
+    'requested "node" version|drop support for Java',
+  ].join('|'),
+);
 
 function createBuildCommand(esbuildArgs: string[]): Command {
   return {
