@@ -16,8 +16,13 @@ export interface Bounds {
 
 export const METERS_PER_LATITUDE_DEGREE = 111_195;
 
+/** Returns the length of a degree of longitude at `lat`, as a fraction of a degree of latitude. */
+export function getLatitudeScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
 export function getMetersPerLongitudeDegree(lat: number): number {
-  return METERS_PER_LATITUDE_DEGREE * Math.cos((lat * Math.PI) / 180);
+  return METERS_PER_LATITUDE_DEGREE * getLatitudeScale(lat);
 }
 
 /** Uses the equirectangular approximation, whose error is below 0.1 % at the scale of a region. */

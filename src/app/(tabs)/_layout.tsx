@@ -1,0 +1,22 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { FloatingTabBar } from '@/components/app/FloatingTabBar';
+import { useSettingsStore } from '@/stores/settings';
+import { colors } from '@/theme/theme';
+
+const SCREEN_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: colors.surface } };
+
+export default function TabsLayout(): ReactNode {
+  const hasCompletedOnboarding = useSettingsStore((state) => state.hasCompletedOnboarding);
+
+  if (!hasCompletedOnboarding) {
+    return <Redirect href="/onboarding" />;
+  }
+  return (
+    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={(props) => <FloatingTabBar {...props} />}>
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

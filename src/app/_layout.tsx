@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+import { UiProviders } from '@/components/app/UiProviders';
+import { useIsAppReady } from '@/hooks/app/useIsAppReady';
+import { colors } from '@/theme/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
+
+/** Puts the tabs under a screen that a deep link opens, so that going back leads to the map. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.surface } };
+
+export default function RootLayout(): ReactNode {
+  if (!useIsAppReady()) {
+    return null;
+  }
+  return (
+    <UiProviders>
+      <StatusBar style="dark" />
+      <Stack screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+        <Stack.Screen name="onboarding" options={{ animation: 'none', gestureEnabled: false }} />
+        <Stack.Screen name="search" options={{ animation: 'fade' }} />
+      </Stack>
+    </UiProviders>
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+
+import type { MapMarker, PinMarker } from '@domain/map/mapFeatures';
+import type { SearchResult } from '@domain/search/searchAddressContract';
+import { createZoneIndex } from '@domain/zones/zoneIndex';
+
+import { PlaceRow } from '@/components/places/PlaceRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useServices } from '@/hooks/app/useServices';
+import { useTabBarInset } from '@/hooks/app/useTabBarInset';
+import { useMapCamera } from '@/hooks/map/useMapCamera';
+import type { MapResults } from '@/hooks/map/useMapResults';
+import { usePlaceMarkers } from '@/hooks/map/usePlaceMarkers';
+import { translate } from '@/locales/translate';
+import { requestCamera, selectZone, useMapStore } from '@/stores/map';
+import { usePositionStore } from '@/stores/position';
+
+function toAddressMarker({ label, lat, lon }: SearchResult): PinMarker {
+  return { type: 'pin', id: 'searched:address', image: 'address', label, lat, lon };
+}
+
+export function PlacesMap({ places, zones }: Pick<MapResults, 'places' | 'zones'>): ReactNode {
+  const { MapView } = useServices();
+  const bottomInset = useTabBarInset();
+  const position = usePositionStore((state) => state.position);
+  const searchedAddress = useMapStore((state) => state.searchedAddress);
+  const { mapRef, initialCamera, viewport, setViewport } = useMapCamera();
+  const { markers: placeMarkers, expandCluster } = usePlaceMarkers(places, viewport);
+  const [listedPlaceIds, setListedPlaceIds] = useState<string[] | null>(null);
+
+  const zoneIndex = useMemo(() => createZoneIndex(zones), [zones]);
+  const polygons = useMemo(() => zoneIndex.findZonesInBounds(viewport.bounds), [zoneIndex, viewport]);
+  const markers = useMemo(
+    () => (searchedAddress === null ? placeMarkers : [...placeMarkers, toAddressMarker(searchedAddress)]),
+    [placeMarkers, searchedAddress],
+  );
+
+  const handleMarkerPress = useCallback(
+    (marker: MapMarker) => {
+      if (marker.type === 'pin') {
+        if (marker.image !== 'address') {
+          router.navigate(`/places/${marker.id}`);
+        }
+        return;
+      }
+      const expansion = expandCluster(marker);
+      if ('camera' in expansion) {
+        requestCamera(expansion.camera);
+      } else {
+        setListedPlaceIds(expansion.placeIds);
+      }
+    },
+    [expandCluster],
+  );
+
+  return (
+    <>
+      <MapView
+        ref={mapRef}
+        initialCamera={initialCamera}
+        markers={markers}
+        polygons={polygons}
+        userPosition={position}
+        bottomInset={bottomInset}
+        onViewportChange={setViewport}
+        onMarkerPress={handleMarkerPress}
+        onPolygonPress={selectZone}
+      />
+      {listedPlaceIds !== null && (
+        <Sheet
+          title={translate('map.placesHere', { count: listedPlaceIds.length })}
+          onClose={() => setListedPlaceIds(null)}
+        >
+          {places
+            .filter(({ id }) => listedPlaceIds.includes(id))
+            .map((place) => (
+              <PlaceRow key={place.id} place={place} />
+            ))}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getDistanceMeters } from '@domain/geo/coordinates';
+import { isVenue, type Place } from '@domain/places/place';
+
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { useCityPosition } from '@/hooks/location/useCityPosition';
+import { formatTrip } from '@/locales/formatNumbers';
+import { translate } from '@/locales/translate';
+import { colors, spacing } from '@/theme/theme';
+
+import { CATEGORY_APPEARANCE } from './placeAppearance';
+import { RatingSummary } from './RatingSummary';
+
+export function PlaceHeading({ place }: { place: Place }): ReactNode {
+  const position = useCityPosition();
+  return (
+    <View style={styles.heading}>
+      <Row isWrapping>
+        <Tag
+          {...CATEGORY_APPEARANCE[place.category]}
+          label={translate(`places.categories.${place.category}`)}
+        />
+        {position !== null && (
+          <AppText variant="caption" color={colors.textSecondary}>
+            {formatTrip(getDistanceMeters(position, place))}
+          </AppText>
+        )}
+      </Row>
+      <AppText role="heading" variant="title">
+        {place.name}
+      </AppText>
+      {isVenue(place) && <RatingSummary place={place} variant="body" />}
+      {!isVenue(place) && place.address !== '' && (
+        <AppText color={colors.textSecondary}>{place.address}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm },
+});

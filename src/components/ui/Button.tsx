@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { radii, sizes, spacing } from '@/theme/theme';
+
+import { AppText } from './AppText';
+import { CONTROL_COLORS, type ControlVariant } from './controlColors';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ControlVariant;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isSmall?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  trailingIcon,
+  isSmall = false,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps): ReactNode {
+  const { background, foreground } = CONTROL_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      isDisabled={isDisabled || isLoading}
+      style={[
+        styles.button,
+        isSmall && styles.small,
+        isDisabled && styles.disabled,
+        { backgroundColor: background },
+        style,
+      ]}
+      onPress={onPress}
+    >
+      {isLoading && <ActivityIndicator aria-hidden size={18} color={foreground} />}
+      {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
+      <AppText
+        variant={isSmall ? 'bodyStrong' : 'headline'}
+        color={foreground}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} color={foreground} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+  },
+  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1 },
+});

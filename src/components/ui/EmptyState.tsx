@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/theme/theme';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+
+interface EmptyStateProps {
+  /** One of the `state-*` images in assets/illustrations. */
+  illustration: number;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <Image source={illustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText color={colors.textSecondary} isCentered>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xl,
+  },
+  illustration: { width: 280, height: 180 },
+  action: { marginTop: spacing.md },
+});

@@ -1,0 +1,65 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { useTabBarInset } from '@/hooks/app/useTabBarInset';
+import { hideToast, useToastStore } from '@/stores/toast';
+import { colors, motion, radii, shadows, spacing } from '@/theme/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const TOAST_DURATION_MS = 3500;
+const ERROR_TOAST_DURATION_MS = 6000;
+
+export function ToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toast);
+  const bottom = useTabBarInset() + spacing.md;
+
+  useEffect(() => {
+    if (toast === null) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.isError ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (toast === null) {
+    return null;
+  }
+  return (
+    <Animated.View
+      role="alert"
+      accessible
+      entering={FadeInDown.duration(motion.fastMs)}
+      style={[styles.toast, toast.isError && styles.error, { bottom }]}
+    >
+      <Icon
+        name={toast.isError ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+        color={colors.textInverse}
+      />
+      <AppText color={colors.textInverse} style={styles.message}>
+        {toast.message}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.field,
+    backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  error: { backgroundColor: colors.danger },
+  message: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import { openSettings } from 'expo-linking';
+
+import { NativeDateTimeInput } from '@/components/forms/NativeDateTimeInput';
+import { NativeMapView } from '@/components/map/NativeMapView';
+import type { AppServices } from '@/services/appServices';
+import type { Backend } from '@/services/backend/backend';
+import { expoLocation } from '@/services/device/expoLocation';
+import { createExpoPush } from '@/services/device/expoPush';
+import { shareFile } from '@/services/device/shareFile';
+import type { TileSource } from '@/services/device/tileSource';
+
+export function createPhoneServices(backend: Backend, tileSource: TileSource): AppServices {
+  return {
+    backend,
+    MapView: (props) => <NativeMapView {...props} tileSource={tileSource} />,
+    DateTimeInput: NativeDateTimeInput,
+    location: expoLocation,
+    push: createExpoPush(),
+    watchConnectivity: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    shareFile,
+    openSystemSettings: openSettings,
+  };
+}

@@ -1,0 +1,34 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { loadSettings } from '@/stores/settings';
+import { fonts } from '@/theme/theme';
+
+const FONT_SOURCES = {
+  [fonts.regular]: Inter_400Regular,
+  [fonts.semibold]: Inter_600SemiBold,
+  ...Ionicons.font,
+};
+
+/** Loads what the first screen needs from the device, never from the network, then hides the splash. */
+export function useIsAppReady(): boolean {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  const isReady = areStoresLoaded && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void loadSettings().then(() => setAreStoresLoaded(true));
+  }, []);
+
+  useEffect(() => {
+    if (isReady) {
+      hideSplashScreen();
+    }
+  }, [isReady]);
+
+  return isReady;
+}

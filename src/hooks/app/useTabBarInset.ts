@@ -1,0 +1,8 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/theme/theme';
+
+/** Returns the distance from the bottom of the screen to the top of the floating tab bar. */
+export function useTabBarInset(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.md) + sizes.tabBar;
+}

@@ -1,0 +1,30 @@
+export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
+
+export interface NotificationOptions {
+  /** The app route that a tap opens. */
+  url?: string;
+  /** Defaults to 'zoneAlerts'. */
+  channel?: 'zoneAlerts' | 'reminders';
+}
+
+export interface ScheduledNotification {
+  id: string;
+  title: string;
+  body: string;
+  url: string;
+  deliverAt: number;
+}
+
+/** Local notifications only: the app has no push vendor. */
+export interface PushGateway {
+  getPermission(): Promise<NotificationPermission>;
+  /** Asks for the permission if the system still allows it. */
+  register(): Promise<NotificationPermission>;
+  /** Calls `handler` for each tap, including the one that launched the app. Returns the unsubscribe function. */
+  onReceive(handler: (notification: { url: string | null }) => void): () => void;
+  showLocal(title: string, body: string, options?: NotificationOptions): Promise<void>;
+  /** Replaces a scheduled notification that has the same id. */
+  schedule(notification: ScheduledNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+  getScheduledIds(): Promise<string[]>;
+}

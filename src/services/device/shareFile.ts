@@ -1,0 +1,16 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string;
+}
+
+/** Resolves when the share sheet closes, whether or not the user shared the file. */
+export async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}
