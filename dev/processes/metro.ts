@@ -1,6 +1,9 @@
 import { PORTS } from '../config';
 import { runCommand, startServer } from './childProcesses';
 
+/** Start-up lines, progress bars, and the warnings about the images of Leaflet's unused controls. */
+const PREVIEW_NOISE_PATTERN = /^(Starting |Logs for |Networking has been|Skipping |\|)|[▓░]|leaflet\.css/;
+
 export function startPreviewMetro(): Promise<void> {
   return startServer(
     {
@@ -12,7 +15,7 @@ export function startPreviewMetro(): Promise<void> {
     },
     {
       readyPattern: /^Waiting on /,
-      ignoredPattern: /^(Starting |Logs for |Networking has been|Skipping )|[▓░]/,
+      ignoredPattern: PREVIEW_NOISE_PATTERN,
     },
   );
 }

@@ -1,0 +1,10 @@
+const { name, slug, scheme, version } = require('../../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  platforms: ['web'],
+  web: { lang: 'fr', favicon: '../../assets/app/favicon.png' },
+};

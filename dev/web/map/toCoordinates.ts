@@ -1,0 +1,7 @@
+import type { LatLng } from 'leaflet';
+
+import type { Coordinates } from '@domain/geo/coordinates';
+
+export function toCoordinates({ lat, lng }: LatLng): Coordinates {
+  return { lat, lon: lng };
+}
