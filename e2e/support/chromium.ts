@@ -1,7 +1,13 @@
-import which from 'which';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 
-function findChromium() {
-  const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+import type { LaunchOptions } from '@playwright/test';
+
+function findChromium(): string {
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .map((directory) => path.join(directory, 'chromium'));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('chromium is not on PATH: install Chromium, or set CHROMIUM_PATH to its executable.');
   }
@@ -9,7 +15,7 @@ function findChromium() {
 }
 
 /** Returns Playwright's `launchOptions`. `extraArgs` are added to the command line, e.g. for a fake camera. */
-export function getLaunchOptions(extraArgs = []) {
+export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [

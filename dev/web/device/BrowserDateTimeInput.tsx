@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { type ReactNode, type SyntheticEvent, useEffect, useRef, useState } from 'react';
 
+import { translate } from '@/locales/translate';
 import type { DateTimeInputProps } from '@/services/device/dateTimeInputProps';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -50,9 +51,9 @@ export function BrowserDateTimeInput({
           />
         </label>
         <button type="button" onClick={onCancel}>
-          Annuler
+          {translate('common.cancel')}
         </button>
-        <button type="submit">Valider</button>
+        <button type="submit">{translate('common.confirm')}</button>
       </form>
     </dialog>
   );
