@@ -61,7 +61,7 @@ export const previewImportContract = {
       }),
     ),
     refusals: z.array(importProblemSchema),
-    /** Null when there is nothing to write. Valid for 24 hours, and for the same editor only. */
+    /** Null when there is nothing to write. Valid for 24 hours. */
     job: z.object({ id: documentIdSchema, sliceCount: countSchema }).nullable(),
   }),
 };

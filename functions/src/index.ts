@@ -1,2 +1,3 @@
+export * from './import';
 export * from './photos';
 export * from './search';

@@ -1,0 +1,14 @@
+import { applyImportContract } from '../../../domain/import/importContracts';
+import { requireEditorId } from '../runtime/authorization';
+import { defineCallable } from '../runtime/defineCallable';
+import { firestore } from '../runtime/firebaseAdmin';
+
+export const applyImport = defineCallable({
+  contract: applyImportContract,
+  authorize: requireEditorId,
+  options: { memory: '512MiB' },
+  handle: async ({ jobId, sliceIndex }) => {
+    const { applyJobSlice } = await import('./storage/importJobs');
+    return applyJobSlice(firestore, jobId, sliceIndex);
+  },
+});

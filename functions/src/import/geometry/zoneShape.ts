@@ -1,0 +1,91 @@
+import simplify from 'simplify-js';
+
+import {
+  type Coordinates,
+  getBounds,
+  getBoundsCenter,
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+} from '../../../../domain/geo/coordinates';
+import { MAX_RING_POINT_COUNT, type RedZoneFields } from '../../../../domain/zones/redZone';
+import { isRingDegenerate, isRingSelfCrossing } from '../../../../domain/zones/ringValidation';
+import type { MappedRow } from '../columns/mappedRow';
+import { ImportError } from '../importError';
+import { assertWithinBounds, roundCoordinates } from './projection';
+import { readShape } from './readShape';
+
+const INITIAL_TOLERANCE_METERS = 0.1;
+const TOLERANCE_GROWTH_FACTOR = 1.5;
+
+/** Simplification can make a narrow ring cross itself at one tolerance and not at the next. */
+const MAX_CANDIDATE_COUNT = 4;
+
+function isSamePoint(left: Coordinates, right: Coordinates | undefined): boolean {
+  return left.lat === right?.lat && left.lon === right.lon;
+}
+
+/** Drops repeated points, including the last one of a closed ring. */
+function toOpenRing(points: Coordinates[]): Coordinates[] {
+  return points.filter((point, index) => !isSamePoint(point, points[(index + 1) % points.length]));
+}
+
+/** Returns ever coarser forms of `ring` that fit in `MAX_RING_POINT_COUNT` points. */
+function getSimplifiedRings(ring: Coordinates[]): Coordinates[][] {
+  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(ring[0]?.lat ?? 0);
+  const points = ring.map(({ lat, lon }) => ({
+    x: lon * metersPerLongitudeDegree,
+    y: lat * METERS_PER_LATITUDE_DEGREE,
+  }));
+  const candidates: Coordinates[][] = [];
+  let toleranceMeters = INITIAL_TOLERANCE_METERS;
+  while (candidates.length < MAX_CANDIDATE_COUNT) {
+    const simplified = simplify(points, toleranceMeters);
+    if (simplified.length <= MAX_RING_POINT_COUNT) {
+      candidates.push(
+        simplified.map(({ x, y }) =>
+          roundCoordinates({ lat: y / METERS_PER_LATITUDE_DEGREE, lon: x / metersPerLongitudeDegree }),
+        ),
+      );
+    }
+    toleranceMeters *= TOLERANCE_GROWTH_FACTOR;
+  }
+  return candidates;
+}
+
+function toValidRing(ring: Coordinates[]): Coordinates[] {
+  const candidates = ring.length <= MAX_RING_POINT_COUNT ? [ring] : getSimplifiedRings(ring);
+  const validRing = candidates.find((candidate) => !isRingSelfCrossing(candidate));
+  if (validRing === undefined) {
+    throw new ImportError('selfCrossing', { field: 'geometry' });
+  }
+  return validRing;
+}
+
+/** Returns the rings of each polygon of the row. A closed line counts as a polygon. */
+export function readPolygons(row: MappedRow): Coordinates[][][] {
+  const shape = readShape(row);
+  if ('polygons' in shape) {
+    return shape.polygons;
+  }
+  if (!shape.lines.every((line) => line.length > 3 && line[0] && isSamePoint(line[0], line.at(-1)))) {
+    throw new ImportError('notPolygon', { field: 'geometry' });
+  }
+  return shape.lines.map((line) => [line]);
+}
+
+export function toZoneShape(
+  rings: Coordinates[][],
+  row: MappedRow,
+): Pick<RedZoneFields, 'polygon' | 'exclusions'> {
+  const [outerRing = [], ...holes] = rings.map(toOpenRing);
+  if (isRingDegenerate(outerRing)) {
+    throw new ImportError('notPolygon', { field: 'geometry' });
+  }
+  assertWithinBounds(roundCoordinates(getBoundsCenter(getBounds(outerRing))), row.bounds);
+  return {
+    polygon: toValidRing(outerRing),
+    exclusions: holes
+      .filter((hole) => !isRingDegenerate(hole))
+      .map((hole) => ({ polygon: toValidRing(hole) })),
+  };
+}

@@ -1,0 +1,3 @@
+export { applyImport } from './applyImport';
+export { exportPlaces } from './exportPlaces';
+export { previewImport } from './previewImport';

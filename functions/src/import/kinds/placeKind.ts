@@ -1,0 +1,114 @@
+import type { DogSize } from '../../../../domain/dogs/dogSize';
+import {
+  type DogPolicy,
+  isVenue,
+  type PlaceCategory,
+  type PlaceFields,
+  placeFieldsSchema,
+} from '../../../../domain/places/place';
+import { type MappedRow, readLine, readText, readValue } from '../columns/mappedRow';
+import { readLocation } from '../geometry/readLocation';
+import { ImportError } from '../importError';
+import { readAddress } from '../values/address';
+import { parsePlaceCategory, readCategory } from '../values/categories';
+import { translateOpeningHours } from '../values/openingHours';
+import { createEnumParser, parseBoolean, parseDogAccess, parsePhone, parseUrl } from '../values/scalarValues';
+import { defineContentKind } from './contentKind';
+import { getOsmPlaceCategory } from './osmTags';
+
+const MATCH_RADIUS_METERS = 100;
+const UNNAMED_OFFLEASH_NAME = 'Espace de liberté pour chiens';
+
+const parseSizeLimit = createEnumParser<DogSize | 'none'>({
+  s: 'petit, petite, petits, small',
+  m: 'moyen, moyenne, moyens, medium',
+  l: 'grand, grande, grands, large',
+  none: '-, aucune, toutes, sans limite, any, all',
+});
+
+/** A policy needs a yes for either the dining room or the terrace. Nothing is inferred from the other cells. */
+function readPolicy(row: MappedRow): DogPolicy | null | undefined {
+  const inside = readValue(row, 'inside', parseBoolean);
+  const terraceOnly = readValue(row, 'terraceOnly', parseBoolean);
+  const waterBowl = readValue(row, 'waterBowl', parseBoolean);
+  const sizeLimit = readValue(row, 'maxSize', parseSizeLimit);
+  const answers = [inside, terraceOnly, waterBowl, sizeLimit];
+  if (answers.every((answer) => answer === undefined)) {
+    return undefined;
+  }
+  if (answers.every((answer) => answer === undefined || answer === null)) {
+    return null;
+  }
+  if (inside === false && terraceOnly === false) {
+    throw new ImportError('dogsForbidden', { field: 'inside', value: readLine(row, 'inside') });
+  }
+  if (Boolean(inside) === Boolean(terraceOnly)) {
+    throw new ImportError('invalidPolicy', { field: 'inside' });
+  }
+  return {
+    inside: Boolean(inside),
+    terraceOnly: Boolean(terraceOnly),
+    waterBowl: Boolean(waterBowl),
+    maxSize: sizeLimit === 'none' ? null : (sizeLimit ?? null),
+  };
+}
+
+function readOpeningNotes(row: MappedRow): string | undefined {
+  const text = readText(row, 'openingNotes');
+  const hasOsmSyntax = /^opening_?hours$/.test(row.mapping.openingNotes ?? '');
+  return text && hasOsmSyntax ? translateOpeningHours(text) : text;
+}
+
+function readPlaceCategory(row: MappedRow): PlaceCategory {
+  return getOsmPlaceCategory(row.cells) ?? readCategory(row, parsePlaceCategory);
+}
+
+function readPlace(row: MappedRow): Partial<PlaceFields> {
+  const dogAccess = readLine(row, 'dogAccess') ?? '';
+  if (parseDogAccess(dogAccess) === false) {
+    throw new ImportError('dogsForbidden', { field: 'dogAccess', value: dogAccess });
+  }
+  // A row of an export updates a stored place, so the editor may delete the columns that it leaves alone.
+  const isUpdate = Boolean(readText(row, 'recordId'));
+  const hasLocation = Boolean(row.mapping.lat ?? row.mapping.position ?? row.mapping.geometry);
+  const location = isUpdate && !hasLocation ? {} : readLocation(row);
+  const category = isUpdate && row.mapping.category === undefined ? undefined : readPlaceCategory(row);
+  const name = readLine(row, 'name');
+  return {
+    ...location,
+    category,
+    name: !name && !isUpdate && category === 'offleash' ? UNNAMED_OFFLEASH_NAME : name,
+    address: readAddress(row),
+    description: readText(row, 'description'),
+    openingNotes: readOpeningNotes(row),
+    phone: readValue(row, 'phone', parsePhone),
+    policy: readPolicy(row),
+    isFenced: row.cells.get('barrier') === 'fence' || readValue(row, 'isFenced', parseBoolean),
+    hasWaterPoint: readValue(row, 'hasWaterPoint', parseBoolean),
+    sourceUrl: readValue(row, 'sourceUrl', parseUrl),
+  };
+}
+
+export const placeKind = defineContentKind<PlaceFields>({
+  collectionName: 'places',
+  schema: placeFieldsSchema,
+  defaults: {
+    address: '',
+    description: '',
+    openingNotes: '',
+    phone: null,
+    photos: [],
+    policy: null,
+    isFenced: null,
+    hasWaterPoint: null,
+    sourceUrl: null,
+    verifiedAt: null,
+  },
+  parseRow: (row) => [() => readPlace(row)],
+  summarize: ({ name, address, category, lat, lon }) => ({
+    label: name,
+    detail: address,
+    qualifier: isVenue({ category }) ? 'venue' : category,
+    area: { center: { lat, lon }, radiusMeters: MATCH_RADIUS_METERS },
+  }),
+});
