@@ -2,6 +2,7 @@ import './phone.css';
 
 import { prepareZXingModule } from 'barcode-detector/ponyfill';
 import { browserLocalPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
 import { createRoot } from 'react-dom/client';
 import zxingReaderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
@@ -23,6 +24,8 @@ export function registerPreviewApp(): void {
   // expo-camera would otherwise download its QR decoder from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => zxingReaderUrl } });
   blockRequestsWhileOffline();
+  // Firestore logs an error for each request that fails offline, and Expo's overlay would then cover the app.
+  setLogLevel('silent');
   simulateAppSwitchOnPermissionChange();
   setInterval(() => fakePush.deliverScheduled(Date.now()), DELIVERY_INTERVAL_MS);
 

@@ -17,7 +17,8 @@ export function LeafletUserDot({
   position: Coordinates;
 }): null {
   useEffect(() => {
-    const options = { icon: USER_DOT_ICON, interactive: false, keyboard: false, pane: 'shadowPane' };
+    // The tooltip pane is above the markers, so a cluster never hides the dot.
+    const options = { icon: USER_DOT_ICON, interactive: false, keyboard: false, pane: 'tooltipPane' };
     const layer = new Marker([lat, lon], options).addTo(map);
     return () => void layer.remove();
   }, [map, lat, lon]);
