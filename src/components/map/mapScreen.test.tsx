@@ -1,0 +1,197 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import MapView, { Polygon, UrlTile } from 'react-native-maps';
+
+import * as placeMarkers from '@domain/map/placeMarkers';
+
+import { refreshContent } from '@/services/content/contentQueries';
+import { placeSource } from '@/services/content/contentSource';
+import { queryClient } from '@/services/queryClient';
+
+import { setServerContent } from '../../../testing/app/fakeServer';
+import { advanceTime, press, renderApp } from '../../../testing/app/renderApp';
+import { buildPlace, buildRedZone, ZONE_CENTER } from '../../../testing/records';
+
+const park = buildPlace();
+const beach = buildPlace({
+  id: 'beach',
+  category: 'beach',
+  name: 'Grève des Saules',
+  lat: 46.207,
+  lon: 6.152,
+});
+const restaurant = buildPlace({
+  id: 'restaurant',
+  category: 'restaurant',
+  name: 'Chez Léon',
+  lat: 46.195,
+  lon: 6.14,
+});
+const content = { places: [park, beach, restaurant], redZones: [buildRedZone()] };
+
+let animateToRegion;
+
+beforeEach(() => {
+  animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation(() => undefined);
+});
+
+describe('camera', () => {
+  it('centres on the user', async () => {
+    await renderApp('/', { content, location: { coordinates: { lat: 46.21, lon: 6.13 } } });
+
+    expect(animateToRegion.mock.lastCall[0]).toMatchObject({ latitude: 46.21, longitude: 6.13 });
+  });
+
+  it.each([
+    ['the permission is denied', { access: { permission: 'denied' } }],
+    ['the user is far away', { coordinates: { lat: 47.37, lon: 8.54 } }],
+  ])('stays on the city when %s', async (_case, location) => {
+    await renderApp('/', { content, location });
+
+    expect(screen.UNSAFE_getByType(MapView).props.initialRegion).toMatchObject({
+      latitude: 46.2022,
+      longitude: 6.1457,
+    });
+    expect(animateToRegion).not.toHaveBeenCalled();
+  });
+
+  it('does not follow the user after the first position', async () => {
+    const { location } = await renderApp('/', { content });
+
+    act(() => location.moveTo({ lat: 46.21, lon: 6.13 }));
+
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('returns to the user with the locate button', async () => {
+    const { location } = await renderApp('/', { content });
+    act(() => location.moveTo({ lat: 46.21, lon: 6.13 }));
+
+    await press('Me localiser');
+
+    expect(animateToRegion.mock.lastCall[0]).toMatchObject({ latitude: 46.21, longitude: 6.13 });
+  });
+
+  it('opens the system settings from the locate button once the prompt can no longer be shown', async () => {
+    const location = { access: { permission: 'denied', canAskAgain: false } };
+    const { openSystemSettings } = await renderApp('/', { content, location });
+
+    await press('Me localiser');
+
+    expect(openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('markers', () => {
+  it('opens a place from its pin', async () => {
+    await renderApp('/', { content });
+
+    await press('Parc des Bastions');
+
+    expect(screen.getByRole('heading', { name: 'Parc des Bastions' })).toBeOnTheScreen();
+  });
+
+  it('adds the pins of a chip that is turned on', async () => {
+    await renderApp('/', { content });
+
+    await press('Plages', 'checkbox');
+
+    expect(screen.getByLabelText('Grève des Saules')).toBeOnTheScreen();
+  });
+
+  it('removes the pins of a chip that is turned off', async () => {
+    await renderApp('/', { content });
+
+    await press('Restos & bars', 'checkbox');
+
+    expect(screen.queryByLabelText('Chez Léon')).toBeNull();
+  });
+
+  it('zooms in on a tapped cluster', async () => {
+    const neighbour = { ...restaurant, id: 'neighbour', lon: restaurant.lon + 0.003 };
+    await renderApp('/', { content: { places: [restaurant, neighbour] } });
+    const initialSpan = animateToRegion.mock.lastCall[0].longitudeDelta;
+
+    await press('Groupe de 2 lieux');
+
+    expect(animateToRegion.mock.lastCall[0].longitudeDelta).toBe(initialSpan / 4);
+  });
+
+  it('lists the places of a cluster that share one address', async () => {
+    await renderApp('/', {
+      content: { places: [restaurant, { ...restaurant, id: 'bar', name: 'Le Zinc' }] },
+    });
+
+    await press('Groupe de 2 lieux');
+
+    expect(screen.getByRole('button', { name: /Chez Léon/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Le Zinc/ })).toBeOnTheScreen();
+  });
+
+  it('draws no pin for a place inside a red zone', async () => {
+    await renderApp('/', { content: { ...content, places: [{ ...park, ...ZONE_CENTER }] } });
+
+    expect(screen.queryByLabelText('Parc des Bastions')).toBeNull();
+  });
+
+  it('rebuilds no cluster index when a rating changes', async () => {
+    await renderApp('/', { content });
+    const createVenueIndex = jest.spyOn(placeMarkers, 'createVenueIndex');
+
+    setServerContent({ places: [park, beach, { ...restaurant, ratingSum: 4, ratingCount: 1 }] });
+    await act(() => refreshContent(placeSource));
+    await advanceTime();
+
+    expect(createVenueIndex).not.toHaveBeenCalled();
+  });
+});
+
+describe('red zones', () => {
+  it('opens the rule of a tapped polygon', async () => {
+    await renderApp('/', { content });
+
+    fireEvent(screen.UNSAFE_getByType(Polygon), 'press');
+
+    expect(screen.getByText('Les chiens n’y sont pas admis, même tenus en laisse.')).toBeOnTheScreen();
+  });
+
+  it('keeps the tiles first and below the polygons after going offline and toggling the zones', async () => {
+    const { setOnline } = await renderApp('/', { content });
+
+    await setOnline(false);
+    await setOnline(true);
+    await press('Zones rouges', 'checkbox');
+    await press('Zones rouges', 'checkbox');
+
+    const [firstChild] = screen.UNSAFE_getByType(MapView).props.children;
+    expect(firstChild).toMatchObject({
+      type: UrlTile,
+      props: { zIndex: -1, tileCachePath: 'file:///cache/tiles/test' },
+    });
+  });
+});
+
+describe('offline', () => {
+  it('draws the stored pins after a restart', async () => {
+    await renderApp('/', { content });
+    screen.unmount();
+    queryClient.clear();
+
+    await renderApp('/', { isOnline: false });
+
+    expect(screen.getByLabelText('Parc des Bastions')).toBeOnTheScreen();
+  });
+
+  it('says that places are unavailable when none are stored', async () => {
+    await renderApp('/', { content, isOnline: false });
+
+    expect(screen.getByRole('button', { name: /Lieux indisponibles/ })).toBeOnTheScreen();
+  });
+
+  it('loads the places when the connection returns', async () => {
+    const { setOnline } = await renderApp('/', { content, isOnline: false });
+
+    await setOnline(true);
+
+    expect(screen.getByLabelText('Parc des Bastions')).toBeOnTheScreen();
+  });
+});

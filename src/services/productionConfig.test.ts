@@ -1,0 +1,27 @@
+import { readProductionConfig } from './productionConfig';
+
+beforeEach(() => {
+  process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID = 'cabot-test';
+  process.env.EXPO_PUBLIC_FIREBASE_API_KEY = 'api-key';
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.token';
+});
+
+it('reads a complete configuration', () => {
+  expect(readProductionConfig()).toMatchObject({
+    projectId: 'cabot-test',
+    apiKey: 'api-key',
+    mapboxToken: 'pk.token',
+  });
+});
+
+it('names a missing variable', () => {
+  delete process.env.EXPO_PUBLIC_FIREBASE_API_KEY;
+
+  expect(readProductionConfig).toThrow('EXPO_PUBLIC_FIREBASE_API_KEY');
+});
+
+it('rejects a secret Mapbox token', () => {
+  process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'sk.token';
+
+  expect(readProductionConfig).toThrow('EXPO_PUBLIC_MAPBOX_TOKEN');
+});
