@@ -3,7 +3,7 @@ import { type Bounds, type Coordinates, getBoundsCenter, getLatitudeScale } from
 export const TILE_SIZE = 256;
 
 export const MIN_ZOOM = 9;
-export const NEIGHBOURHOOD_ZOOM = 14;
+export const NEIGHBOURHOOD_ZOOM = 15;
 export const STREET_ZOOM = 16;
 export const MAX_ZOOM = 18;
 

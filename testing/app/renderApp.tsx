@@ -3,6 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 
 import { ServicesProvider } from '@/components/app/ServicesProvider';
 import { createPhoneServices } from '@/createPhoneServices';
+import { useSessionStore } from '@/stores/session';
 import { updateSettings } from '@/stores/settings';
 
 import { createEmulatorBackend } from '../../dev/backend/createEmulatorBackend';
@@ -13,6 +14,13 @@ import { setServerContent, setServerReachable } from './fakeServer';
 jest.mock('@/services/device/tileCache', () => ({ prepareTileCache: () => 'file:///cache/tiles/test' }));
 
 const TILE_SOURCE = { urlTemplate: 'https://tiles.example.org/{z}/{x}/{y}.png', cacheName: 'test' };
+
+export const TEST_USER = {
+  id: 'camille',
+  email: 'camille@example.org',
+  displayName: 'Camille',
+  isEditor: false,
+};
 
 const backend = createEmulatorBackend('127.0.0.1', inMemoryPersistence);
 
@@ -33,6 +41,7 @@ export async function renderApp(
     push = { permission: 'granted' },
     isOnline = true,
     isNewInstall = false,
+    user = null,
   } = {},
 ) {
   let connectivityListener;
@@ -57,6 +66,7 @@ export async function renderApp(
 
   setServerContent(content);
   setServerReachable(isOnline);
+  useSessionStore.setState({ user });
   if (!isNewInstall) {
     updateSettings({ hasCompletedOnboarding: true });
   }
@@ -77,6 +87,6 @@ export async function renderApp(
 
 /** Presses the control with `role` and `name`, then lets the result render. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {}, stopPropagation: () => undefined });
   await advanceTime();
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { countActiveFilters } from '@domain/map/placeFilters';
 
+import { AccountButton } from '@/components/account/AccountButton';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -52,6 +53,7 @@ export function MapSearchBar({ placeCount }: { placeCount: number }): ReactNode 
         variant={filterCount > 0 ? 'primary' : 'plain'}
         onPress={() => setIsFilterSheetOpen(true)}
       />
+      <AccountButton />
       {isFilterSheetOpen && (
         <FilterSheet placeCount={placeCount} onClose={() => setIsFilterSheetOpen(false)} />
       )}

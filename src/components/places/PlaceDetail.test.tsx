@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
-import { Platform, Share } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 
 import { press, renderApp } from '../../../testing/app/renderApp';
 import { buildPlace, buildRedZone, ZONE_CENTER } from '../../../testing/records';

@@ -63,14 +63,12 @@ export async function previewFile(
     mapping: file.mapping,
     counts: plan.counts,
     refusals: plan.refusals,
-    sample: plan.writes
-      .slice(0, SAMPLE_SIZE)
-      .map(({ record, status, summary }) => ({
-        row: record.row,
-        status,
-        label: summary.label,
-        detail: summary.detail,
-      })),
+    sample: plan.writes.slice(0, SAMPLE_SIZE).map(({ record, status, summary }) => ({
+      row: record.row,
+      status,
+      label: summary.label,
+      detail: summary.detail,
+    })),
     job: plan.writes.length === 0 ? null : await createJob(firestore, kind, splitIntoSlices(plan)),
   };
 }
