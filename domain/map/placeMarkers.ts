@@ -9,11 +9,11 @@ const MIN_MARKER_SPACING_POINTS = 42;
 // Outdoor places have their own index so that ten times as many venues do not absorb their pins.
 // The two marker limits leave room for a searched address within a total of 100.
 export function createOutdoorIndex(places: readonly PinnedPlace[]): ClusterIndex {
-  return createClusterIndex(places, { name: 'outdoor', radiusPoints: 48, maxMarkerCount: 49 });
+  return createClusterIndex(places, { name: 'outdoor', radiusPoints: 52, maxMarkerCount: 49 });
 }
 
 export function createVenueIndex(places: readonly PinnedPlace[]): ClusterIndex {
-  return createClusterIndex(places, { name: 'venue', radiusPoints: 84, maxMarkerCount: 50 });
+  return createClusterIndex(places, { name: 'venue', radiusPoints: 104, maxMarkerCount: 50 });
 }
 
 /** Moves `marker` directly away from `obstacle` until the two no longer overlap on screen. */

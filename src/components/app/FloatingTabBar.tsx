@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useTabBarInset } from '@/hooks/app/useTabBarInset';
 import { translate } from '@/locales/translate';
 import { playSelectionHaptic } from '@/services/device/haptics';
+import { useMapStore } from '@/stores/map';
 import { colors, fonts, radii, shadows, sizes, spacing } from '@/theme/theme';
 
 const TABS = [
@@ -25,6 +26,7 @@ const FADE_COLORS = [colors.surfaceTransparent, colors.surface] as const;
 export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   const height = useTabBarInset();
   const currentName = state.routes[state.index]?.name;
+  const isOverMap = useMapStore(({ mode }) => mode === 'map') && currentName === 'index';
 
   function selectTab(name: string): void {
     playSelectionHaptic();
@@ -33,9 +35,7 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
 
   return (
     <View style={[styles.container, { height }]}>
-      {currentName !== 'index' && (
-        <LinearGradient colors={FADE_COLORS} locations={[0, 0.6]} style={styles.fade} />
-      )}
+      {!isOverMap && <LinearGradient colors={FADE_COLORS} locations={[0, 0.6]} style={styles.fade} />}
       <View role="tablist" style={styles.bar}>
         {TABS.map(({ name, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);

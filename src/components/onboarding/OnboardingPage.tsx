@@ -43,7 +43,12 @@ export function OnboardingPage({
     <Animated.View entering={FadeIn.duration(motion.slowMs)} style={styles.page}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.cover, { paddingTop: insets.top + spacing.screen }]}>
-          <Image source={cover} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+          <Image
+            source={cover}
+            accessibilityLabel=""
+            contentPosition={{ top: '25%', left: '50%' }}
+            style={StyleSheet.absoluteFill}
+          />
           <Row>
             <Image source={logo} accessibilityLabel="" style={styles.logo} />
             <AppText variant="title">{translate('common.appName')}</AppText>
