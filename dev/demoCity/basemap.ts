@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { z } from 'zod';
 
 import type { Coordinates } from '../../domain/geo/coordinates';
+import basemapGeoJson from './basemap.json';
 
 const layerSchema = z.enum([
   'urban',
@@ -43,7 +41,7 @@ export interface BasemapFeature {
 
 const features: BasemapFeature[] = z
   .object({ features: z.array(featureSchema) })
-  .parse(JSON.parse(readFileSync(path.join(__dirname, 'basemap.geojson'), 'utf8')))
+  .parse(basemapGeoJson)
   .features.map(({ properties, geometry }) => ({
     layer: properties.layer,
     name: properties.name.replaceAll("'", '’'),

@@ -13,6 +13,7 @@ export function LanguageStep(props: OnboardingStepProps): ReactNode {
     <OnboardingPage
       {...props}
       cover={cover}
+      coverFocus="98%"
       title={translate('onboarding.welcome.title', { city: cityConfig.name })}
       message={translate('onboarding.welcome.message')}
     >

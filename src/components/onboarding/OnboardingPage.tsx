@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,9 @@ import { Row } from '@/components/ui/Row';
 import { translate } from '@/locales/translate';
 import { colors, motion, radii, spacing } from '@/theme/theme';
 
+/** Below this height the cover has no room for the logo above its subject. */
+const COMPACT_HEIGHT = 740;
+
 export interface OnboardingStepProps {
   stepIndex: number;
   stepCount: number;
@@ -21,6 +24,8 @@ export interface OnboardingStepProps {
 
 interface OnboardingPageProps extends OnboardingStepProps {
   cover: number;
+  /** The vertical position of the cover's subject, kept in view on a short screen. */
+  coverFocus?: `${number}%`;
   title: string;
   message: string;
   /** Overrides the props of the "Continuer" button. */
@@ -33,12 +38,14 @@ export function OnboardingPage({
   stepCount,
   onComplete,
   cover,
+  coverFocus = '50%',
   title,
   message,
   action,
   children,
 }: OnboardingPageProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   return (
     <Animated.View entering={FadeIn.duration(motion.slowMs)} style={styles.page}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
@@ -46,13 +53,15 @@ export function OnboardingPage({
           <Image
             source={cover}
             accessibilityLabel=""
-            contentPosition={{ top: '25%', left: '50%' }}
+            contentPosition={{ top: isCompact ? coverFocus : '25%', left: '50%' }}
             style={StyleSheet.absoluteFill}
           />
-          <Row>
-            <Image source={logo} accessibilityLabel="" style={styles.logo} />
-            <AppText variant="title">{translate('common.appName')}</AppText>
-          </Row>
+          {!isCompact && (
+            <Row>
+              <Image source={logo} accessibilityLabel="" style={styles.logo} />
+              <AppText variant="title">{translate('common.appName')}</AppText>
+            </Row>
+          )}
         </View>
         <View style={styles.panel}>
           <AppText role="heading" variant="title" style={styles.title}>
