@@ -1,0 +1,3 @@
+export class DogLimitError extends Error {
+  override name = 'DogLimitError';
+}
