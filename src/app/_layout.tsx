@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { UiProviders } from '@/components/app/UiProviders';
 import { useIsAppReady } from '@/hooks/app/useIsAppReady';
+import { useSyncQueueRunner } from '@/hooks/sync/useSyncQueueRunner';
 import { colors } from '@/theme/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.surface } };
 
 export default function RootLayout(): ReactNode {
+  useSyncQueueRunner();
   if (!useIsAppReady()) {
     return null;
   }
