@@ -55,13 +55,18 @@ function getMaxEditDistance(term: string): number {
   return term.length === 4 ? 1 : 2;
 }
 
+/** "st" is both the abbreviation of "saint" and a prefix of "stand". The prefix "ch" already finds "chemin". */
+function getAlternatives(keyword: string): string[] {
+  const expansion = expandAbbreviation(keyword);
+  return expansion.startsWith(keyword) ? [keyword] : [keyword, expansion];
+}
+
 function buildQuery(keywords: string[], isFuzzy: boolean): Query {
   return {
     combineWith: 'AND',
     queries: keywords.slice(0, MAX_KEYWORD_COUNT).map((keyword) => ({
-      // "ch" is both the abbreviation of "chemin" and a prefix of "champel".
       combineWith: 'OR',
-      queries: [...new Set([keyword, expandAbbreviation(keyword)])],
+      queries: getAlternatives(keyword),
       prefix: true,
       fuzzy: isFuzzy && getMaxEditDistance,
     })),

@@ -2,11 +2,9 @@ import Papa from 'papaparse';
 
 import type { DogSize } from '../../../domain/dogs/dogSize';
 import type { Place, PlaceCategory } from '../../../domain/places/place';
+import { FORMULA_START } from './formulaEscaping';
 
 const BYTE_ORDER_MARK = '\ufeff';
-
-/** Includes text that already starts with an apostrophe, so that the importer can always remove one. */
-const FORMULA_START = /^'*[=+\-@\t\r]/;
 
 const CATEGORY_LABELS: Record<PlaceCategory, string> = {
   park: 'parc',

@@ -52,9 +52,13 @@ function getSimplifiedRings(ring: Coordinates[]): Coordinates[][] {
   return candidates;
 }
 
+function isValidRing(ring: Coordinates[]): boolean {
+  return ring.length <= MAX_RING_POINT_COUNT && !isRingDegenerate(ring) && !isRingSelfCrossing(ring);
+}
+
+/** Simplification also removes the loops of a few centimetres that surveys and rounding leave. */
 function toValidRing(ring: Coordinates[]): Coordinates[] {
-  const candidates = ring.length <= MAX_RING_POINT_COUNT ? [ring] : getSimplifiedRings(ring);
-  const validRing = candidates.find((candidate) => !isRingSelfCrossing(candidate));
+  const validRing = isValidRing(ring) ? ring : getSimplifiedRings(ring).find(isValidRing);
   if (validRing === undefined) {
     throw new ImportError('selfCrossing', { field: 'geometry' });
   }

@@ -1,25 +1,11 @@
-import { unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 
 import { ImportError } from '../importError';
 import { getHeaderScore, type GridRow, toSourceTable } from './gridTable';
 import { cleanCell, type ReadOptions, type SourceTable } from './sourceTable';
-
-/** Room for 20,000 rows of 40 columns. */
-const MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024;
+import { assertWorkbookSize } from './workbookSize';
 
 const MS_PER_MINUTE = 60_000;
-
-function getUncompressedSize(bytes: Buffer): number {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount;
-}
 
 /** A date cell has no time zone: its UTC fields are what the spreadsheet shows. A time cell is dated 1899. */
 function formatDateCell(date: Date): string {
@@ -40,9 +26,7 @@ function formatCell(cell: unknown): string {
 }
 
 async function readSheets(bytes: Buffer): Promise<GridRow[][]> {
-  if (getUncompressedSize(bytes) > MAX_UNCOMPRESSED_BYTES) {
-    throw new ImportError('fileTooLarge');
-  }
+  assertWorkbookSize(bytes);
   const sheets = await readExcelFile(bytes);
   return sheets.map(({ data }) =>
     data

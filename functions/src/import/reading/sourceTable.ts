@@ -1,5 +1,6 @@
 import { MAX_IMPORT_ROW_COUNT } from '../../../../domain/import/importContracts';
 import type { ImportKind } from '../../../../domain/import/importFields';
+import { unescapeFormula } from '../formulaEscaping';
 import { ImportError } from '../importError';
 
 export interface SourceRow {
@@ -28,12 +29,7 @@ export function assertRowCount(rowCount: number): void {
   }
 }
 
-/** Also removes the apostrophe with which an export keeps a cell from being a formula. */
 export function cleanCell(text: string): string {
-  return text
-    .normalize()
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u200b\ufeff]/g, '')
-    .trim()
-    .replace(/^'(?='*[=+\-@])/, '');
+  const visibleText = text.normalize().replace(/[\u200b\ufeff]/g, '');
+  return unescapeFormula(visibleText.replace(/\r\n?/g, '\n').trim());
 }

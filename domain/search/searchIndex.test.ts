@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+
+import { createSearchIndex } from './searchIndex';
+
+const STREET_LABELS = [
+  'Avenue de Champel',
+  'Boulevard Carl-Vogt',
+  'Chemin du Petit-Saconnex',
+  'Quai du Mont-Blanc',
+  'Rue de Carouge',
+  'Rue de Genève',
+  'Rue de Lancy',
+  'Rue de la Servette',
+  'Rue de l’École-de-Médecine',
+  'Rue de Saint-Jean',
+  'Rue du 31-Décembre',
+  'Rue du Rhône',
+  'Rue du Stand',
+];
+
+function buildResult(label, kind = 'street', detail = '') {
+  return { kind, label, detail, lat: 46.2, lon: 6.14, placeId: null };
+}
+
+function buildIndex(otherResults = []) {
+  const index = createSearchIndex();
+  for (const result of [...STREET_LABELS.map((label) => buildResult(label)), ...otherResults]) {
+    index.setEntry(result.label, result);
+  }
+  return index;
+}
+
+function searchLabels(index, query) {
+  return index.search(query).map(({ label }) => label);
+}
+
+it.each([
+  ['RUE DU RHONE', 'Rue du Rhône'],
+  ['ecole de medecine', 'Rue de l’École-de-Médecine'],
+  ['mont blanc', 'Quai du Mont-Blanc'],
+  ['montblanc', 'Quai du Mont-Blanc'],
+  ['av. de Champel', 'Avenue de Champel'],
+  ['bd carl vogt', 'Boulevard Carl-Vogt'],
+  ['ch. du petit saconnex', 'Chemin du Petit-Saconnex'],
+  ['rue st-jean', 'Rue de Saint-Jean'],
+  ['servete', 'Rue de la Servette'],
+  ['rue du rhnoe', 'Rue du Rhône'],
+  ['12bis, rue du Rhône', 'Rue du Rhône'],
+  ['Rue du Rhône 12, 1204 Genève', 'Rue du Rhône'],
+  ['rue du stand geneve', 'Rue du Stand'],
+  ['rue de genève', 'Rue de Genève'],
+  ['rue du 31 decembre', 'Rue du 31-Décembre'],
+  ['avenue de carouge', 'Rue de Carouge'],
+  ['rue de la se', 'Rue de la Servette'],
+  ['champ', 'Avenue de Champel'],
+])('ranks first, for "%s", %s', (query, expected) => {
+  expect(searchLabels(buildIndex(), query)[0]).toBe(expected);
+});
+
+it('ranks a commune above the street named after it', () => {
+  const index = buildIndex([buildResult('Carouge', 'commune')]);
+
+  expect(searchLabels(index, 'carouge')).toEqual(['Carouge', 'Rue de Carouge']);
+});
+
+it('ranks a street, then the place at the typed number, then its other places', () => {
+  const index = buildIndex([
+    buildResult('Le Tilleul', 'place', 'Rue du Stand 3'),
+    buildResult('Chez Margot', 'place', 'Rue du Stand 40'),
+  ]);
+
+  expect(searchLabels(index, 'rue du stand 40')).toEqual(['Rue du Stand', 'Chez Margot', 'Le Tilleul']);
+});
+
+it('returns 8 results at most', () => {
+  expect(buildIndex().search('rue')).toHaveLength(8);
+});
+
+it.each(['xylophone', '?!', ''])('finds nothing for "%s"', (query) => {
+  expect(buildIndex().search(query)).toEqual([]);
+});
+
+it('forgets the former label of a replaced entry', () => {
+  const index = buildIndex();
+
+  index.setEntry('Rue du Stand', buildResult('Rue des Tireuses'));
+
+  expect([searchLabels(index, 'stand'), searchLabels(index, 'tireuses')]).toEqual([[], ['Rue des Tireuses']]);
+});
+
+it('answers any text with 8 results at most', () => {
+  const index = buildIndex();
+
+  fc.assert(
+    fc.property(fc.string({ unit: 'binary', maxLength: 100 }), (query) => {
+      expect(index.search(query).length).toBeLessThanOrEqual(8);
+    }),
+    { seed: 1 },
+  );
+});
