@@ -1,1 +1,69 @@
-export const signIn = {};
+export const signIn = {
+  open: 'Se connecter',
+  benefits: 'Avec un compte, notez vos adresses, gardez vos sorties et trouvez des copains à votre chien.',
+  nameVisibility:
+    'Votre prénom signe vos avis et vous présente aux autres maîtres. Votre adresse reste privée.',
+  sendLink: 'Envoyer le lien',
+  sentTitle: 'Ouvrez vos e-mails',
+  onboarding: { title: 'Rejoignez la meute', skip: 'Continuer sans compte' },
+  fields: {
+    email: 'Adresse e-mail',
+    password: 'Mot de passe',
+    passwordHint: '%{minimum} caractères au moins',
+    showPassword: 'Afficher le mot de passe',
+    hidePassword: 'Masquer le mot de passe',
+    displayName: 'Prénom ou pseudo',
+  },
+  terms: {
+    accept: 'J’accepte les conditions d’utilisation de Cabot.',
+    required: 'Acceptez les conditions pour continuer.',
+    readTerms: 'Conditions',
+    readPrivacy: 'Confidentialité',
+  },
+  password: {
+    title: 'Connexion',
+    submit: 'Me connecter',
+    forgotten: 'Mot de passe oublié ?',
+    useLink: 'Recevoir un lien par e-mail',
+  },
+  signUp: { title: 'Créer un compte', submit: 'Créer mon compte' },
+  profile: { title: 'Faisons connaissance', submit: 'Terminer', switchAccount: 'Utiliser un autre compte' },
+  reset: {
+    title: 'Mot de passe oublié',
+    message: 'Nous vous envoyons un lien pour en choisir un nouveau.',
+    sentMessage:
+      'Si un compte existe pour %{email}, un lien pour choisir un nouveau mot de passe vient de partir.',
+    back: 'Revenir à la connexion',
+  },
+  link: {
+    title: 'Sans mot de passe',
+    message: 'Recevez un lien qui vous connecte d’un geste. Pas encore de compte ? Il le crée pour vous.',
+    sentMessage:
+      'Un lien vient de partir à %{email}. Ouvrez-le sur ce téléphone dans les %{minutes} minutes.',
+    resend: 'Renvoyer le lien',
+    resent: 'Un nouveau lien vient de partir.',
+    paste: 'Coller le lien reçu',
+    pasteMessage: 'Si le lien n’ouvre pas Cabot, copiez-le depuis l’e-mail et collez-le ici.',
+    pasteLabel: 'Lien de connexion',
+    pasteInvalid: 'Collez le lien complet, tel qu’il figure dans l’e-mail.',
+    redeem: 'Utiliser ce lien',
+    redeemingTitle: 'Connexion en cours',
+    redeemingMessage: 'Un instant, nous vérifions votre lien.',
+    switchTitle: 'Changer de compte ?',
+    switchMessage: 'Le compte %{email} est déjà ouvert. Ce lien le remplacera par celui de son destinataire.',
+    invalidTitle: 'Ce lien n’est plus valable',
+    invalidMessage: 'Un lien ne sert qu’une fois, pendant %{minutes} minutes.',
+    requestNew: 'Demander un nouveau lien',
+  },
+  session: {
+    expired: 'Votre session a pris fin. Reconnectez-vous pour continuer.',
+    deleted: 'Ce compte a été supprimé.',
+    passwordRevoked: 'Adresse confirmée. Par sécurité, l’ancien mot de passe est désactivé.',
+  },
+  errors: {
+    invalidCredentials: 'Adresse ou mot de passe incorrect.',
+    emailInUse: 'Cette adresse a déjà un compte. Connectez-vous avec son mot de passe ou par lien.',
+    weakPassword: 'Ce mot de passe est trop simple. Choisissez-en un plus long.',
+    userDisabled: 'Ce compte est suspendu. Contactez-nous pour en savoir plus.',
+  },
+};

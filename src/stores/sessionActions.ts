@@ -1,0 +1,105 @@
+import { redeemMagicLinkContract, resumeAccountDeletionContract } from '@domain/accounts/accountContracts';
+import type { Credentials } from '@domain/accounts/credentials';
+
+import { currentLocale, translate } from '@/locales/translate';
+import {
+  authenticateWithCustomToken,
+  authenticateWithPassword,
+  fetchIdentity,
+  getAuthenticatedUserId,
+  registerCredentials,
+  requestVerificationEmail,
+  signOutOfFirebase,
+} from '@/services/backend/authentication';
+import type { Backend } from '@/services/backend/backend';
+import { getErrorCode } from '@/services/backend/backendErrors';
+import { callFunction } from '@/services/backend/callFunction';
+import { createProfile, fetchProfile } from '@/services/backend/userProfiles';
+
+import { setSessionUser, useSessionStore } from './session';
+import { showErrorToast, showToast } from './toast';
+
+/** The rules deny a user's own profile only after a deletion or a revocation. */
+const REVOKED_SESSION_CODES = [
+  'permission-denied',
+  'user-token-expired',
+  'invalid-user-token',
+  'invalid-refresh-token',
+  'user-disabled',
+];
+
+/** Clears the store first, because Firebase queues the sign-out behind its initialization request. */
+export function signOut(backend: Backend): void {
+  setSessionUser(null);
+  signOutOfFirebase(backend).catch(console.warn);
+}
+
+async function loadSession(backend: Backend): Promise<void> {
+  const { isEmailVerified, ...identity } = await fetchIdentity(backend);
+  const profile = await fetchProfile(backend, identity.id);
+  if (getAuthenticatedUserId(backend) !== identity.id) {
+    return;
+  }
+  setSessionUser(profile && { ...identity, displayName: profile.displayName });
+  useSessionStore.setState({ isProfileMissing: profile === null, isEmailUnverified: !isEmailVerified });
+}
+
+/** A deletion that failed midway also revokes the session, and only its user can complete it. */
+async function endRevokedSession(backend: Backend): Promise<void> {
+  const deletion = await callFunction(backend, resumeAccountDeletionContract, {}).catch(() => null);
+  signOut(backend);
+  showErrorToast(translate(deletion?.isDeleted ? 'signIn.session.deleted' : 'signIn.session.expired'));
+}
+
+/** Loads the authenticated user's claims and profile into the store, or signs out if the session is revoked. */
+export async function refreshSession(backend: Backend): Promise<void> {
+  const userId = getAuthenticatedUserId(backend);
+  try {
+    await loadSession(backend);
+  } catch (error) {
+    if (!REVOKED_SESSION_CODES.includes(getErrorCode(error) ?? '')) {
+      throw error;
+    }
+    if (getAuthenticatedUserId(backend) === userId) {
+      await endRevokedSession(backend);
+    }
+  }
+}
+
+export async function signInWithPassword(backend: Backend, credentials: Credentials): Promise<void> {
+  await authenticateWithPassword(backend, credentials);
+  setSessionUser(null);
+  await refreshSession(backend);
+}
+
+/** A refused `token` leaves the current session unchanged. */
+export async function signInWithMagicLink(backend: Backend, token: string): Promise<void> {
+  const { customToken, wasPasswordRevoked } = await callFunction(backend, redeemMagicLinkContract, { token });
+  await authenticateWithCustomToken(backend, customToken);
+  setSessionUser(null);
+  await refreshSession(backend);
+  if (wasPasswordRevoked) {
+    showToast(translate('signIn.session.passwordRevoked'));
+  }
+}
+
+export async function completeProfile(backend: Backend, displayName: string): Promise<void> {
+  const { id, isEmailVerified } = await fetchIdentity(backend);
+  await createProfile(backend, id, {
+    displayName,
+    locale: currentLocale,
+    alertsEnabled: true,
+    approxLocation: null,
+  });
+  if (!isEmailVerified) {
+    // The account screen offers to send it again, so a failure does not fail the sign-up.
+    requestVerificationEmail(backend).catch(console.warn);
+  }
+  await refreshSession(backend);
+}
+
+export async function signUp(backend: Backend, credentials: Credentials, displayName: string): Promise<void> {
+  await registerCredentials(backend, credentials);
+  setSessionUser(null);
+  await completeProfile(backend, displayName);
+}
