@@ -6,4 +6,10 @@ import { readProductionConfig } from '@/services/productionConfig';
 
 const config = readProductionConfig();
 
-registerApp(createPhoneServices(createProductionBackend(config), getMapboxTileSource(config.mapboxToken)));
+registerApp(
+  createPhoneServices(
+    createProductionBackend(config),
+    getMapboxTileSource(config.mapboxToken),
+    config.contactEmail,
+  ),
+);

@@ -4,6 +4,8 @@ export const PROJECT_ID = 'demo-cabot';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
+export const CONTACT_EMAIL = 'bonjour@cabot.example';
+
 export const PORTS = {
   auth: 9099,
   firestore: 8080,

@@ -7,6 +7,7 @@ import { serverFailure } from './processes/childProcesses';
 import { runPhoneMetro, startPreviewMetro } from './processes/metro';
 import { assertPortsAreFree } from './processes/prerequisites';
 import { runMain } from './processes/runMain';
+import { TEST_LOGINS, TEST_PASSWORD } from './seed/testLogins';
 
 const COMPONENTS = ['backend', 'preview', 'phone'] as const;
 
@@ -47,6 +48,13 @@ function printAddresses(components: Component[], host: string): void {
   console.log(`\nCabot is ready. Ctrl-C stops everything.\n\n${lines.join('\n')}\n`);
 }
 
+function printTestLogins(): void {
+  const lines = Object.values(TEST_LOGINS).map(
+    ({ email, description }) => `  ${email.padEnd(22)}${description}`,
+  );
+  console.log(`Test logins, with the password "${TEST_PASSWORD}":\n\n${lines.join('\n')}\n`);
+}
+
 runMain(async () => {
   const components = parseComponents();
   const host = findLanAddress() ?? LOOPBACK_HOST;
@@ -65,5 +73,8 @@ runMain(async () => {
     await startPreviewMetro();
   }
   printAddresses(components, host);
+  if (components.includes('backend')) {
+    printTestLogins();
+  }
   await (components.includes('phone') ? runPhoneMetro() : serverFailure);
 });

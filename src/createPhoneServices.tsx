@@ -10,9 +10,14 @@ import { createExpoPush } from '@/services/device/expoPush';
 import { shareFile } from '@/services/device/shareFile';
 import type { TileSource } from '@/services/device/tileSource';
 
-export function createPhoneServices(backend: Backend, tileSource: TileSource): AppServices {
+export function createPhoneServices(
+  backend: Backend,
+  tileSource: TileSource,
+  contactEmail: string,
+): AppServices {
   return {
     backend,
+    contactEmail,
     MapView: (props) => <NativeMapView {...props} tileSource={tileSource} />,
     DateTimeInput: NativeDateTimeInput,
     location: expoLocation,

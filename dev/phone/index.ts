@@ -7,7 +7,7 @@ import { registerApp } from '@/registerApp';
 import { getMapboxTileSource } from '@/services/device/tileSource';
 
 import { createEmulatorBackend } from '../backend/createEmulatorBackend';
-import { getTileUrlTemplate } from '../config';
+import { CONTACT_EMAIL, getTileUrlTemplate } from '../config';
 
 // The emulators and the tile server run on the computer that serves this bundle.
 const host = Constants.expoConfig?.hostUri?.split(':')[0];
@@ -21,5 +21,9 @@ const tileSource = mapboxToken
   : { urlTemplate: getTileUrlTemplate(host), cacheName: 'demo-city' };
 
 registerApp(
-  createPhoneServices(createEmulatorBackend(host, getReactNativePersistence(AsyncStorage)), tileSource),
+  createPhoneServices(
+    createEmulatorBackend(host, getReactNativePersistence(AsyncStorage)),
+    tileSource,
+    CONTACT_EMAIL,
+  ),
 );

@@ -9,6 +9,7 @@ import zxingReaderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import { registerApp } from '@/registerApp';
 
 import { createEmulatorBackend } from '../backend/createEmulatorBackend';
+import { CONTACT_EMAIL } from '../config';
 import { BrowserDateTimeInput } from './device/BrowserDateTimeInput';
 import { downloadFile } from './device/downloadFile';
 import { NotificationBanner } from './device/NotificationBanner';
@@ -37,6 +38,7 @@ export function registerPreviewApp(): void {
 
   registerApp({
     backend: createEmulatorBackend(location.hostname, browserLocalPersistence),
+    contactEmail: CONTACT_EMAIL,
     MapView: LeafletMapView,
     DateTimeInput: BrowserDateTimeInput,
     location: simulatedLocation,

@@ -7,8 +7,9 @@ const APP_ORIGIN = `http://localhost:${PORTS.preview}`;
  *
  * `device` holds fields of `DeviceState` (dev/web/device/simulatedDevice.ts), and `push` fields of
  * `FakePushState` (dev/fakePush.ts). Past onboarding, location "while using" and notifications are allowed.
+ * `storage` holds further stored values by key.
  */
-function createStorageState({ isNewInstall = false, device = {}, push = {} } = {}) {
+function createStorageState({ isNewInstall = false, device = {}, push = {}, storage = {} } = {}) {
   const entries = isNewInstall
     ? { 'preview/device': device, 'preview/push': push }
     : {
@@ -16,7 +17,7 @@ function createStorageState({ isNewInstall = false, device = {}, push = {} } = {
         'preview/push': { permission: 'granted', ...push },
         'cabot/settings/v1': { hasCompletedOnboarding: true },
       };
-  const localStorage = Object.entries(entries).map(([name, value]) => ({
+  const localStorage = Object.entries({ ...entries, ...storage }).map(([name, value]) => ({
     name,
     value: JSON.stringify(value),
   }));

@@ -1,12 +1,14 @@
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { AccountStep } from '@/components/onboarding/AccountStep';
+import { AlertsStep } from '@/components/onboarding/AlertsStep';
 import { LanguageStep } from '@/components/onboarding/LanguageStep';
 import { LocationStep } from '@/components/onboarding/LocationStep';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { updateSettings } from '@/stores/settings';
 
-const STEPS = [LanguageStep, LocationStep];
+const STEPS = [LanguageStep, LocationStep, AlertsStep, AccountStep];
 
 export default function OnboardingScreen(): ReactNode {
   const [stepIndex, setStepIndex] = useState(0);

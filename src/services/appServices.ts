@@ -10,6 +10,7 @@ import type { SharedFile } from './device/shareFile';
 /** Everything that differs between the entry points. */
 export interface AppServices {
   backend: Backend;
+  contactEmail: string;
   MapView: ComponentType<MapViewProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   location: LocationGateway;

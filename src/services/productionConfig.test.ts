@@ -4,6 +4,7 @@ beforeEach(() => {
   process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID = 'cabot-test';
   process.env.EXPO_PUBLIC_FIREBASE_API_KEY = 'api-key';
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.token';
+  process.env.EXPO_PUBLIC_CONTACT_EMAIL = 'contact@example.org';
 });
 
 it('reads a complete configuration', () => {
@@ -11,6 +12,7 @@ it('reads a complete configuration', () => {
     projectId: 'cabot-test',
     apiKey: 'api-key',
     mapboxToken: 'pk.token',
+    contactEmail: 'contact@example.org',
   });
 });
 

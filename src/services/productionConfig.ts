@@ -4,12 +4,14 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: z.string().min(1),
   EXPO_PUBLIC_FIREBASE_API_KEY: z.string().min(1),
   EXPO_PUBLIC_MAPBOX_TOKEN: z.string().startsWith('pk.'),
+  EXPO_PUBLIC_CONTACT_EMAIL: z.email(),
 });
 
 export interface ProductionConfig {
   projectId: string;
   apiKey: string;
   mapboxToken: string;
+  contactEmail: string;
 }
 
 export function readProductionConfig(): ProductionConfig {
@@ -18,6 +20,7 @@ export function readProductionConfig(): ProductionConfig {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+    EXPO_PUBLIC_CONTACT_EMAIL: process.env.EXPO_PUBLIC_CONTACT_EMAIL,
   });
   if (!result.success) {
     throw new Error(`Invalid production configuration, see .env.example:\n${z.prettifyError(result.error)}`);
@@ -26,5 +29,6 @@ export function readProductionConfig(): ProductionConfig {
     projectId: result.data.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     apiKey: result.data.EXPO_PUBLIC_FIREBASE_API_KEY,
     mapboxToken: result.data.EXPO_PUBLIC_MAPBOX_TOKEN,
+    contactEmail: result.data.EXPO_PUBLIC_CONTACT_EMAIL,
   };
 }

@@ -46,7 +46,7 @@ export async function renderApp(
 ) {
   let connectivityListener;
   const services = {
-    ...createPhoneServices(backend, TILE_SOURCE),
+    ...createPhoneServices(backend, TILE_SOURCE, 'contact@example.org'),
     location: createFakeLocation(location),
     push: createFakePush(push),
     shareFile: jest.fn(async () => undefined),

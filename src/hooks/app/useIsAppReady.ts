@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { useSessionStore } from '@/stores/session';
 import { loadSettings } from '@/stores/settings';
 import { fonts } from '@/theme/theme';
 
@@ -18,7 +19,8 @@ const FONT_SOURCES = {
 export function useIsAppReady(): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const [areStoresLoaded, setAreStoresLoaded] = useState(false);
-  const isReady = areStoresLoaded && (areFontsLoaded || fontError !== null);
+  const isRestoringSession = useSessionStore((state) => state.isRestoring);
+  const isReady = areStoresLoaded && !isRestoringSession && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     void loadSettings().then(() => setAreStoresLoaded(true));
