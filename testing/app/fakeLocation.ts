@@ -27,6 +27,16 @@ export function createFakeLocation({
   }
 
   return {
+    background: {
+      needsTravelRegion: false,
+      setListener: jest.fn(),
+      startGeofencing: jest.fn(async () => undefined),
+      stopGeofencing: jest.fn(async () => undefined),
+      startUpdates: jest.fn(async () => undefined),
+      stopUpdates: jest.fn(async () => undefined),
+      startWalkUpdates: jest.fn(async () => undefined),
+      stopWalkUpdates: jest.fn(async () => undefined),
+    },
     setAccess,
     moveTo(nextCoordinates) {
       state.coordinates = nextCoordinates;
@@ -37,6 +47,7 @@ export function createFakeLocation({
       setAccess({ permission: promptAnswer === 'denied' ? 'denied' : 'whileUsing' }),
     ),
     requestBackgroundPermission: jest.fn(async () => setAccess({ permission: promptAnswer })),
+    requestServices: async () => setAccess({ areServicesEnabled: true }),
     getCurrentPosition: async () => getPosition(),
     async watchPosition(listener) {
       listeners.add(listener);

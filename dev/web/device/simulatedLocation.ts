@@ -1,6 +1,7 @@
 import type { Position } from '@domain/geo/position';
 
 import {
+  type BackgroundLocation,
   canReadPosition,
   type LocationAccess,
   type LocationGateway,
@@ -37,7 +38,48 @@ function getCurrentPosition(): Promise<Position> {
     : Promise.reject(new Error(`The position is unavailable with access ${JSON.stringify(readAccess())}`));
 }
 
+function subscribeToMovement(listener: (position: Position) => void): () => void {
+  return deviceStore.subscribe(({ position, accuracyMeters }, previous) => {
+    const hasChanged =
+      position.lat !== previous.position.lat ||
+      position.lon !== previous.position.lon ||
+      accuracyMeters !== previous.accuracyMeters;
+    if (hasChanged && canReadPosition(readAccess())) {
+      listener(readPosition());
+    }
+  });
+}
+
+/** Reports each movement while updates run, on any screen. It raises no geofence event. */
+function createSimulatedBackground(): BackgroundLocation {
+  const runningTasks = { updates: false, walk: false };
+
+  function setRunning(task: keyof typeof runningTasks, isRunning: boolean): Promise<void> {
+    runningTasks[task] = isRunning;
+    return Promise.resolve();
+  }
+
+  return {
+    needsTravelRegion: false,
+    setListener(listener) {
+      subscribeToMovement((position) => {
+        if (runningTasks.updates || runningTasks.walk) {
+          listener.onPosition(position).catch(console.warn);
+        }
+      });
+    },
+    startGeofencing: () => Promise.resolve(),
+    stopGeofencing: () => Promise.resolve(),
+    startUpdates: () => setRunning('updates', true),
+    stopUpdates: () => setRunning('updates', false),
+    startWalkUpdates: () => setRunning('walk', true),
+    stopWalkUpdates: () => setRunning('walk', false),
+  };
+}
+
 export const simulatedLocation: LocationGateway = {
+  background: createSimulatedBackground(),
+
   getAccess: () => Promise.resolve(readAccess()),
 
   requestForegroundPermission() {
@@ -58,18 +100,15 @@ export const simulatedLocation: LocationGateway = {
     return Promise.resolve();
   },
 
+  requestServices() {
+    deviceStore.setState({ areLocationServicesEnabled: true });
+    return Promise.resolve();
+  },
+
   getCurrentPosition,
 
   async watchPosition(listener) {
     listener(await getCurrentPosition());
-    return deviceStore.subscribe(({ position, accuracyMeters }, previous) => {
-      const hasChanged =
-        position.lat !== previous.position.lat ||
-        position.lon !== previous.position.lon ||
-        accuracyMeters !== previous.accuracyMeters;
-      if (hasChanged && canReadPosition(readAccess())) {
-        listener(readPosition());
-      }
-    });
+    return subscribeToMovement(listener);
   },
 };

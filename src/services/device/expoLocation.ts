@@ -1,23 +1,14 @@
+import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
-
-import type { Position } from '@domain/geo/position';
+import { Platform } from 'react-native';
 
 import { withTimeout } from '../withTimeout';
+import { expoBackgroundLocation } from './expoBackgroundLocation';
 import type { LocationAccess, LocationGateway } from './locationGateway';
+import { toPosition } from './toPosition';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const WATCH_DISTANCE_INTERVAL_METERS = 5;
-
-function toPosition({ coords, timestamp }: Location.LocationObject): Position {
-  return {
-    lat: coords.latitude,
-    lon: coords.longitude,
-    accuracyMeters: coords.accuracy ?? Infinity,
-    // iOS reports an unknown speed as -1.
-    speedMetersPerSecond: coords.speed !== null && coords.speed >= 0 ? coords.speed : null,
-    measuredAt: timestamp,
-  };
-}
 
 async function getAccess(): Promise<LocationAccess> {
   const [foreground, background, areServicesEnabled] = await Promise.all([
@@ -38,6 +29,7 @@ async function getAccess(): Promise<LocationAccess> {
 }
 
 export const expoLocation: LocationGateway = {
+  background: expoBackgroundLocation,
   getAccess,
 
   async requestForegroundPermission() {
@@ -46,6 +38,15 @@ export const expoLocation: LocationGateway = {
 
   async requestBackgroundPermission() {
     await Location.requestBackgroundPermissionsAsync();
+  },
+
+  async requestServices() {
+    if (Platform.OS === 'android') {
+      // The dialog rejects when the user declines, which `getAccess` then reports.
+      await Location.enableNetworkProviderAsync().catch(() => undefined);
+    } else {
+      await openSettings();
+    }
   },
 
   async getCurrentPosition() {
