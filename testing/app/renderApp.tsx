@@ -3,6 +3,8 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 
 import { ServicesProvider } from '@/components/app/ServicesProvider';
 import { createPhoneServices } from '@/createPhoneServices';
+import { ZoneMonitorContext } from '@/hooks/alerts/useZoneMonitor';
+import { createZoneMonitor } from '@/services/zoneAlerts/zoneMonitor';
 import { useSessionStore } from '@/stores/session';
 import { updateSettings } from '@/stores/settings';
 
@@ -70,9 +72,14 @@ export async function renderApp(
   if (!isNewInstall) {
     updateSettings({ hasCompletedOnboarding: true });
   }
+  const zoneMonitor = createZoneMonitor(services);
   renderRouter('./src/app', {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+    wrapper: ({ children }) => (
+      <ServicesProvider services={services}>
+        <ZoneMonitorContext value={zoneMonitor}>{children}</ZoneMonitorContext>
+      </ServicesProvider>
+    ),
   });
   await advanceTime();
   await advanceTime();
