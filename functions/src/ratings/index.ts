@@ -1,1 +1,3 @@
-export {};
+export { deleteRating } from './deleteRating';
+export { listReviews } from './listReviews';
+export { submitRating } from './submitRating';

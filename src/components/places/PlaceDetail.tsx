@@ -1,14 +1,22 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isVenue, type Place } from '@domain/places/place';
 import type { RedZone } from '@domain/zones/redZone';
 
+import { RateButton } from '@/components/ratings/RateButton';
+import { ReviewSection } from '@/components/ratings/ReviewSection';
+import { PendingReportNotice } from '@/components/reports/PendingReportNotice';
+import { PolicyInvitation } from '@/components/reports/PolicyInvitation';
+import { ReportSheet } from '@/components/reports/ReportSheet';
 import { Button } from '@/components/ui/Button';
 import { CoverScreen } from '@/components/ui/CoverScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
 import { shareText } from '@/hooks/app/shareText';
 import { getShareableMapUrl, openDirections } from '@/hooks/map/directions';
+import type { ReportSubject } from '@/hooks/reports/useReportForm';
 import { translate } from '@/locales/translate';
 
 import { AccessRules } from './AccessRules';
@@ -27,7 +35,13 @@ function sharePlace(place: Place): void {
   shareText([place.name, place.address, getShareableMapUrl(place)].filter(Boolean).join('\n'));
 }
 
+function getReportSubject(place: Place): ReportSubject {
+  const { id, name, policy } = place;
+  return { type: 'place', id, name, venue: isVenue(place) ? { policy } : undefined };
+}
+
 export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNode {
+  const [reportSubject, setReportSubject] = useState<ReportSubject | null>(null);
   const isAllowed = enclosingZone === undefined;
   return (
     <CoverScreen
@@ -42,11 +56,22 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
         />
       }
       footer={
-        <Button
-          label={translate('common.navigate')}
-          icon="navigate-outline"
-          onPress={() => openDirections(place)}
-        />
+        <Row gap="md">
+          {isVenue(place) && (
+            <RateButton
+              place={place}
+              label={translate('ratings.rate')}
+              icon="star-outline"
+              variant="secondary"
+            />
+          )}
+          <Button
+            label={translate('common.navigate')}
+            icon="navigate-outline"
+            style={styles.mainAction}
+            onPress={() => openDirections(place)}
+          />
+        </Row>
       }
     >
       <PlaceHeading place={place} />
@@ -59,7 +84,24 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
         />
       )}
       {isAllowed && (isVenue(place) ? <PolicyBlock policy={place.policy} /> : <AccessRules place={place} />)}
+      {isAllowed && isVenue(place) && place.policy === null && (
+        <PolicyInvitation subject={getReportSubject(place)} />
+      )}
       <PlaceFacts place={place} />
+      {isVenue(place) && <ReviewSection place={place} onReport={setReportSubject} />}
+      <Button
+        label={translate('reports.title')}
+        icon="flag-outline"
+        variant="secondary"
+        isSmall
+        onPress={() => setReportSubject(getReportSubject(place))}
+      />
+      <PendingReportNotice subjectId={place.id} />
+      {reportSubject && <ReportSheet subject={reportSubject} onClose={() => setReportSubject(null)} />}
     </CoverScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  mainAction: { flex: 1 },
+});

@@ -27,6 +27,7 @@ export const reports = {
   messagePlaceholder: 'What did you notice?',
   messageRequired: 'Tell us in a few words what is wrong.',
   offlineHint: 'Offline: this will be sent when you are back online.',
+  pending: 'Your report',
   submit: 'Send',
   thanks: 'Thank you! Our team will check.',
   actionLabel: 'Report on “%{name}”',

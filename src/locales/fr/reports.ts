@@ -27,6 +27,7 @@ export const reports = {
   messagePlaceholder: 'Qu’avez-vous constaté ?',
   messageRequired: 'Dites-nous en quelques mots ce qui ne va pas.',
   offlineHint: 'Hors ligne : l’envoi partira au retour du réseau.',
+  pending: 'Votre signalement',
   submit: 'Envoyer',
   thanks: 'Merci ! Notre équipe va vérifier.',
   actionLabel: 'Signalement « %{name} »',

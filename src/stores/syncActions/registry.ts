@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
 import type { SyncActionDefinition } from './definition';
+import { deleteRatingAction, saveRatingAction } from './ratingActions';
 import { sendReportAction } from './reportActions';
 
 /** The keys are stored on devices: renaming one makes its pending items unreadable. */
 const DEFINITIONS = {
+  saveRating: saveRatingAction,
+  deleteRating: deleteRatingAction,
   sendReport: sendReportAction,
 };
 

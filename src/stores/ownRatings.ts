@@ -1,0 +1,43 @@
+import { queryOptions, skipToken, type UseQueryOptions } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { type Rating, ratingSchema } from '@domain/ratings/rating';
+
+import type { Backend } from '@/services/backend/backend';
+import { fetchOwnRatings } from '@/services/backend/ratings';
+import { defineStoredValue } from '@/services/storage/storedValue';
+
+import { getUserQueryKey } from './session';
+
+/** Offline, this copy tells an edit from a first rating. */
+const storedRatings = defineStoredValue('ownRatings', 1, z.array(ratingSchema));
+
+async function readStoredRatings(userId: string | undefined): Promise<Rating[]> {
+  return ((await storedRatings.read()) ?? []).filter((rating) => rating.userId === userId);
+}
+
+async function fetchAndStoreRatings(
+  backend: Backend,
+  userId: string,
+  signal: AbortSignal,
+): Promise<Rating[]> {
+  const ratings = await fetchOwnRatings(backend, userId);
+  if (!signal.aborted) {
+    await storedRatings.write(ratings).catch(console.warn);
+  }
+  return ratings;
+}
+
+export function getStoredRatingsQuery(userId: string | undefined): UseQueryOptions<Rating[]> {
+  return queryOptions<Rating[]>({
+    queryKey: getUserQueryKey(userId, 'ratings', 'stored'),
+    queryFn: () => readStoredRatings(userId),
+  });
+}
+
+export function getOwnRatingsQuery(backend: Backend, userId: string | undefined): UseQueryOptions<Rating[]> {
+  return queryOptions<Rating[]>({
+    queryKey: getUserQueryKey(userId, 'ratings', 'server'),
+    queryFn: userId === undefined ? skipToken : ({ signal }) => fetchAndStoreRatings(backend, userId, signal),
+  });
+}
