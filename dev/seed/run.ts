@@ -2,8 +2,9 @@ import { PORTS } from '../config';
 import { createSeedContext, type SeedStep } from './context';
 import { seedAccounts } from './seedAccounts';
 import { seedPhotos, seedPlaces, seedRedZones } from './seedCity';
+import { seedReviews } from './seedReviews';
 
-const SEED_STEPS: SeedStep[] = [seedPhotos, seedRedZones, seedPlaces, seedAccounts];
+const SEED_STEPS: SeedStep[] = [seedPhotos, seedRedZones, seedPlaces, seedReviews, seedAccounts];
 
 /** The Admin SDK would retry a refused connection for a minute before reporting it. */
 async function assertEmulatorRunning(): Promise<void> {
