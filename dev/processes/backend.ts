@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { searchAddressContract } from '../../domain/search/searchAddressContract';
-import { getFunctionsUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../config';
+import { CONTACT_EMAIL, getFunctionsUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../config';
 import { type Command, createScriptCommand, ROOT_DIRECTORY, runCommand, startServer } from './childProcesses';
 import { assertExecutableRuns, assertPortsAreFree } from './prerequisites';
 
@@ -39,7 +39,12 @@ function createBuildCommand(esbuildArgs: string[]): Command {
 async function writeFunctionParameters(publicHost: string): Promise<void> {
   await writeFile(
     path.join(ROOT_DIRECTORY, 'functions/.env.local'),
-    `MAIL_FROM="Cabot <bonjour@cabot.example>"\nPUBLIC_FUNCTIONS_URL=${getFunctionsUrl(publicHost)}\n`,
+    [
+      `MAIL_FROM="Cabot <${CONTACT_EMAIL}>"`,
+      `CONTACT_EMAIL=${CONTACT_EMAIL}`,
+      `PUBLIC_FUNCTIONS_URL=${getFunctionsUrl(publicHost)}`,
+      `APP_LINK_BASE=http://localhost:${PORTS.preview}/`,
+    ].join('\n'),
   );
   await writeFile(
     path.join(ROOT_DIRECTORY, 'functions/.secret.local'),

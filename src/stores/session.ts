@@ -25,6 +25,8 @@ interface SessionState {
   /** True when Firebase has authenticated a user who has no profile yet. */
   isProfileMissing: boolean;
   isEmailUnverified: boolean;
+  /** The profile's `alertsEnabled`, or null until the profile has been fetched. */
+  profileAlertsEnabled: boolean | null;
 }
 
 /** Firebase reports its own stored user only after a request, which can hang for a minute. */
@@ -36,6 +38,7 @@ export const useSessionStore = create<SessionState>(() => ({
   isRestoring: false,
   isProfileMissing: false,
   isEmailUnverified: false,
+  profileAlertsEnabled: null,
 }));
 
 export function useUser(): SessionUser | null {

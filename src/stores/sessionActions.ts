@@ -1,4 +1,8 @@
-import { redeemMagicLinkContract, resumeAccountDeletionContract } from '@domain/accounts/accountContracts';
+import {
+  deleteAccountContract,
+  redeemMagicLinkContract,
+  resumeAccountDeletionContract,
+} from '@domain/accounts/accountContracts';
 import type { Credentials } from '@domain/accounts/credentials';
 
 import { currentLocale, translate } from '@/locales/translate';
@@ -14,9 +18,10 @@ import {
 import type { Backend } from '@/services/backend/backend';
 import { getErrorCode } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
-import { createProfile, fetchProfile } from '@/services/backend/userProfiles';
+import { createProfile, fetchProfile, updateProfile } from '@/services/backend/userProfiles';
 
 import { setSessionUser, useSessionStore } from './session';
+import { discardUserItems } from './syncQueue';
 import { showErrorToast, showToast } from './toast';
 
 /** The rules deny a user's own profile only after a deletion or a revocation. */
@@ -27,6 +32,8 @@ const REVOKED_SESSION_CODES = [
   'invalid-refresh-token',
   'user-disabled',
 ];
+
+const DELETION_TIMEOUT_MS = 120_000;
 
 /** Clears the store first, because Firebase queues the sign-out behind its initialization request. */
 export function signOut(backend: Backend): void {
@@ -41,14 +48,21 @@ async function loadSession(backend: Backend): Promise<void> {
     return;
   }
   setSessionUser(profile && { ...identity, displayName: profile.displayName });
-  useSessionStore.setState({ isProfileMissing: profile === null, isEmailUnverified: !isEmailVerified });
+  useSessionStore.setState({
+    isProfileMissing: profile === null,
+    isEmailUnverified: !isEmailVerified,
+    profileAlertsEnabled: profile?.alertsEnabled ?? null,
+  });
 }
 
 /** A deletion that failed midway also revokes the session, and only its user can complete it. */
-async function endRevokedSession(backend: Backend): Promise<void> {
+async function endRevokedSession(backend: Backend, userId: string): Promise<void> {
   const deletion = await callFunction(backend, resumeAccountDeletionContract, {}).catch(() => null);
   signOut(backend);
   showErrorToast(translate(deletion?.isDeleted ? 'signIn.session.deleted' : 'signIn.session.expired'));
+  if (deletion?.isDeleted) {
+    await discardUserItems(userId);
+  }
 }
 
 /** Loads the authenticated user's claims and profile into the store, or signs out if the session is revoked. */
@@ -60,8 +74,8 @@ export async function refreshSession(backend: Backend): Promise<void> {
     if (!REVOKED_SESSION_CODES.includes(getErrorCode(error) ?? '')) {
       throw error;
     }
-    if (getAuthenticatedUserId(backend) === userId) {
-      await endRevokedSession(backend);
+    if (userId !== undefined && getAuthenticatedUserId(backend) === userId) {
+      await endRevokedSession(backend, userId);
     }
   }
 }
@@ -102,4 +116,18 @@ export async function signUp(backend: Backend, credentials: Credentials, display
   await registerCredentials(backend, credentials);
   setSessionUser(null);
   await completeProfile(backend, displayName);
+}
+
+export async function renameUser(backend: Backend, userId: string, displayName: string): Promise<void> {
+  await updateProfile(backend, userId, { displayName });
+  const { user } = useSessionStore.getState();
+  if (user?.id === userId) {
+    setSessionUser({ ...user, displayName });
+  }
+}
+
+export async function deleteAccount(backend: Backend, userId: string): Promise<void> {
+  await callFunction(backend, deleteAccountContract, {}, DELETION_TIMEOUT_MS);
+  signOut(backend);
+  await discardUserItems(userId);
 }

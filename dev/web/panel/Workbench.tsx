@@ -6,6 +6,7 @@ import { Choice } from './Choice';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PositionSection } from './PositionSection';
+import { TestLoginsSection } from './TestLoginsSection';
 
 const SCREEN_SIZES = {
   small: { width: 320, height: 568, borderRadius: 12 },
@@ -21,6 +22,10 @@ export function Workbench(): ReactNode {
   const [sizeName, setSizeName] = useState<keyof typeof SCREEN_SIZES>('regular');
   const { width, height, borderRadius } = SCREEN_SIZES[sizeName];
   const scale = Math.min(1, (useWindowDimensions().height - FRAME_MARGIN) / height);
+
+  function restartApp(): void {
+    frameRef.current?.contentWindow?.location.reload();
+  }
 
   return (
     <div className="workbench" lang="en">
@@ -42,9 +47,10 @@ export function Workbench(): ReactNode {
           <PositionSection />
           <PermissionsSection />
           <AppSection
-            onRestart={() => frameRef.current?.contentWindow?.location.reload()}
+            onRestart={restartApp}
             onOpenPath={(path) => frameRef.current?.contentWindow?.location.assign(path)}
           />
+          <TestLoginsSection onRestart={restartApp} />
           <NotificationsSection />
         </div>
       </aside>

@@ -1,7 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { AboutGroup } from '@/components/account/AboutGroup';
+import { DeleteAccountRow } from '@/components/account/DeleteAccountRow';
+import { ExportDataRow } from '@/components/account/ExportDataRow';
 import { GuestCard } from '@/components/account/GuestCard';
+import { LanguageRow } from '@/components/account/LanguageRow';
+import { PendingItemsNotice } from '@/components/account/PendingItemsNotice';
 import { ProfileHeader } from '@/components/account/ProfileHeader';
+import { SignOutRow } from '@/components/account/SignOutRow';
+import { VerificationNotice } from '@/components/account/VerificationNotice';
+import { AlertSettingsRow } from '@/components/alerts/AlertSettingsRow';
+import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { translate } from '@/locales/translate';
 import { useUser } from '@/stores/session';
@@ -11,6 +20,20 @@ export default function AccountScreen(): ReactNode {
   return (
     <Screen title={translate('common.account')}>
       {user === null ? <GuestCard /> : <ProfileHeader user={user} />}
+      {user !== null && <VerificationNotice />}
+      <PendingItemsNotice />
+      <ListGroup>
+        <AlertSettingsRow />
+        <LanguageRow />
+      </ListGroup>
+      <AboutGroup />
+      {user !== null && (
+        <ListGroup>
+          <ExportDataRow />
+          <SignOutRow />
+          <DeleteAccountRow userId={user.id} />
+        </ListGroup>
+      )}
     </Screen>
   );
 }

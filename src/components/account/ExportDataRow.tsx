@@ -1,0 +1,35 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { exportAccountDataContract } from '@domain/accounts/accountContracts';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { useServices } from '@/hooks/app/useServices';
+import { translate } from '@/locales/translate';
+import { callFunction } from '@/services/backend/callFunction';
+import { toastError } from '@/stores/toast';
+
+export function ExportDataRow(): ReactNode {
+  const { backend, shareFile } = useServices();
+  const { mutate: exportData, isPending } = useMutation({
+    async mutationFn() {
+      const accountData = await callFunction(backend, exportAccountDataContract, {});
+      await shareFile({
+        fileName: translate('account.export.fileName'),
+        mimeType: 'application/json',
+        content: JSON.stringify(accountData, null, 2),
+      });
+    },
+    onError: toastError,
+  });
+
+  return (
+    <ListRow
+      icon="download-outline"
+      title={translate('account.export.title')}
+      trailing={isPending ? <ActivityIndicator aria-label={translate('common.loading')} size={18} /> : null}
+      onPress={isPending ? undefined : () => exportData()}
+    />
+  );
+}

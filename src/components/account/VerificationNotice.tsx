@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/ui/Notice';
+import { useServices } from '@/hooks/app/useServices';
+import { translate } from '@/locales/translate';
+import { requestVerificationEmail } from '@/services/backend/authentication';
+import { useSessionStore } from '@/stores/session';
+import { showToast, toastError } from '@/stores/toast';
+
+export function VerificationNotice(): ReactNode {
+  const { backend } = useServices();
+  const isEmailUnverified = useSessionStore((state) => state.isEmailUnverified);
+  const { mutate: resend, isPending } = useMutation({
+    mutationFn: () => requestVerificationEmail(backend),
+    onSuccess: () => showToast(translate('signIn.link.resent')),
+    onError: toastError,
+  });
+
+  if (!isEmailUnverified) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="mail-unread-outline"
+      tone="blue"
+      title={translate('account.verification.title')}
+      message={translate('account.verification.message')}
+      actionLabel={translate(isPending ? 'account.verification.sending' : 'account.verification.resend')}
+      onPress={isPending ? undefined : () => resend()}
+    />
+  );
+}
