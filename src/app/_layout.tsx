@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { UiProviders } from '@/components/app/UiProviders';
+import { useProfileAlertsSync } from '@/hooks/account/useProfileAlertsSync';
 import { useIsAppReady } from '@/hooks/app/useIsAppReady';
 import { useSyncQueueRunner } from '@/hooks/sync/useSyncQueueRunner';
 import { colors } from '@/theme/theme';
@@ -16,6 +17,7 @@ const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: co
 
 export default function RootLayout(): ReactNode {
   useSyncQueueRunner();
+  useProfileAlertsSync();
   if (!useIsAppReady()) {
     return null;
   }
