@@ -2,7 +2,7 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '../../domain/import/impo
 import type { ImportCause, ImportProblem } from '../../domain/import/importProblem';
 
 const MESSAGES: Record<ImportCause, string> = {
-  fileTooLarge: `the file exceeds ${MAX_IMPORT_BYTES / 2 ** 20} MB, or is a workbook that expands too much; split it`,
+  fileTooLarge: `the file exceeds ${MAX_IMPORT_BYTES / 2 ** 20} MB, or has too many columns or cells; split it`,
   tooManyRows: `the file has more than ${MAX_IMPORT_ROW_COUNT} rows; split it`,
   emptyFile: 'the file has no data row',
   unreadableFile: 'the file is not valid CSV, TSV, .xlsx, GeoJSON or Overpass JSON',
@@ -24,7 +24,7 @@ const MESSAGES: Record<ImportCause, string> = {
   swappedCoordinates: 'latitude and longitude are swapped; use --swap-coordinates',
   outOfBounds: 'the position is outside the accepted area; use --bounds for another one',
   unknownProjection: 'the projection is unknown; convert the coordinates to WGS 84 or Swiss LV95',
-  invalidGeometry: 'the geometry is not a GeoJSON point, line or polygon, or has more than 50 holes',
+  invalidGeometry: 'the geometry is not a GeoJSON point, line or polygon, or is too complex',
   notPolygon: 'a red zone must be a polygon that encloses an area',
   selfCrossing: 'the outline crosses or touches itself',
   dogsForbidden: 'the source says that dogs are forbidden here',

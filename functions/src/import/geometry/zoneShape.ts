@@ -20,6 +20,11 @@ const TOLERANCE_GROWTH_FACTOR = 1.5;
 /** Simplification can make a narrow ring cross itself at one tolerance and not at the next. */
 const MAX_CANDIDATE_COUNT = 4;
 
+interface PlanePoint {
+  x: number;
+  y: number;
+}
+
 function isSamePoint(left: Coordinates, right: Coordinates | undefined): boolean {
   return left.lat === right?.lat && left.lon === right.lon;
 }
@@ -27,6 +32,15 @@ function isSamePoint(left: Coordinates, right: Coordinates | undefined): boolean
 /** Drops repeated points, including the last one of a closed ring. */
 function toOpenRing(points: Coordinates[]): Coordinates[] {
   return points.filter((point, index) => !isSamePoint(point, points[(index + 1) % points.length]));
+}
+
+function simplifyLine(points: PlanePoint[], toleranceMeters: number): PlanePoint[] {
+  try {
+    return simplify(points, toleranceMeters);
+  } catch {
+    // The algorithm is recursive, and overflows the stack on a line of many thousand sharp turns.
+    throw new ImportError('invalidGeometry', { field: 'geometry' });
+  }
 }
 
 /** Returns ever coarser forms of `ring` that fit in `MAX_RING_POINT_COUNT` points. */
@@ -39,7 +53,7 @@ function getSimplifiedRings(ring: Coordinates[]): Coordinates[][] {
   const candidates: Coordinates[][] = [];
   let toleranceMeters = INITIAL_TOLERANCE_METERS;
   while (candidates.length < MAX_CANDIDATE_COUNT) {
-    const simplified = simplify(points, toleranceMeters);
+    const simplified = simplifyLine(points, toleranceMeters);
     if (simplified.length <= MAX_RING_POINT_COUNT) {
       candidates.push(
         simplified.map(({ x, y }) =>

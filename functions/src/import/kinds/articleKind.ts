@@ -1,9 +1,13 @@
 import { type InfoArticleFields, infoArticleFieldsSchema } from '../../../../domain/articles/infoArticle';
 import { sanitizeArticleHtml } from '../../content/sanitizeArticleHtml';
 import { type MappedRow, readLine, readText, readValue } from '../columns/mappedRow';
+import { ImportError } from '../importError';
 import { parseArticleSection, readCategory } from '../values/categories';
 import { createEnumParser, parseNumber, parsePhone, parseUrl } from '../values/scalarValues';
 import { defineContentKind } from './contentKind';
+
+/** The sanitiser's time is quadratic in the depth of the markup. */
+const MAX_UNSANITIZED_LENGTH = 50_000;
 
 const parseLocale = createEnumParser<InfoArticleFields['locale']>({
   fr: 'fr-CH, fr-FR, français, french',
@@ -19,12 +23,20 @@ function toHtml(text: string): string {
   return lines.map((line) => line.trim() && `<p>${line.trim()}</p>`).join('');
 }
 
+function readBody(row: MappedRow): string {
+  const text = readText(row, 'body') ?? '';
+  if (text.length > MAX_UNSANITIZED_LENGTH) {
+    throw new ImportError('tooLong', { field: 'body', value: text });
+  }
+  return sanitizeArticleHtml(toHtml(text));
+}
+
 function readArticle(row: MappedRow): Partial<InfoArticleFields> {
   return {
     section: readCategory(row, parseArticleSection),
     title: readLine(row, 'title'),
     summary: readLine(row, 'summary'),
-    body: sanitizeArticleHtml(toHtml(readText(row, 'body') ?? '')),
+    body: readBody(row),
     phone: readValue(row, 'phone', parsePhone),
     order: readValue(row, 'order', parseNumber) ?? undefined,
     locale: readValue(row, 'locale', parseLocale) ?? undefined,

@@ -1,11 +1,13 @@
 import type { ImportKind } from '../../../../domain/import/importFields';
 import { countKnownColumns } from '../columns/columnMapping';
+import { ImportError } from '../importError';
 import { assertRowCount, type ReadOptions, type SourceRow, type SourceTable } from './sourceTable';
 
 /** The number of leading non-empty rows among which the header is searched. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 const MIN_KNOWN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 1000;
 
 /** A non-empty row of a CSV file or of a worksheet, with cleaned cells. */
 export interface GridRow {
@@ -21,7 +23,9 @@ function findMaxRow(rows: GridRow[], getScore: (row: GridRow) => number): GridRo
 
 /** Returns the number of known column names in the best header of `rows`, or 0 if none is convincing. */
 export function getHeaderScore(rows: GridRow[], kind: ImportKind): number {
-  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => countKnownColumns(cells, kind));
+  const scores = rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map(({ cells }) => countKnownColumns(cells.slice(0, MAX_COLUMN_COUNT), kind));
   return Math.max(0, ...scores.filter((score) => score >= MIN_KNOWN_COLUMN_COUNT));
 }
 
@@ -31,7 +35,7 @@ function findHeader(rows: GridRow[], { kind, headerRow }: ReadOptions): GridRow 
     return rows.find(({ number }) => number === headerRow);
   }
   if (getHeaderScore(rows, kind) > 0) {
-    return findMaxRow(rows, ({ cells }) => countKnownColumns(cells, kind));
+    return findMaxRow(rows, ({ cells }) => countKnownColumns(cells.slice(0, MAX_COLUMN_COUNT), kind));
   }
   const fullestRow = findMaxRow(rows, ({ cells }) => cells.filter(Boolean).length);
   return fullestRow?.cells.some((cell) => /^-?\d[\d\s.,'/:-]*$/.test(cell)) ? undefined : fullestRow;
@@ -71,6 +75,9 @@ function toSourceRow({ number, cells }: GridRow, columns: string[]): SourceRow {
 
 /** Skips the title rows above the header, and any repetition of the header below it. */
 export function toSourceTable(rows: GridRow[], options: ReadOptions): SourceTable {
+  if (rows.some(({ cells }) => cells.slice(MAX_COLUMN_COUNT).some(Boolean))) {
+    throw new ImportError('fileTooLarge');
+  }
   const header = findHeader(rows, options);
   const dataRows = rows.filter(
     ({ number, cells }) =>
@@ -79,6 +86,8 @@ export function toSourceTable(rows: GridRow[], options: ReadOptions): SourceTabl
   );
   assertRowCount(dataRows.length);
   const columnCount = Math.max(0, ...dataRows.map(({ cells }) => cells.length));
-  const columns = getColumnNames(header?.cells ?? Array<string>(columnCount).fill(''));
+  const columns = getColumnNames(
+    (header?.cells ?? Array<string>(columnCount).fill('')).slice(0, MAX_COLUMN_COUNT),
+  );
   return { columns, hasHeader: header !== undefined, rows: dataRows.map((row) => toSourceRow(row, columns)) };
 }

@@ -41,6 +41,7 @@ it.each([
   ['emptyFile', 'only a header', buildCsv('nom;lat;lon')],
   ['fileTooLarge', 'over 5 MB', Buffer.alloc(5 * 1024 * 1024 + 1, 'a')],
   ['fileTooLarge', 'a cell far away', buildWorkbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>')],
+  ['fileTooLarge', '1,003 columns', buildCsv(`nom;lat;lon${';a'.repeat(1000)}`, 'A;46.2;6.14')],
   ['tooManyRows', '20,001 lines', buildCsv('nom;lat;lon', 'A;46.2;6.14\n'.repeat(20_001))],
   ['tooManyRows', '20,001 objects', buildJson(Array(20_001).fill({ nom: 'A' }))],
   ['tooManyRows', '21,000 sheet rows', buildWorkbook(buildSheetXml(Array(21_000).fill([1])))],

@@ -8,6 +8,9 @@ import type { StoredRecord } from './storedRecords';
 /** About 110 m, which exceeds every match radius, so a match is in the same cell or an adjacent one. */
 const CELL_SIZE_DEGREES = 0.001;
 
+/** A key that more records share, such as a constant in an "id" column, identifies none of them. */
+const MAX_CANDIDATE_COUNT = 200;
+
 interface Identity extends RecordSummary {
   id: string;
   sourceId: string | null;
@@ -77,7 +80,9 @@ export function matchRecords(
     }
     const identity = { ...kind.validateFields(record.fields), id: record.id, sourceId: record.sourceId };
     const [match] = getLookupKeys(identity, [-1, 0, 1])
-      .flatMap((key) => identitiesByKey.get(key) ?? [])
+      .map((key) => identitiesByKey.get(key) ?? [])
+      .filter((candidates) => candidates.length <= MAX_CANDIDATE_COUNT)
+      .flat()
       .filter(({ id }) => !matchedIds.has(id))
       .map((candidate) => ({
         id: candidate.id,
