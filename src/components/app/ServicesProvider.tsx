@@ -15,6 +15,8 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
   useEffect(() => services.watchConnectivity((isOnline) => onlineManager.setOnline(isOnline)), [services]);
 
   useEffect(() => {
+    // iOS mounts the app in the background when a geofence launches it.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );
