@@ -1,1 +1,3 @@
-export {};
+export { cancelWalk } from './cancelWalk';
+export { proposeWalk } from './proposeWalk';
+export { respondWalk } from './respondWalk';

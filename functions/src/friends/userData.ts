@@ -1,0 +1,27 @@
+import { Filter } from 'firebase-admin/firestore';
+
+import { toPlainRecord } from '../../../domain/records/toPlainRecord';
+import { deleteQueryResults } from '../runtime/deleteQueryResults';
+import { firestore } from '../runtime/firebaseAdmin';
+import { getFriendshipsQuery } from './friendshipStore';
+
+export async function deleteUserData(userId: string): Promise<void> {
+  const isEitherUser = Filter.or(
+    Filter.where('blockerId', '==', userId),
+    Filter.where('blockedId', '==', userId),
+  );
+  await Promise.all([
+    deleteQueryResults(firestore.collection('qrNonces').where('userId', '==', userId)),
+    deleteQueryResults(getFriendshipsQuery(userId)),
+    deleteQueryResults(firestore.collection('blocks').where(isEitherUser)),
+  ]);
+}
+
+/** Omits the blocks against the user, which belong to their authors and are never disclosed. */
+export async function exportUserData(userId: string): Promise<Record<string, unknown>> {
+  const [friendships, blocks] = await Promise.all([
+    getFriendshipsQuery(userId).get(),
+    firestore.collection('blocks').where('blockerId', '==', userId).get(),
+  ]);
+  return { friendships: friendships.docs.map(toPlainRecord), blocks: blocks.docs.map(toPlainRecord) };
+}
