@@ -28,7 +28,7 @@ const CATEGORY_COVERS: Record<PlaceCategory, [number, number]> = {
 };
 
 /** Alternates between two covers by the length of the name, which is stable for a place. */
-export function getPlaceCover({ category, name }: Place): number {
+export function getPlaceCover({ category, name }: Pick<Place, 'category' | 'name'>): number {
   const [evenCover, oddCover] = CATEGORY_COVERS[category];
   return name.length % 2 === 0 ? evenCover : oddCover;
 }

@@ -1,0 +1,84 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getRelation } from '@domain/friends/network';
+
+import { PendingSyncTag } from '@/components/sync/PendingSyncTag';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Tag } from '@/components/ui/Tag';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useRespondRequest } from '@/hooks/friends/friendMutations';
+import { requestFriend } from '@/hooks/friends/requestFriend';
+import { useNetwork } from '@/hooks/friends/useNetwork';
+import { useQueuedRequests } from '@/hooks/friends/useQueuedRequests';
+import { formatCityDate } from '@/locales/formatDates';
+import { translate } from '@/locales/translate';
+import { colors, spacing } from '@/theme/theme';
+
+interface FriendRequestButtonProps {
+  ownerId: string;
+  ownerName: string;
+}
+
+/** The action, or the state, that applies between the signed-in user and a dog's owner. */
+export function FriendRequestButton({ ownerId, ownerName: name }: FriendRequestButtonProps): ReactNode {
+  const network = useNetwork();
+  const isOnline = useIsOnline();
+  const isQueued = useQueuedRequests().some(({ toUserId }) => toUserId === ownerId);
+  const respond = useRespondRequest(ownerId, name);
+  const isEnqueuingRef = useRef(false);
+  const relation = network.data && getRelation(network.data, ownerId);
+
+  async function sendRequest(): Promise<void> {
+    if (!isEnqueuingRef.current) {
+      isEnqueuingRef.current = true;
+      await requestFriend(ownerId, name);
+      isEnqueuingRef.current = false;
+    }
+  }
+
+  if (isQueued && !isOnline) {
+    return <PendingSyncTag />;
+  }
+  if (relation?.status === 'friends') {
+    return <Tag icon="people-outline" tone="green" label={translate('friends.request.friends')} />;
+  }
+  if (relation?.status === 'sent') {
+    return <Tag icon="time-outline" label={translate('friends.request.pending')} />;
+  }
+  if (relation?.status === 'received') {
+    return (
+      <Button
+        isSmall
+        icon="checkmark"
+        label={translate('friends.request.accept')}
+        accessibilityLabel={translate('friends.request.acceptLabel', { name })}
+        isLoading={respond.isPending}
+        onPress={() => respond.run('accept')}
+      />
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <Button
+        isSmall
+        icon="person-add-outline"
+        label={translate('friends.request.send')}
+        accessibilityLabel={translate('friends.request.sendLabel', { name })}
+        isLoading={isQueued || network.isLoading}
+        isDisabled={relation?.status === 'declined'}
+        onPress={() => void sendRequest()}
+      />
+      {relation?.status === 'declined' && (
+        <AppText variant="caption" color={colors.textSecondary} isCentered>
+          {translate('friends.request.declinedUntil', { date: formatCityDate(relation.endsAt, 'd MMM') })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+});

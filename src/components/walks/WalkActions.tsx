@@ -1,0 +1,68 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { openDirections } from '@/hooks/map/directions';
+import type { UserWalk } from '@/hooks/walks/useWalks';
+import { useCancelWalk, useRespondWalk } from '@/hooks/walks/walkMutations';
+import { translate } from '@/locales/translate';
+
+function CancelWalkButton({ walkId }: { walkId: string }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const cancel = useCancelWalk(walkId, () => setIsConfirming(false));
+  return (
+    <>
+      <Button
+        isSmall
+        label={translate('walks.cancel.action')}
+        variant="dangerTint"
+        isLoading={cancel.isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={translate('walks.cancel.title')}
+          message={translate('walks.cancel.message')}
+          confirmLabel={translate('walks.cancel.action')}
+          cancelLabel={translate('walks.cancel.keep')}
+          isLoading={cancel.isPending}
+          onConfirm={cancel.run}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The footer of a walk that is not cancelled. */
+export function WalkActions({ walk, isHost }: { walk: UserWalk; isHost: boolean }): ReactNode {
+  const respond = useRespondWalk(walk.id);
+  const hasAccepted = walk.status === 'accepted';
+  return (
+    <>
+      {hasAccepted ? (
+        <Button
+          label={translate('common.navigate')}
+          icon="navigate-outline"
+          onPress={() => openDirections(walk.place)}
+        />
+      ) : (
+        <Button
+          label={translate('walks.accept')}
+          isLoading={respond.pendingInput === 'accepted'}
+          onPress={() => respond.run('accepted')}
+        />
+      )}
+      {isHost && <CancelWalkButton walkId={walk.id} />}
+      {!isHost && walk.status !== 'declined' && (
+        <Button
+          isSmall
+          label={translate(hasAccepted ? 'walks.withdraw' : 'walks.decline')}
+          variant="secondary"
+          isLoading={respond.pendingInput === 'declined'}
+          onPress={() => respond.run('declined')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+import { toCityTime } from '@domain/time/cityTime';
+
+import { formatCityDate } from './formatDates';
+import { translate } from './translate';
+
+/** "18 h 30", or "18 h" on the hour. */
+function formatTime(instant: number): string {
+  return formatCityDate(instant, "H\u00a0'h'\u00a0mm").replace(/\u00a000$/, '');
+}
+
+/** "Samedi 16 janvier à 10 h", which stays true in a message that is read later. */
+export function formatAbsoluteStart(startsAt: number): string {
+  const day = formatCityDate(startsAt, 'EEEE d MMMM').replace(/^./, (letter) => letter.toUpperCase());
+  return translate('walks.start', { day, time: formatTime(startsAt) });
+}
+
+/** "Aujourd’hui à 18 h 30", "Demain à 9 h", or the absolute form for another day. */
+export function formatStart(startsAt: number, now: number): string {
+  const dayCount = differenceInCalendarDays(toCityTime(startsAt), toCityTime(now));
+  if (dayCount !== 0 && dayCount !== 1) {
+    return formatAbsoluteStart(startsAt);
+  }
+  const day = translate(dayCount === 0 ? 'walks.today' : 'walks.tomorrow');
+  return translate('walks.start', { day, time: formatTime(startsAt) });
+}
