@@ -1,3 +1,5 @@
+import * as friendData from '../friends/userData';
+import * as walkData from '../walks/userData';
 import * as profileData from './userData';
 
 /** What one feature holds about a user. */
@@ -9,4 +11,4 @@ interface UserDataModule {
 }
 
 /** Deletion runs in this order. The profile is last, so that the other modules can still read it. */
-export const USER_DATA_MODULES: UserDataModule[] = [profileData];
+export const USER_DATA_MODULES: UserDataModule[] = [friendData, walkData, profileData];

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
 import type { SyncActionDefinition } from './definition';
+import { requestFriendAction } from './friendActions';
 import { deleteRatingAction, saveRatingAction } from './ratingActions';
 import { sendReportAction } from './reportActions';
 
 /** The keys are stored on devices: renaming one makes its pending items unreadable. */
 const DEFINITIONS = {
+  requestFriend: requestFriendAction,
   saveRating: saveRatingAction,
   deleteRating: deleteRatingAction,
   sendReport: sendReportAction,
