@@ -5,6 +5,9 @@ import { contentMetadataSchema, instantSchema, phoneSchema, webUrlSchema } from 
 
 export const ARTICLE_SECTIONS = ['emergency', 'import', 'travel', 'laws'] as const;
 
+/** The article that the list of beaches links to. */
+export const BEACH_ARTICLE_ID = 'plages-et-baignade';
+
 export const infoArticleFieldsSchema = z.object({
   section: z.enum(ARTICLE_SECTIONS),
   title: z.string().trim().min(1).max(120),
@@ -21,5 +24,6 @@ export const infoArticleFieldsSchema = z.object({
 
 export const infoArticleSchema = infoArticleFieldsSchema.extend(contentMetadataSchema.shape);
 
+export type ArticleSection = (typeof ARTICLE_SECTIONS)[number];
 export type InfoArticleFields = z.infer<typeof infoArticleFieldsSchema>;
 export type InfoArticle = z.infer<typeof infoArticleSchema>;

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import searchIllustration from '@assets/illustrations/state-search.webp';
 import { cityConfig } from '@domain/cityConfig';
 import { type NearbyResult, sortByDistance } from '@domain/map/nearbyResults';
 
+import { BeachNotice } from '@/components/info/BeachNotice';
 import { PlaceRow } from '@/components/places/PlaceRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -52,6 +53,7 @@ export function NearbyList({ results }: { results: MapResults }): ReactNode {
   const { places, zones, status, refresh } = results;
   const position = useCityPosition();
   const searchedAddress = useMapStore((state) => state.searchedAddress);
+  const hasBeaches = useMapStore((state) => state.layers.includes('beaches'));
   const pullToRefreshProps = usePullToRefresh(refresh);
   const paddingBottom = useTabBarInset() + sizes.touchTarget + spacing.xxl;
 
@@ -73,13 +75,16 @@ export function NearbyList({ results }: { results: MapResults }): ReactNode {
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       ListEmptyComponent={<EmptyList {...results} />}
       ListHeaderComponent={
-        rows.length > 0 ? (
-          <SectionTitle
-            isLarge
-            title={searchedAddress?.label ?? defaultTitle}
-            detail={translate('map.list.count', { count: rows.length, total: formatInteger(rows.length) })}
-          />
-        ) : null
+        <View style={styles.header}>
+          {rows.length > 0 && (
+            <SectionTitle
+              isLarge
+              title={searchedAddress?.label ?? defaultTitle}
+              detail={translate('map.list.count', { count: rows.length, total: formatInteger(rows.length) })}
+            />
+          )}
+          {hasBeaches && <BeachNotice />}
+        </View>
       }
     />
   );
@@ -87,4 +92,5 @@ export function NearbyList({ results }: { results: MapResults }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+  header: { gap: spacing.sm },
 });

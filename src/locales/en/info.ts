@@ -1,1 +1,28 @@
-export const info = {};
+export const info = {
+  sections: {
+    emergency: { title: 'Emergency' },
+    laws: { title: 'Laws and regulations', subtitle: 'Leash, tax, banned breeds' },
+    travel: { title: 'Travel', subtitle: 'TPG, SBB, crossing into France' },
+    import: { title: 'Importing a dog', subtitle: 'Chip, vaccine, customs' },
+  },
+  search: {
+    placeholder: 'Search for a topic',
+    count: { one: '%{count} article', other: '%{count} articles' },
+    emptyTitle: 'No article found',
+    emptyMessage: 'Try another word, such as “leash”, “train” or “vaccine”.',
+    clear: 'See all sections',
+  },
+  callNumber: 'Call %{phone}',
+  callContact: 'Call: %{title}, %{phone}',
+  offlineTitle: 'Available offline',
+  offlineMessage: 'The numbers and the rules stay on your phone.',
+  updatedOn: 'Updated on %{date}',
+  medicalDisclaimer: 'This advice does not replace a vet’s opinion.',
+  legalDisclaimer: 'The official texts and the signs on site prevail.',
+  beachTitle: 'No dogs on public beaches',
+  beachMessage: 'The canton’s beaches are closed to dogs. Read the rules before a swim.',
+  emptySectionTitle: 'Nothing to read yet',
+  emptySectionMessage: 'This section has no article yet.',
+  missingTitle: 'Article not found',
+  missingMessage: 'This article was withdrawn, or its link is incomplete.',
+};

@@ -1,1 +1,28 @@
-export const info = {};
+export const info = {
+  sections: {
+    emergency: { title: 'Urgences' },
+    laws: { title: 'Lois et règlements', subtitle: 'Laisse, impôt, races interdites' },
+    travel: { title: 'Voyager', subtitle: 'TPG, CFF, passer en France' },
+    import: { title: 'Importer un chien', subtitle: 'Puce, vaccin, douane' },
+  },
+  search: {
+    placeholder: 'Chercher un sujet',
+    count: { one: '%{count} article', other: '%{count} articles' },
+    emptyTitle: 'Aucun article trouvé',
+    emptyMessage: 'Essayez un autre mot, comme « laisse », « train » ou « vaccin ».',
+    clear: 'Voir toutes les rubriques',
+  },
+  callNumber: 'Appeler le %{phone}',
+  callContact: 'Appeler : %{title}, %{phone}',
+  offlineTitle: 'Disponible sans réseau',
+  offlineMessage: 'Les numéros et les règles restent sur votre téléphone.',
+  updatedOn: 'Mis à jour le %{date}',
+  medicalDisclaimer: 'Ces conseils ne remplacent pas l’avis d’un vétérinaire.',
+  legalDisclaimer: 'Les textes officiels et la signalisation sur place font foi.',
+  beachTitle: 'Plages publiques interdites',
+  beachMessage: 'Celles du canton sont fermées aux chiens. Lisez les règles avant la baignade.',
+  emptySectionTitle: 'Rien à lire pour l’instant',
+  emptySectionMessage: 'Cette rubrique n’a pas encore d’article.',
+  missingTitle: 'Article introuvable',
+  missingMessage: 'Cet article a été retiré, ou son lien est incomplet.',
+};
