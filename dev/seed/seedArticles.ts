@@ -1,14 +1,8 @@
 import { articles } from '../../content/articles';
 import type { SeedContext } from './context';
-import { writeRecords } from './writeRecords';
+import { writeNewContent } from './writeNewContent';
 
 export async function seedArticles(context: SeedContext): Promise<string> {
-  const records = articles.map((article) => ({
-    ...article,
-    active: true,
-    updatedAt: context.now,
-    editVersion: 1,
-  }));
-  await writeRecords(context, 'infoArticles', records);
-  return `${records.length} articles`;
+  await writeNewContent(context, 'infoArticles', articles);
+  return `${articles.length} articles`;
 }

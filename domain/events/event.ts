@@ -22,5 +22,6 @@ export const eventFieldsSchema = z
 
 export const eventSchema = eventFieldsSchema.safeExtend(contentMetadataSchema.shape);
 
+export type EventType = (typeof EVENT_TYPES)[number];
 export type EventFields = z.infer<typeof eventFieldsSchema>;
 export type CityEvent = z.infer<typeof eventSchema>;

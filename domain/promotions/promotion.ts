@@ -30,5 +30,6 @@ export const promotionFieldsSchema = z
 
 export const promotionSchema = promotionFieldsSchema.safeExtend(contentMetadataSchema.shape);
 
+export type PromotionCategory = (typeof PROMOTION_CATEGORIES)[number];
 export type PromotionFields = z.infer<typeof promotionFieldsSchema>;
 export type Promotion = z.infer<typeof promotionSchema>;

@@ -1,1 +1,49 @@
-export const events = {};
+export const events = {
+  lists: { upcoming: 'Upcoming', saved: 'Saved' },
+  all: 'All',
+  filters: { social: 'Outings', seminar: 'Talks', attraction: 'New attractions' },
+  types: { social: 'Outing', seminar: 'Talk', attraction: 'New attraction' },
+  statuses: { current: 'Under way', past: 'Past', cancelled: 'Cancelled' },
+  dates: {
+    singleDay: 'On %{day}',
+    dayRange: 'From %{firstDay} to %{lastDay}',
+    hours: 'From %{start} to %{end}',
+    multiDayHours: 'Starts at %{start}, ends on the last day at %{end}',
+    allDay: 'All day',
+    midnight: 'midnight',
+  },
+  save: 'Save',
+  saved: 'Saved',
+  savedHint: 'Saved. Remove from your events',
+  saveLabel: 'Save “%{title}”',
+  unsaveLabel: 'Remove “%{title}”',
+  savedToast: 'Event saved.',
+  unsavedToast: 'Event removed from your list.',
+  addToCalendar: 'Add to calendar',
+  calendarFileName: 'cabot-event.ics',
+  calendarFailed: 'The event could not be shared. Try again.',
+  empty: {
+    upcoming: {
+      title: 'Nothing planned',
+      message: 'The next outings, talks and attractions will appear here.',
+      action: 'Refresh',
+    },
+    filter: {
+      title: 'Nothing of this kind',
+      message: 'This list has other types of event.',
+      action: 'Show all',
+    },
+    saved: {
+      title: 'No saved events',
+      message: 'Tap an event’s bookmark to find it here.',
+      action: 'Browse events',
+    },
+    guest: {
+      title: 'Keep your outings at hand',
+      message: 'With an account, your events follow you from one phone to another.',
+      action: 'Sign in',
+    },
+  },
+  missingTitle: 'Event not found',
+  missingMessage: 'This link matches no event.',
+};

@@ -1,1 +1,24 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  permissionTitle: 'Notifications are off',
+  permissionMessages: {
+    undetermined: 'Allow them to receive your reminders.',
+    denied: 'Allow them in the phone’s settings.',
+  },
+  remindersTitle: 'Reminders',
+  savedEvents: 'Saved events',
+  acceptedWalks: 'Accepted walks',
+  leadTime: { one: '%{count} hour before the start', other: '%{count} hours before the start' },
+  friendNotices: 'Requests and invitations',
+  friendNoticesHint: 'While Cabot is open',
+  localOnly:
+    'Reminders arrive even offline. A friend request, an invitation or a change of time is only found when you open Cabot.',
+  reminderOn: 'You will get a reminder %{hours} h before the start.',
+  reminderOff: 'Turn reminders on to get one %{hours} h before the start.',
+  eventReminder: 'Starts at %{time} · %{address}',
+  walkReminderTitle: 'Almost time for the walk',
+  walkReminder: 'Meet at %{time} · %{place}',
+  requestTitle: { one: 'New friend request', other: '%{count} new friend requests' },
+  requestBody: 'From %{names}.',
+  invitationTitle: { one: 'Invitation to a walk', other: '%{count} invitations to a walk' },
+};

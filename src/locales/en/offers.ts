@@ -1,1 +1,36 @@
-export const offers = {};
+export const offers = {
+  all: 'All',
+  categories: {
+    grooming: 'Grooming',
+    food: 'Food',
+    health: 'Health',
+    training: 'Training',
+    accessories: 'Accessories',
+    care: 'Dog sitting',
+  },
+  exclusive: 'Exclusive',
+  remainingDays: { one: 'Last day', other: 'Only %{count} days left' },
+  validUntilTime: '%{days}, until %{time}',
+  terms: 'Terms',
+  codeHint: 'Your code, to give when you pay',
+  copyCode: 'Copy the code',
+  codeCopied: 'Code copied.',
+  noCodeTitle: 'No code needed',
+  noCodeMessage: 'Just show this screen in the shop.',
+  emptyTitle: 'No offers right now',
+  emptyMessage: 'The next deals from local businesses will appear here.',
+  emptyCategoryMessage: 'Nothing in this category today.',
+  refresh: 'Refresh',
+  seeAll: 'See all offers',
+  seeCurrent: 'See current offers',
+  past: {
+    title: 'This offer has expired',
+    message: 'Offered by %{businessName}, it ended on %{date}.',
+  },
+  upcoming: {
+    title: 'Not quite yet',
+    message: 'Offered by %{businessName}, it starts on %{date}.',
+  },
+  missingTitle: 'Offer unavailable',
+  missingMessage: 'This offer was withdrawn, or its link is incomplete.',
+};

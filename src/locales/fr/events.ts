@@ -1,1 +1,49 @@
-export const events = {};
+export const events = {
+  lists: { upcoming: 'À venir', saved: 'Enregistrés' },
+  all: 'Tout',
+  filters: { social: 'Sorties', seminar: 'Conférences', attraction: 'Nouveautés' },
+  types: { social: 'Sortie', seminar: 'Conférence', attraction: 'Nouveauté' },
+  statuses: { current: 'En cours', past: 'Passé', cancelled: 'Annulé' },
+  dates: {
+    singleDay: 'Le %{day}',
+    dayRange: 'Du %{firstDay} au %{lastDay}',
+    hours: 'De %{start} à %{end}',
+    multiDayHours: 'Début à %{start}, fin le dernier jour à %{end}',
+    allDay: 'Toute la journée',
+    midnight: 'minuit',
+  },
+  save: 'Enregistrer',
+  saved: 'Enregistré',
+  savedHint: 'Enregistré. Retirer de vos événements',
+  saveLabel: 'Enregistrer « %{title} »',
+  unsaveLabel: 'Retirer « %{title} »',
+  savedToast: 'Événement enregistré.',
+  unsavedToast: 'Événement retiré de votre liste.',
+  addToCalendar: 'Ajouter au calendrier',
+  calendarFileName: 'evenement-cabot.ics',
+  calendarFailed: 'L’événement n’a pas pu être partagé. Réessayez.',
+  empty: {
+    upcoming: {
+      title: 'Rien à l’agenda',
+      message: 'Les prochaines sorties, conférences et nouveautés apparaîtront ici.',
+      action: 'Actualiser',
+    },
+    filter: {
+      title: 'Rien de ce genre',
+      message: 'Cette liste contient d’autres types d’événements.',
+      action: 'Tout afficher',
+    },
+    saved: {
+      title: 'Aucun événement enregistré',
+      message: 'Touchez le signet d’un événement pour le retrouver ici.',
+      action: 'Parcourir l’agenda',
+    },
+    guest: {
+      title: 'Gardez vos sorties sous la main',
+      message: 'Avec un compte, vos événements vous suivent d’un téléphone à l’autre.',
+      action: 'Me connecter',
+    },
+  },
+  missingTitle: 'Événement introuvable',
+  missingMessage: 'Ce lien ne correspond à aucun événement.',
+};

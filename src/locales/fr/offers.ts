@@ -1,1 +1,36 @@
-export const offers = {};
+export const offers = {
+  all: 'Toutes',
+  categories: {
+    grooming: 'Toilettage',
+    food: 'Alimentation',
+    health: 'Santé',
+    training: 'Éducation',
+    accessories: 'Accessoires',
+    care: 'Garde',
+  },
+  exclusive: 'Exclusif',
+  remainingDays: { one: 'Dernier jour', other: 'Plus que %{count} jours' },
+  validUntilTime: '%{days}, jusqu’à %{time}',
+  terms: 'Conditions',
+  codeHint: 'Votre code, à donner au moment de payer',
+  copyCode: 'Copier le code',
+  codeCopied: 'Code copié.',
+  noCodeTitle: 'Pas besoin de code',
+  noCodeMessage: 'Montrez simplement cet écran au commerçant.',
+  emptyTitle: 'Aucune offre pour le moment',
+  emptyMessage: 'Les prochains bons plans des commerces du coin apparaîtront ici.',
+  emptyCategoryMessage: 'Rien dans cette catégorie aujourd’hui.',
+  refresh: 'Actualiser',
+  seeAll: 'Voir toutes les offres',
+  seeCurrent: 'Voir les offres en cours',
+  past: {
+    title: 'Cette offre a expiré',
+    message: 'Proposée par %{businessName}, elle a pris fin le %{date}.',
+  },
+  upcoming: {
+    title: 'Encore un peu de patience',
+    message: 'Proposée par %{businessName}, cette offre commence le %{date}.',
+  },
+  missingTitle: 'Offre indisponible',
+  missingMessage: 'Cette offre a été retirée, ou son lien est incomplet.',
+};

@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import type { CityEvent } from '@domain/events/event';
+
+import { Button } from '@/components/ui/Button';
+import { useServices } from '@/hooks/app/useServices';
+import { translate } from '@/locales/translate';
+import { createCalendarFile } from '@/services/events/calendarFile';
+import { showErrorToast } from '@/stores/toast';
+
+export function AddToCalendarButton({ event }: { event: CityEvent }): ReactNode {
+  const { shareFile } = useServices();
+  const { mutate: shareCalendarFile, isPending } = useMutation({
+    mutationFn: () => shareFile(createCalendarFile(event, Date.now())),
+    onError: () => showErrorToast(translate('events.calendarFailed')),
+  });
+
+  return (
+    <Button
+      label={translate('events.addToCalendar')}
+      icon="calendar-clear-outline"
+      variant="secondary"
+      isLoading={isPending}
+      onPress={shareCalendarFile}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import type { CityEvent } from '@domain/events/event';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { setEventSaved } from '@/hooks/events/setEventSaved';
+import { translate } from '@/locales/translate';
+
+interface SaveEventButtonProps {
+  event: CityEvent;
+  isSaved: boolean;
+  variant: 'surface' | 'plain';
+}
+
+export function SaveEventButton({ event, isSaved, variant }: SaveEventButtonProps): ReactNode {
+  return (
+    <IconButton
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      label={translate(isSaved ? 'events.unsaveLabel' : 'events.saveLabel', { title: event.title })}
+      variant={variant}
+      onPress={() => setEventSaved(event, !isSaved)}
+    />
+  );
+}
