@@ -1,10 +1,22 @@
 import { PORTS } from '../config';
 import { createSeedContext, type SeedStep } from './context';
 import { seedAccounts } from './seedAccounts';
+import { seedArticles } from './seedArticles';
 import { seedPhotos, seedPlaces, seedRedZones } from './seedCity';
+import { seedEvents } from './seedEvents';
+import { seedPromotions } from './seedPromotions';
 import { seedReviews } from './seedReviews';
 
-const SEED_STEPS: SeedStep[] = [seedPhotos, seedRedZones, seedPlaces, seedReviews, seedAccounts];
+const SEED_STEPS: SeedStep[] = [
+  seedPhotos,
+  seedRedZones,
+  seedPlaces,
+  seedArticles,
+  seedPromotions,
+  seedEvents,
+  seedReviews,
+  seedAccounts,
+];
 
 /** The Admin SDK would retry a refused connection for a minute before reporting it. */
 async function assertEmulatorRunning(): Promise<void> {

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
+import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { UiProviders } from '@/components/app/UiProviders';
 import { useProfileAlertsSync } from '@/hooks/account/useProfileAlertsSync';
 import { useIsAppReady } from '@/hooks/app/useIsAppReady';
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactNode {
   return (
     <UiProviders>
       <StatusBar style="dark" />
+      <BackgroundTasks />
       <Stack screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="onboarding" options={{ animation: 'none', gestureEnabled: false }} />

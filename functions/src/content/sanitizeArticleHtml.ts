@@ -1,9 +1,11 @@
 import sanitizeHtml from 'sanitize-html';
 
+import { ARTICLE_LINK_SCHEMES, ARTICLE_TAGS } from '../../../domain/articles/articleMarkup';
+
 const OPTIONS: sanitizeHtml.IOptions = {
-  allowedTags: ['h2', 'h3', 'p', 'br', 'strong', 'em', 'ul', 'ol', 'li', 'a'],
+  allowedTags: ARTICLE_TAGS,
   allowedAttributes: { a: ['href'] },
-  allowedSchemes: ['https', 'http', 'tel', 'mailto'],
+  allowedSchemes: ARTICLE_LINK_SCHEMES,
   allowProtocolRelative: false,
   transformTags: { h1: 'h2', b: 'strong', i: 'em' },
 };

@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { loadNotificationPreferences } from '@/stores/notificationPreferences';
 import { useSessionStore } from '@/stores/session';
 import { loadSettings } from '@/stores/settings';
 import { fonts } from '@/theme/theme';
@@ -23,7 +24,7 @@ export function useIsAppReady(): boolean {
   const isReady = areStoresLoaded && !isRestoringSession && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void loadSettings().then(() => setAreStoresLoaded(true));
+    void Promise.all([loadSettings(), loadNotificationPreferences()]).then(() => setAreStoresLoaded(true));
   }, []);
 
   useEffect(() => {

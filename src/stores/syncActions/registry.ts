@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { SyncActionDefinition } from './definition';
+import { setEventSavedAction } from './eventActions';
 import { requestFriendAction } from './friendActions';
 import { deleteRatingAction, saveRatingAction } from './ratingActions';
 import { sendReportAction } from './reportActions';
@@ -11,6 +12,7 @@ const DEFINITIONS = {
   saveRating: saveRatingAction,
   deleteRating: deleteRatingAction,
   sendReport: sendReportAction,
+  setEventSaved: setEventSavedAction,
 };
 
 export type SyncActionType = keyof typeof DEFINITIONS;
