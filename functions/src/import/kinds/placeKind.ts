@@ -17,6 +17,10 @@ import { defineContentKind } from './contentKind';
 import { getOsmPlaceCategory } from './osmTags';
 
 const MATCH_RADIUS_METERS = 100;
+
+/** Two sources can put the pin of one large park far apart. */
+const PARK_MATCH_RADIUS_METERS = 300;
+
 const UNNAMED_OFFLEASH_NAME = 'Espace de liberté pour chiens';
 
 const parseSizeLimit = createEnumParser<DogSize | 'none'>({
@@ -109,6 +113,9 @@ export const placeKind = defineContentKind<PlaceFields>({
     label: name,
     detail: address,
     qualifier: isVenue({ category }) ? 'venue' : category,
-    area: { center: { lat, lon }, radiusMeters: MATCH_RADIUS_METERS },
+    area: {
+      center: { lat, lon },
+      radiusMeters: category === 'park' ? PARK_MATCH_RADIUS_METERS : MATCH_RADIUS_METERS,
+    },
   }),
 });

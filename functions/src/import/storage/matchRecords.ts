@@ -5,8 +5,8 @@ import type { ImportRecord } from '../importRecord';
 import type { ContentKind, RecordSummary } from '../kinds/contentKind';
 import type { StoredRecord } from './storedRecords';
 
-/** About 110 m, which exceeds every match radius, so a match is in the same cell or an adjacent one. */
-const CELL_SIZE_DEGREES = 0.001;
+/** About 330 m, which exceeds every match radius, so a match is in the same cell or an adjacent one. */
+const CELL_SIZE_DEGREES = 0.003;
 
 /** A key that more records share, such as a constant in an "id" column, identifies none of them. */
 const MAX_CANDIDATE_COUNT = 200;
