@@ -84,3 +84,7 @@ export function isVisibleForMatching({ matchable, isModerated }: Dog): boolean {
 export function getDogIds(ownerId: string): string[] {
   return Array.from({ length: MAX_DOG_COUNT }, (_item, index) => `${ownerId}_${index}`);
 }
+
+export function getDogOwnerId(dogId: string): string {
+  return dogId.slice(0, dogId.lastIndexOf('_'));
+}

@@ -6,3 +6,7 @@ export const photoPathSchema = z.string().regex(/^servePhoto\/[A-Za-z0-9]{20}$/)
 export function getPhotoPath(photoId: string): string {
   return `servePhoto/${photoId}`;
 }
+
+export function getPhotoId(photoPath: string): string {
+  return photoPath.slice(photoPath.indexOf('/') + 1);
+}

@@ -1,1 +1,1 @@
-export {};
+export { processDogWrite } from './processDogWrite';

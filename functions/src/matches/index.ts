@@ -1,1 +1,2 @@
-export {};
+export { computeMatches } from './computeMatches';
+export { indexOwnerPosition } from './indexOwnerPosition';

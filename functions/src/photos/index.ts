@@ -1,1 +1,2 @@
 export { servePhoto } from './servePhoto';
+export { uploadPhoto } from './uploadPhoto';

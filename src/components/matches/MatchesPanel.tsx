@@ -1,7 +1,54 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { isVisibleForMatching } from '@domain/dogs/dog';
+
+import { CreateDogPrompt } from '@/components/dogs/CreateDogPrompt';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { requireAccount } from '@/hooks/account/requireAccount';
+import { useMyDogs } from '@/hooks/dogs/useMyDogs';
+import { useSelectedDog } from '@/hooks/dogs/useSelectedDog';
+import { useUser } from '@/stores/session';
+
+import { HiddenDogState } from './HiddenDogState';
+import { MatchFilters } from './MatchFilters';
+import { MATCH_CARD_HEIGHT, MatchList } from './MatchList';
+import { MatchState } from './MatchState';
 
 export function MatchesPanel(): ReactNode {
-  return <Skeleton cardHeight={300} count={2} />;
+  const user = useUser();
+  const { data: dogs, error, refetch } = useMyDogs();
+  const dog = useSelectedDog();
+
+  function renderState(): ReactNode {
+    // A guest who signs in may already have dogs, so the editor does not open by itself afterwards.
+    if (user === null) {
+      return <CreateDogPrompt onPress={() => requireAccount(() => undefined)} />;
+    }
+    if (dogs !== undefined) {
+      return <CreateDogPrompt onPress={() => router.navigate('/dogs/new')} />;
+    }
+    return error === null ? (
+      <Skeleton cardHeight={MATCH_CARD_HEIGHT} count={2} />
+    ) : (
+      <ErrorState error={error} onRetry={refetch} />
+    );
+  }
+
+  if (dogs === undefined || dog === undefined) {
+    return <MatchState>{renderState()}</MatchState>;
+  }
+  return (
+    <>
+      <MatchFilters dogs={dogs} selectedDog={dog} />
+      {isVisibleForMatching(dog) ? (
+        <MatchList key={dog.id} dog={dog} />
+      ) : (
+        <MatchState>
+          <HiddenDogState dog={dog} />
+        </MatchState>
+      )}
+    </>
+  );
 }

@@ -1,1 +1,48 @@
-export const matches = {};
+export const matches = {
+  score: '%{score}%',
+  distance: 'about %{distance}',
+  nearby: 'Very close',
+  inCommon: 'In common',
+  cardLabel: '%{name}, %{details}, %{score}% compatible, %{distance}',
+  dogChoice: 'Matches for',
+  radiusTitle: 'Match radius',
+  radiusHint: 'A dog appears if it is within your radius, and you are within its own.',
+  offline: 'A connection is needed to refresh. Your requests will be sent when it returns.',
+  loadMoreError: 'The rest could not be loaded.',
+  noDog: {
+    title: 'Introduce your dog',
+    message: 'Character and energy help us find playmates near you.',
+    action: 'Create a profile',
+  },
+  hidden: {
+    title: '%{name} is hidden',
+    message:
+      'To see playmates, show this profile to dogs nearby. Your position is rounded to 500 m, and never shown.',
+    action: 'Turn on matches',
+  },
+  moderatedAction: 'See the profile',
+  noPosition: {
+    title: 'Where do you walk?',
+    message: 'Cabot looks for playmates around you. Your position is rounded to 500 m, and never shown.',
+    action: 'Allow location',
+    unavailable: 'Your position cannot be found. Check that the phone’s location is on.',
+  },
+  empty: {
+    title: 'Nobody in sight',
+    message: 'No playmate for %{name} within %{radius}.',
+    maxRadiusMessage: 'No playmate for %{name} yet. Come back soon.',
+    widen: 'Widen to %{radius}',
+    refresh: 'Refresh',
+  },
+  detail: {
+    owner: 'with %{name}',
+    compatibility: 'Match with %{name}',
+    points: '%{points} of %{maximum}',
+    parts: { traits: 'Character', energy: 'Energy', size: 'Size', age: 'Age' },
+    sharedTraits: { one: '%{count} shared trait', other: '%{count} shared traits' },
+    noSharedTrait: 'No shared trait',
+    report: 'Report this profile',
+    block: 'Block %{name}',
+    missing: 'This dog is no longer in your matches.',
+  },
+};

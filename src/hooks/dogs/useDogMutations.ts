@@ -1,0 +1,71 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+
+import { type Dog, type DogFields, isVisibleForMatching, MAX_DOG_COUNT } from '@domain/dogs/dog';
+
+import { translate } from '@/locales/translate';
+import { DogLimitError } from '@/services/dogs/dogLimitError';
+import { createDog, deleteDog, updateDog } from '@/services/dogs/dogRecords';
+import { getErrorMessage } from '@/services/errorMessage';
+import { saveApproxLocation } from '@/services/matches/approxLocation';
+import { selectDog } from '@/stores/dogSelection';
+import { showErrorToast } from '@/stores/toast';
+
+import { useServices } from '../app/useServices';
+import { getDogsQueryKey } from './useMyDogs';
+
+interface DogMutations {
+  creation: UseMutationResult<string, Error, DogFields>;
+  update: UseMutationResult<void, Error, { dogId: string; changes: Partial<DogFields> }>;
+  deletion: UseMutationResult<void, Error, string>;
+}
+
+/** Writes to the dogs of `ownerId`. A success shows in `useMyDogs` at once, and a failure in a toast. */
+export function useDogMutations(ownerId: string): DogMutations {
+  const { backend } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = getDogsQueryKey(ownerId);
+
+  function applyChange(change: (dogs: Dog[]) => Dog[]): void {
+    const previousDogs = queryClient.getQueryData<Dog[]>(queryKey) ?? [];
+    const dogs = change(previousDogs);
+    queryClient.setQueryData(queryKey, dogs);
+    void queryClient.invalidateQueries({ queryKey });
+    // The position is stored for matching only, so it goes with the last visible dog.
+    if (previousDogs.some(isVisibleForMatching) && !dogs.some(isVisibleForMatching)) {
+      saveApproxLocation(backend, ownerId, null).catch(console.warn);
+    }
+  }
+
+  function onError(error: Error): void {
+    showErrorToast(
+      error instanceof DogLimitError
+        ? translate('dogs.errors.limit', { maximum: MAX_DOG_COUNT })
+        : getErrorMessage(error),
+    );
+    // The write may have failed because another device changed the dogs.
+    void queryClient.invalidateQueries({ queryKey });
+  }
+
+  return {
+    creation: useMutation({
+      mutationFn: (fields) => createDog(backend, ownerId, fields),
+      onSuccess: (dogId, fields) => {
+        const dog = { ...fields, id: dogId, ownerId, isModerated: false };
+        applyChange((dogs) => [...dogs.filter(({ id }) => id !== dogId), dog]);
+        selectDog(dogId);
+      },
+      onError,
+    }),
+    update: useMutation({
+      mutationFn: ({ dogId, changes }) => updateDog(backend, dogId, changes),
+      onSuccess: (_result, { dogId, changes }) =>
+        applyChange((dogs) => dogs.map((dog) => (dog.id === dogId ? { ...dog, ...changes } : dog))),
+      onError,
+    }),
+    deletion: useMutation({
+      mutationFn: (dogId) => deleteDog(backend, dogId),
+      onSuccess: (_result, dogId) => applyChange((dogs) => dogs.filter(({ id }) => id !== dogId)),
+      onError,
+    }),
+  };
+}
