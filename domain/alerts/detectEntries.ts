@@ -6,7 +6,7 @@ import type { ZoneIndex } from '../zones/zoneIndex';
 import { findZonesWithin } from './zoneDistance';
 
 const ALERT_COOLDOWN_MS = 30 * 60 * 1000;
-const MAX_ACCURACY_METERS = 50;
+export const MAX_ACCURACY_METERS = 50;
 const MAX_POSITION_AGE_MS = 60_000;
 const CLOCK_OFFSET_TOLERANCE_MS = 10_000;
 

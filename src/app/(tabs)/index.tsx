@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlertsOffBanner } from '@/components/alerts/AlertsOffBanner';
+import { InsideZoneBanner } from '@/components/alerts/InsideZoneBanner';
 import { LayerChips } from '@/components/map/LayerChips';
 import { MapControls } from '@/components/map/MapControls';
 import { MapSearchBar } from '@/components/map/MapSearchBar';
@@ -39,12 +41,16 @@ export default function MapScreen(): ReactNode {
           <NearbyList results={results} />
         ) : (
           <View style={styles.notices}>
+            <InsideZoneBanner />
+            <AlertsOffBanner />
             <MapStatus {...results} />
           </View>
         )}
       </View>
       <MapControls />
-      {selectedZone && <ZoneSheet zone={selectedZone} onClose={() => selectZone(null)} />}
+      {selectedZone && (
+        <ZoneSheet key={selectedZone.id} zone={selectedZone} onClose={() => selectZone(null)} />
+      )}
     </View>
   );
 }

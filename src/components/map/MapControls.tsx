@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ShieldControls } from '@/components/alerts/ShieldControls';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -17,7 +18,7 @@ export function MapControls(): ReactNode {
 
   return (
     <Row style={[styles.controls, { bottom }]}>
-      <View style={styles.side} />
+      <View style={styles.side}>{isMapShown && <ShieldControls />}</View>
       <Button
         isSmall
         label={translate(isMapShown ? 'map.showList' : 'map.showMap')}
@@ -44,9 +45,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.screen,
     right: spacing.screen,
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  side: { width: sizes.touchTarget, pointerEvents: 'box-none' },
+  side: { width: sizes.touchTarget, gap: spacing.sm, pointerEvents: 'box-none' },
   toggle: { boxShadow: shadows.floating },
 });

@@ -1,24 +1,59 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { AlternativePlace } from '@domain/alerts/findAlternativePlace';
+
+import { CATEGORY_APPEARANCE } from '@/components/places/placeAppearance';
+import { ReportSheet } from '@/components/reports/ReportSheet';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Row';
+import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { SourceLink } from '@/components/ui/SourceLink';
 import { Tag } from '@/components/ui/Tag';
+import { requireAccount } from '@/hooks/account/requireAccount';
+import { useAlternativePlace } from '@/hooks/alerts/useAlternativePlace';
+import { openDirections } from '@/hooks/map/directions';
 import type { DatedZone } from '@/hooks/zones/useRedZones';
+import { formatDistance } from '@/locales/formatNumbers';
 import { translate } from '@/locales/translate';
 import { colors } from '@/theme/theme';
 
 import { formatZonePeriod } from './zoneTexts';
 
+function AlternativeRow({ place, distanceMeters }: AlternativePlace): ReactNode {
+  return (
+    <ListRow
+      {...CATEGORY_APPEARANCE[place.category]}
+      title={place.name}
+      subtitle={`${translate(`places.categories.${place.category}`)} · ${formatDistance(distanceMeters)}`}
+      onPress={() => router.push(`/places/${place.id}`)}
+    />
+  );
+}
+
 export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => void }): ReactNode {
+  const alternative = useAlternativePlace(zone);
+  const [isReporting, setIsReporting] = useState(false);
+
+  if (isReporting) {
+    return (
+      <ReportSheet
+        subject={{ type: 'zone', id: zone.id, name: zone.name }}
+        onClose={() => setIsReporting(false)}
+      />
+    );
+  }
   return (
     <Sheet accessibilityLabel={zone.name} isBackdropDimmed={false} onClose={onClose}>
       <Row gap="md">
         <IconTile icon="ban-outline" tone="red" size={56} />
-        <View style={styles.titles}>
+        <View style={styles.fill}>
           <AppText role="heading" variant="heading">
             {zone.name}
           </AppText>
@@ -28,10 +63,35 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
       {!zone.isInSeason && <Tag label={translate('zones.outOfSeason')} icon="calendar-clear-outline" />}
       <AppText>{zone.ruleText}</AppText>
       {zone.sourceUrl !== null && <SourceLink url={zone.sourceUrl} />}
+      {alternative && (
+        <>
+          <SectionTitle title={translate('zones.alternative')} />
+          <ListGroup>
+            <AlternativeRow {...alternative} />
+          </ListGroup>
+        </>
+      )}
+      <Row gap="md">
+        <Button
+          variant="secondary"
+          icon="flag-outline"
+          label={translate('zones.report')}
+          style={!alternative && styles.fill}
+          onPress={() => requireAccount(() => setIsReporting(true))}
+        />
+        {alternative && (
+          <Button
+            icon="navigate-outline"
+            label={translate('zones.navigate')}
+            style={styles.fill}
+            onPress={() => openDirections(alternative.place)}
+          />
+        )}
+      </Row>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 export const alerts = {
   title: 'Red-zone alerts',
   offTitle: 'Alerts are off',
+  switchTitle: 'Warn me',
   switchHint: 'On entering an area where dogs are forbidden',
   settingsLink: 'Alert settings',
   shield: 'Alerts: %{status}',
@@ -62,19 +63,20 @@ export const alerts = {
     },
   },
   walk: {
+    title: 'Walk mode',
     start: 'Start walk mode',
     hint: 'Walk mode monitors continuously for 2 hours, even with the screen off. It uses more battery.',
     started: 'Walk mode is on. Enjoy your walk!',
     failed: 'Walk mode did not start. Try again.',
     serviceBody: 'Cabot is watching the red zones around you.',
     endedTitle: 'Walk mode has ended',
-    endedBody: 'Still outside? Start it again from the shield on the map.',
+    endedBody: 'Still outside? Start it again from the map.',
   },
   pause: {
     title: 'Going out without your dog?',
     twoHours: 'Pause for 2 hours',
     untilTomorrow: 'Pause until tomorrow',
-    tomorrow: 'tomorrow',
+    midnight: 'midnight',
   },
   permissions: {
     title: 'Permissions',

@@ -1,6 +1,7 @@
 export const alerts = {
   title: 'Alertes zones rouges',
   offTitle: 'Alertes désactivées',
+  switchTitle: 'Me prévenir',
   switchHint: 'À l’entrée d’une zone interdite aux chiens',
   settingsLink: 'Réglages des alertes',
   shield: 'Alertes : %{status}',
@@ -64,19 +65,20 @@ export const alerts = {
     },
   },
   walk: {
+    title: 'Mode balade',
     start: 'Démarrer le mode balade',
     hint: 'Le mode balade surveille en continu pendant 2 heures, même écran éteint. Il utilise plus de batterie.',
     started: 'Mode balade activé. Bonne promenade !',
     failed: 'Le mode balade n’a pas démarré. Réessayez.',
     serviceBody: 'Cabot surveille les zones rouges autour de vous.',
     endedTitle: 'Mode balade terminé',
-    endedBody: 'Toujours dehors ? Relancez-le depuis le bouclier de la carte.',
+    endedBody: 'Toujours dehors ? Relancez-le depuis la carte.',
   },
   pause: {
     title: 'Une sortie sans votre chien ?',
     twoHours: 'Pause de 2 heures',
     untilTomorrow: 'Pause jusqu’à demain',
-    tomorrow: 'demain',
+    midnight: 'minuit',
   },
   permissions: {
     title: 'Autorisations',

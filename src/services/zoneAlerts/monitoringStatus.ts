@@ -30,6 +30,10 @@ export function isActiveStatus(status: MonitoringStatus): boolean {
   return status !== 'paused' && !isOffStatus(status);
 }
 
+export function canStartWalk(status: MonitoringStatus): boolean {
+  return status === 'always' || status === 'whileUsing';
+}
+
 /** When several conditions prevent alerts, returns the one to resolve first. */
 export function getMonitoringStatus(
   { settings, access, notificationPermission, areZonesMissing }: MonitoringConditions,

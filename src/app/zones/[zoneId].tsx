@@ -1,0 +1,29 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+
+import { MissingRecordScreen } from '@/components/app/MissingRecordScreen';
+import { useRedZones } from '@/hooks/zones/useRedZones';
+import { translate } from '@/locales/translate';
+import { showZone } from '@/stores/map';
+
+/** The target of an alert. It hands the zone to the map, then closes. */
+export default function ZoneScreen(): ReactNode {
+  const { zoneId } = useLocalSearchParams<{ zoneId: string }>();
+  const zones = useRedZones();
+  const zone = zones.records.find(({ id }) => id === zoneId);
+
+  useEffect(() => {
+    if (zone !== undefined) {
+      showZone(zone);
+      router.dismissTo('/');
+    }
+  }, [zone]);
+
+  return zone === undefined ? (
+    <MissingRecordScreen
+      content={zones}
+      title={translate('zones.missingTitle')}
+      message={translate('zones.missingMessage')}
+    />
+  ) : null;
+}
