@@ -20,6 +20,8 @@ export interface FakePushState {
   /** Oldest first. Like the system, the fake delivers nothing without the permission. */
   delivered: DeliveredNotification[];
   scheduled: ScheduledNotification[];
+  /** The url of the tapped notification that launched the app, until a handler receives it. */
+  launchUrl: string | null;
 }
 
 export interface FakePush extends PushGateway {
@@ -39,6 +41,7 @@ export function createFakePush(initialState: Partial<FakePushState> = {}): FakeP
     registerCallCount: 0,
     delivered: [],
     scheduled: [],
+    launchUrl: null,
     ...initialState,
   }));
   const tapHandlers = new Set<TapHandler>();
@@ -68,6 +71,11 @@ export function createFakePush(initialState: Partial<FakePushState> = {}): FakeP
     },
 
     onReceive(handler) {
+      const { launchUrl } = store.getState();
+      if (launchUrl !== null) {
+        store.setState({ launchUrl: null });
+        handler({ url: launchUrl });
+      }
       tapHandlers.add(handler);
       return () => tapHandlers.delete(handler);
     },
