@@ -3,6 +3,7 @@ import { createSeedContext, type SeedStep } from './context';
 import { seedAccounts } from './seedAccounts';
 import { seedArticles } from './seedArticles';
 import { seedPhotos, seedPlaces, seedRedZones } from './seedCity';
+import { seedDogs } from './seedDogs';
 import { seedEvents } from './seedEvents';
 import { seedPromotions } from './seedPromotions';
 import { seedReviews } from './seedReviews';
@@ -16,6 +17,7 @@ const SEED_STEPS: SeedStep[] = [
   seedEvents,
   seedReviews,
   seedAccounts,
+  seedDogs,
 ];
 
 /** The Admin SDK would retry a refused connection for a minute before reporting it. */

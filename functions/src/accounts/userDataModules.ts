@@ -1,3 +1,4 @@
+import * as dogData from '../dogs/userData';
 import * as savedEventData from '../events/userData';
 import * as friendData from '../friends/userData';
 import * as walkData from '../walks/userData';
@@ -12,4 +13,10 @@ interface UserDataModule {
 }
 
 /** Deletion runs in this order. The profile is last, so that the other modules can still read it. */
-export const USER_DATA_MODULES: UserDataModule[] = [friendData, walkData, savedEventData, profileData];
+export const USER_DATA_MODULES: UserDataModule[] = [
+  friendData,
+  walkData,
+  savedEventData,
+  dogData,
+  profileData,
+];
