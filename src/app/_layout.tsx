@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
+import { AlertEffects } from '@/components/alerts/AlertEffects';
 import { UiProviders } from '@/components/app/UiProviders';
 import { useProfileAlertsSync } from '@/hooks/account/useProfileAlertsSync';
 import { useIsAppReady } from '@/hooks/app/useIsAppReady';
@@ -30,7 +31,9 @@ export default function RootLayout(): ReactNode {
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="onboarding" options={{ animation: 'none', gestureEnabled: false }} />
         <Stack.Screen name="search" options={{ animation: 'fade' }} />
+        <Stack.Screen name="zones/[zoneId]" options={{ animation: 'none' }} />
       </Stack>
+      <AlertEffects />
     </UiProviders>
   );
 }
