@@ -42,3 +42,12 @@ test('sends no backend request while the map is idle for an hour', async ({ page
 
   expect(backendUrls).toEqual([]);
 });
+
+test('closes a sheet with a tap on its backdrop', async ({ page, device }) => {
+  await device.openApp();
+  await page.getByRole('button', { name: 'Filtres' }).click();
+
+  await page.getByRole('button', { name: 'Fermer' }).click({ position: { x: 100, y: 100 } });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

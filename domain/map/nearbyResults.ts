@@ -6,6 +6,13 @@ export type NearbyResult<Zone> =
   | { type: 'place'; record: Place; distanceMeters: number }
   | { type: 'zone'; record: Zone; distanceMeters: number };
 
+const MAX_ZONE_COUNT_AMONG_PLACES = 3;
+
+function compareDistances(left: { distanceMeters: number }, right: { distanceMeters: number }): number {
+  return left.distanceMeters - right.distanceMeters;
+}
+
+/** Among places only the nearest zones are listed, since hundreds of schools and playgrounds would bury them. */
 export function sortByDistance<Zone extends RedZone>(
   places: readonly Place[],
   zones: readonly Zone[],
@@ -20,5 +27,6 @@ export function sortByDistance<Zone extends RedZone>(
     const center = getBoundsCenter(getBounds(record.polygon));
     return { type: 'zone', record, distanceMeters: getDistanceMeters(origin, center) };
   });
-  return [...placeResults, ...zoneResults].sort((left, right) => left.distanceMeters - right.distanceMeters);
+  const zoneCount = places.length > 0 ? MAX_ZONE_COUNT_AMONG_PLACES : zones.length;
+  return [...placeResults, ...zoneResults.sort(compareDistances).slice(0, zoneCount)].sort(compareDistances);
 }

@@ -5,7 +5,7 @@ export const TILE_SIZE = 256;
 export const MIN_ZOOM = 9;
 export const NEIGHBOURHOOD_ZOOM = 15;
 export const STREET_ZOOM = 16;
-export const MAX_ZOOM = 18;
+export const MAX_ZOOM = 19;
 
 export interface Camera {
   center: Coordinates;

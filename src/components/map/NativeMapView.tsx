@@ -43,7 +43,7 @@ export function NativeMapView({
   const pendingRegion = useRef<Region>(null);
   const { width } = useWindowDimensions();
   const isOnline = useIsOnline();
-  const [tileCachePath] = useState(() => prepareTileCache(tileSource));
+  const [tileCachePath] = useState(() => prepareTileCache(tileSource, isOnline));
 
   // The native map ignores camera commands until it is ready.
   function applyPendingRegion(): void {

@@ -32,6 +32,14 @@ function renderResult({ item }: { item: NearbyResult<DatedZone> }): ReactElement
   );
 }
 
+function formatResultCount({ places, zones }: MapResults): string {
+  const count = places.length || zones.length;
+  return translate(places.length > 0 ? 'map.list.count' : 'map.list.zoneCount', {
+    count,
+    total: formatInteger(count),
+  });
+}
+
 function EmptyList({ status, error, refresh }: MapResults): ReactNode {
   if (status === 'loading') {
     return <Skeleton count={6} />;
@@ -54,6 +62,9 @@ export function NearbyList({ results }: { results: MapResults }): ReactNode {
   const position = useCityPosition();
   const searchedAddress = useMapStore((state) => state.searchedAddress);
   const hasBeaches = useMapStore((state) => state.layers.includes('beaches'));
+  const selectionKey = useMapStore((state) =>
+    JSON.stringify([state.layers, state.filters, state.searchedAddress]),
+  );
   const pullToRefreshProps = usePullToRefresh(refresh);
   const paddingBottom = useTabBarInset() + sizes.touchTarget + spacing.xxl;
 
@@ -66,6 +77,8 @@ export function NearbyList({ results }: { results: MapResults }): ReactNode {
 
   return (
     <FlashList
+      // A new selection starts again from the nearest result.
+      key={selectionKey}
       {...pullToRefreshProps}
       data={rows}
       keyExtractor={({ type, record }) => `${type}:${record.id}`}
@@ -80,7 +93,7 @@ export function NearbyList({ results }: { results: MapResults }): ReactNode {
             <SectionTitle
               isLarge
               title={searchedAddress?.label ?? defaultTitle}
-              detail={translate('map.list.count', { count: rows.length, total: formatInteger(rows.length) })}
+              detail={formatResultCount(results)}
             />
           )}
           {hasBeaches && <BeachNotice />}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import type { MapMarker, PinMarker } from '@domain/map/mapFeatures';
+import { getVisibleZones } from '@domain/map/visibleZones';
 import type { SearchResult } from '@domain/search/searchAddressContract';
 import { createZoneIndex } from '@domain/zones/zoneIndex';
 
@@ -26,11 +27,11 @@ export function PlacesMap({ places, zones }: Pick<MapResults, 'places' | 'zones'
   const position = usePositionStore((state) => state.position);
   const searchedAddress = useMapStore((state) => state.searchedAddress);
   const { mapRef, initialCamera, viewport, setViewport } = useMapCamera();
-  const { markers: placeMarkers, expandCluster } = usePlaceMarkers(places, viewport);
+  const { markers: placeMarkers, expandMarker } = usePlaceMarkers(places, viewport);
   const [listedPlaceIds, setListedPlaceIds] = useState<string[] | null>(null);
 
   const zoneIndex = useMemo(() => createZoneIndex(zones), [zones]);
-  const polygons = useMemo(() => zoneIndex.findZonesInBounds(viewport.bounds), [zoneIndex, viewport]);
+  const polygons = useMemo(() => getVisibleZones(zoneIndex, viewport), [zoneIndex, viewport]);
   const markers = useMemo(
     () => (searchedAddress === null ? placeMarkers : [...placeMarkers, toAddressMarker(searchedAddress)]),
     [placeMarkers, searchedAddress],
@@ -38,20 +39,16 @@ export function PlacesMap({ places, zones }: Pick<MapResults, 'places' | 'zones'
 
   const handleMarkerPress = useCallback(
     (marker: MapMarker) => {
-      if (marker.type === 'pin') {
-        if (marker.image !== 'address') {
-          router.navigate(`/places/${marker.id}`);
-        }
-        return;
-      }
-      const expansion = expandCluster(marker);
+      const expansion = expandMarker(marker);
       if ('camera' in expansion) {
         requestCamera(expansion.camera);
-      } else {
+      } else if (expansion.placeIds.length === 1) {
+        router.navigate(`/places/${expansion.placeIds[0]}`);
+      } else if (expansion.placeIds.length > 1) {
         setListedPlaceIds(expansion.placeIds);
       }
     },
-    [expandCluster],
+    [expandMarker],
   );
 
   return (

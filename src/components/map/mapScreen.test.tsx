@@ -127,6 +127,24 @@ describe('markers', () => {
     expect(screen.getByRole('button', { name: /Le Zinc/ })).toBeOnTheScreen();
   });
 
+  it('lists a park and a venue whose pins coincide', async () => {
+    await renderApp('/', { content: { places: [park, { ...restaurant, lat: park.lat, lon: park.lon }] } });
+
+    await press('Chez Léon');
+
+    expect(screen.getByRole('heading', { name: '2 lieux ici' })).toBeOnTheScreen();
+  });
+
+  it('says when the filters leave no place', async () => {
+    await renderApp('/', { content: { places: [restaurant] } });
+
+    await press('Filtres');
+    await press('Gamelle d’eau', 'switch');
+    await press('Voir 0 lieu');
+
+    expect(screen.getByText('Aucun lieu ne correspond à vos filtres.')).toBeOnTheScreen();
+  });
+
   it('draws no pin for a place inside a red zone', async () => {
     await renderApp('/', { content: { ...content, places: [{ ...park, ...ZONE_CENTER }] } });
 
@@ -149,7 +167,9 @@ describe('red zones', () => {
   it('opens the rule of a tapped polygon', async () => {
     await renderApp('/', { content });
 
-    fireEvent(screen.UNSAFE_getByType(Polygon), 'press');
+    fireEvent(screen.UNSAFE_getByType(Polygon), 'press', {
+      nativeEvent: { coordinate: { latitude: 46.1994, longitude: 6.1356 } },
+    });
 
     expect(screen.getByText('Les chiens n’y sont pas admis, même tenus en laisse.')).toBeOnTheScreen();
   });

@@ -1,6 +1,8 @@
+import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import forbiddenCover from '@assets/illustrations/cover-alerts.webp';
 import { isVenue, type Place } from '@domain/places/place';
 import type { RedZone } from '@domain/zones/redZone';
 
@@ -46,7 +48,13 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
   return (
     <CoverScreen
       title={place.name}
-      cover={<PlaceCover place={place} />}
+      cover={
+        isAllowed ? (
+          <PlaceCover place={place} />
+        ) : (
+          <Image source={forbiddenCover} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        )
+      }
       headerAction={
         <IconButton
           icon="share-outline"
@@ -74,7 +82,7 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
         </Row>
       }
     >
-      <PlaceHeading place={place} />
+      <PlaceHeading place={place} isAllowed={isAllowed} />
       {!isAllowed && (
         <Notice
           icon="ban-outline"

@@ -15,13 +15,13 @@ import { colors, spacing } from '@/theme/theme';
 import { CATEGORY_APPEARANCE } from './placeAppearance';
 import { RatingSummary } from './RatingSummary';
 
-export function PlaceHeading({ place }: { place: Place }): ReactNode {
+export function PlaceHeading({ place, isAllowed }: { place: Place; isAllowed: boolean }): ReactNode {
   const position = useCityPosition();
   return (
     <View style={styles.heading}>
       <Row isWrapping>
         <Tag
-          {...CATEGORY_APPEARANCE[place.category]}
+          {...(isAllowed ? CATEGORY_APPEARANCE[place.category] : { icon: 'ban-outline', tone: 'red' })}
           label={translate(`places.categories.${place.category}`)}
         />
         {position !== null && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import locationIllustration from '@assets/illustrations/state-location.webp';
 import searchIllustration from '@assets/illustrations/state-search.webp';
+import { getDistanceMeters } from '@domain/geo/coordinates';
 import type { SearchResult } from '@domain/search/searchAddressContract';
 
 import { CATEGORY_APPEARANCE } from '@/components/places/placeAppearance';
@@ -10,9 +11,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useCityPosition } from '@/hooks/location/useCityPosition';
 import { usePlaces } from '@/hooks/places/usePlaces';
 import { useAddressSearch } from '@/hooks/search/useAddressSearch';
 import { useRedZones } from '@/hooks/zones/useRedZones';
+import { formatDistance } from '@/locales/formatNumbers';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/theme';
 
@@ -24,6 +27,7 @@ interface SearchResultsProps {
 export function SearchResults({ text, onSelect }: SearchResultsProps): ReactNode {
   const { status, results } = useAddressSearch(text);
   const { records: places } = usePlaces();
+  const position = useCityPosition();
   const { inForceIndex } = useRedZones();
 
   function getRowProps(result: SearchResult): Pick<ListRowProps, 'icon' | 'tone' | 'subtitle'> {
@@ -34,7 +38,8 @@ export function SearchResults({ text, onSelect }: SearchResultsProps): ReactNode
     const kindLabel = translate(
       place ? `places.categories.${place.category}` : `map.search.kinds.${result.kind}`,
     );
-    const subtitle = [kindLabel, result.detail].filter(Boolean).join(' · ');
+    const distance = position && formatDistance(getDistanceMeters(position, result));
+    const subtitle = [kindLabel, result.detail, distance].filter(Boolean).join(' · ');
     return place
       ? { ...CATEGORY_APPEARANCE[place.category], subtitle }
       : { icon: 'location-outline', subtitle };

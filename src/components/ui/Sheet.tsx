@@ -64,14 +64,14 @@ export function Sheet({
         {isBackdropDimmed && (
           <Animated.View entering={FadeIn.duration(motion.fastMs)} style={styles.dimming} />
         )}
-        <Pressable
-          role="button"
-          aria-label={translate('common.close')}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.passThrough}>
-          <View style={styles.passThrough}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={styles.fill}>
+            <Pressable
+              role="button"
+              aria-label={translate('common.close')}
+              style={StyleSheet.absoluteFill}
+              onPress={onClose}
+            />
             <BottomSheet
               accessible={false}
               accessibilityRole={null}
@@ -113,7 +113,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   dimming: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  passThrough: { flex: 1, pointerEvents: 'box-none' },
+  fill: { flex: 1 },
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -35,10 +35,7 @@ export function ToastHost(): ReactNode {
       entering={FadeInDown.duration(motion.fastMs)}
       style={[styles.toast, toast.isError && styles.error, { bottom }]}
     >
-      <Icon
-        name={toast.isError ? 'alert-circle-outline' : 'checkmark-circle-outline'}
-        color={colors.textInverse}
-      />
+      <Icon name={toast.isError ? 'alert-circle-outline' : 'paw-outline'} color={colors.textInverse} />
       <AppText color={colors.textInverse} style={styles.message}>
         {toast.message}
       </AppText>

@@ -8,7 +8,7 @@ import { translate } from '@/locales/translate';
 import { canReadPosition } from '@/services/device/locationGateway';
 import { clearAddress, requestCamera } from '@/stores/map';
 import { setPosition, usePositionStore } from '@/stores/position';
-import { showErrorToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 import { useLocationAccess } from '../location/useLocationAccess';
@@ -33,7 +33,7 @@ export function useLocateUser(): () => void {
       requestCamera({ center: position, zoom: STREET_ZOOM });
     } else {
       requestCamera({ center: cityConfig.center, zoom: NEIGHBOURHOOD_ZOOM });
-      showErrorToast(translate('map.locate.farAway', { city: cityConfig.name }));
+      showToast(translate('map.locate.farAway', { city: cityConfig.name }));
     }
   }
 

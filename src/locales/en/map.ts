@@ -23,6 +23,7 @@ export const map = {
   status: {
     loading: 'Loading places…',
     offline: 'Offline · stored places',
+    noMatch: 'No place matches your filters.',
     errorTitle: 'Places unavailable',
   },
   locate: {
@@ -38,6 +39,7 @@ export const map = {
       one: '%{total} place',
       other: '%{total} places',
     },
+    zoneCount: { one: '%{total} red zone', other: '%{total} red zones' },
     emptyTitle: 'Nothing to sniff here',
     emptyMessage: 'No place matches these categories and filters.',
     reset: 'Reset the filters',

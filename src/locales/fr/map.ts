@@ -23,6 +23,7 @@ export const map = {
   status: {
     loading: 'Chargement des lieux…',
     offline: 'Hors ligne · lieux enregistrés',
+    noMatch: 'Aucun lieu ne correspond à vos filtres.',
     errorTitle: 'Lieux indisponibles',
   },
   locate: {
@@ -38,6 +39,7 @@ export const map = {
       one: '%{total} lieu',
       other: '%{total} lieux',
     },
+    zoneCount: { one: '%{total} zone rouge', other: '%{total} zones rouges' },
     emptyTitle: 'Rien à flairer ici',
     emptyMessage: 'Aucun lieu ne correspond à ces catégories et à ces filtres.',
     reset: 'Réinitialiser les filtres',
