@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AboutGroup } from '@/components/account/AboutGroup';
@@ -10,7 +11,9 @@ import { ProfileHeader } from '@/components/account/ProfileHeader';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { VerificationNotice } from '@/components/account/VerificationNotice';
 import { AlertSettingsRow } from '@/components/alerts/AlertSettingsRow';
+import { MyDogsSection } from '@/components/dogs/MyDogsSection';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { translate } from '@/locales/translate';
 import { useUser } from '@/stores/session';
@@ -20,10 +23,35 @@ export default function AccountScreen(): ReactNode {
   return (
     <Screen title={translate('common.account')}>
       {user === null ? <GuestCard /> : <ProfileHeader user={user} />}
+      {user !== null && <MyDogsSection />}
       {user !== null && <VerificationNotice />}
       <PendingItemsNotice />
+      {user?.isEditor && (
+        <ListGroup>
+          <ListRow
+            icon="create-outline"
+            tone="purple"
+            title={translate('editor.title')}
+            onPress={() => router.navigate('/editor')}
+          />
+        </ListGroup>
+      )}
       <ListGroup>
         <AlertSettingsRow />
+        {user !== null && (
+          <ListRow
+            icon="notifications-outline"
+            title={translate('notifications.title')}
+            onPress={() => router.navigate('/account/notifications')}
+          />
+        )}
+        {user !== null && (
+          <ListRow
+            icon="ban-outline"
+            title={translate('friends.blocked.title')}
+            onPress={() => router.navigate('/account/blocked')}
+          />
+        )}
         <LanguageRow />
       </ListGroup>
       <AboutGroup />

@@ -6,6 +6,7 @@ import forbiddenCover from '@assets/illustrations/cover-alerts.webp';
 import { isVenue, type Place } from '@domain/places/place';
 import type { RedZone } from '@domain/zones/redZone';
 
+import { DogWelcomeLine } from '@/components/dogs/DogWelcomeLine';
 import { RateButton } from '@/components/ratings/RateButton';
 import { ReviewSection } from '@/components/ratings/ReviewSection';
 import { PendingReportNotice } from '@/components/reports/PendingReportNotice';
@@ -16,6 +17,7 @@ import { CoverScreen } from '@/components/ui/CoverScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
+import { ProposeWalkButton } from '@/components/walks/ProposeWalkButton';
 import { shareText } from '@/hooks/app/shareText';
 import { getShareableMapUrl, openDirections } from '@/hooks/map/directions';
 import type { ReportSubject } from '@/hooks/reports/useReportForm';
@@ -91,11 +93,13 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
           message={enclosingZone.ruleText}
         />
       )}
+      <DogWelcomeLine place={place} />
       {isAllowed && (isVenue(place) ? <PolicyBlock policy={place.policy} /> : <AccessRules place={place} />)}
       {isAllowed && isVenue(place) && place.policy === null && (
         <PolicyInvitation subject={getReportSubject(place)} />
       )}
       <PlaceFacts place={place} />
+      <ProposeWalkButton place={place} />
       {isVenue(place) && <ReviewSection place={place} onReport={setReportSubject} />}
       <Button
         label={translate('reports.title')}
