@@ -6,8 +6,8 @@ test('onboarding', async ({ page, device }) => {
   await device.openApp('/', { isNewInstall: true });
   await expect(continueButton).toBeVisible();
   await captureScreen(page, 'onboarding-language');
-  await continueButton.click();
-  await captureScreen(page, 'onboarding-location');
-  await continueButton.click();
-  await captureScreen(page, 'onboarding-location-granted');
+  for (const name of ['location', 'location-granted', 'alerts', 'account']) {
+    await continueButton.click();
+    await captureScreen(page, `onboarding-${name}`);
+  }
 });

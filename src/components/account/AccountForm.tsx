@@ -45,10 +45,12 @@ export function AccountForm<Values extends object, Output>({
   const formik = useFormik({
     initialValues,
     validate: (values) => getFormErrors(schema, values, errorMessages),
-    async onSubmit(values) {
+    async onSubmit(values, { resetForm }) {
       setError(null);
       try {
         await onSubmit(schema.parse(values));
+        // The router navigates after the next render, when the guard must already see no unsaved change.
+        resetForm({ values });
       } catch (submitError) {
         setError(submitError);
       }

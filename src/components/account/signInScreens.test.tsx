@@ -1,0 +1,226 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { FirebaseError } from 'firebase/app';
+import { FunctionsError } from 'firebase/functions';
+
+import { redeemMagicLinkContract, requestMagicLinkContract } from '@domain/accounts/accountContracts';
+
+import { requireAccount } from '@/hooks/account/requireAccount';
+import {
+  authenticateWithPassword,
+  registerCredentials,
+  requestPasswordReset,
+  requestVerificationEmail,
+} from '@/services/backend/authentication';
+import { useSessionStore } from '@/stores/session';
+
+import { NETWORK_ERROR, stubAccount } from '../../../testing/app/fakeAccounts';
+import { stubCallable } from '../../../testing/app/fakeServer';
+import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+
+jest.mock('@/services/backend/authentication');
+jest.mock('@/services/backend/userProfiles');
+
+const TOKEN = 'a'.repeat(64);
+const LINK_PATH = `/magic-link?token=${TOKEN}`;
+
+async function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}
+
+async function submitCredentials(email = 'camille@example.org') {
+  await fillField('Adresse e-mail', email);
+  await fillField('Mot de passe', 'long-password');
+  await press('Me connecter');
+}
+
+async function startAccountAction() {
+  const action = jest.fn();
+  await renderApp('/legal/credits');
+  act(() => requireAccount(action));
+  await advanceTime();
+  return action;
+}
+
+async function submitProfile() {
+  await fillField('Prénom ou pseudo', 'Noa');
+  await press(/J’accepte/, 'checkbox');
+  await press('Terminer');
+}
+
+function stubRedemption() {
+  return stubCallable(redeemMagicLinkContract, () => ({ customToken: 'token', wasPasswordRevoked: false }));
+}
+
+beforeEach(() => {
+  stubAccount();
+});
+
+describe('password sign-in', () => {
+  it('returns to the original screen and resumes the interrupted action', async () => {
+    const action = await startAccountAction();
+
+    await submitCredentials();
+
+    expect(screen).toHavePathname('/legal/credits');
+    expect(action).toHaveBeenCalledTimes(1);
+  });
+
+  it('drops the interrupted action when the guest leaves', async () => {
+    await startAccountAction();
+
+    await press('Retour');
+
+    expect(useSessionStore.getState().interruptedAction).toBeNull();
+  });
+
+  it('normalizes the address', async () => {
+    await renderApp('/sign-in');
+
+    await submitCredentials(' Camille@Example.org ');
+
+    expect(authenticateWithPassword.mock.lastCall[1].email).toBe('camille@example.org');
+  });
+
+  it.each(['invalid-credential', 'wrong-password', 'user-not-found'])(
+    'shows one message for %s',
+    async (code) => {
+      authenticateWithPassword.mockRejectedValueOnce(new FirebaseError(`auth/${code}`, code));
+      await renderApp('/sign-in');
+
+      await submitCredentials();
+
+      expect(screen.getByRole('alert')).toHaveTextContent(/Adresse ou mot de passe incorrect/);
+    },
+  );
+
+  it('retries with the typed values after a network failure', async () => {
+    authenticateWithPassword.mockRejectedValueOnce(NETWORK_ERROR);
+    await renderApp('/sign-in');
+    await submitCredentials();
+
+    await press('Réessayer');
+
+    expect(useSessionStore.getState().user).toEqual(TEST_USER);
+  });
+
+  it('asks for a name after an interrupted sign-up, then resumes the action', async () => {
+    stubAccount({ hasProfile: false });
+    const action = await startAccountAction();
+    await submitCredentials();
+
+    await submitProfile();
+
+    expect(screen).toHavePathname('/legal/credits');
+    expect(action).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens on the name step when the profile was found missing at launch', async () => {
+    stubAccount({ hasProfile: false, isAuthenticated: true });
+    useSessionStore.setState({ isProfileMissing: true });
+
+    await startAccountAction();
+
+    expect(screen).toHavePathname('/complete-profile');
+  });
+
+  it('carries the typed address to the password reset', async () => {
+    await renderApp('/sign-in');
+    await fillField('Adresse e-mail', 'camille@example.org');
+    await press(/Mot de passe oublié/, 'link');
+
+    await press('Envoyer le lien');
+
+    expect(requestPasswordReset.mock.lastCall[1]).toBe('camille@example.org');
+  });
+});
+
+describe('sign-up', () => {
+  beforeEach(async () => {
+    stubAccount({ hasProfile: false, isEmailVerified: false });
+    await renderApp('/account');
+    await press('Créer un compte');
+    await fillField('Prénom ou pseudo', 'Noa');
+    await fillField('Adresse e-mail', 'noa@example.org');
+    await fillField('Mot de passe', 'long-password');
+  });
+
+  it('requires the terms', async () => {
+    await press('Créer mon compte');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Acceptez les conditions pour continuer.');
+    expect(registerCredentials).not.toHaveBeenCalled();
+  });
+
+  it('signs in and asks to verify the address', async () => {
+    await press(/J’accepte/, 'checkbox');
+
+    await press('Créer mon compte');
+
+    expect(screen.getByText('Confirmez votre adresse')).toBeOnTheScreen();
+    expect(requestVerificationEmail).toHaveBeenCalledTimes(1);
+  });
+
+  it('asks before discarding the form', async () => {
+    await press('Retour');
+
+    expect(screen.getByText(/Abandonner les modifications/)).toBeOnTheScreen();
+  });
+});
+
+describe('magic link', () => {
+  it('signs a guest in and opens the map', async () => {
+    stubRedemption();
+
+    await renderApp(LINK_PATH);
+
+    expect(useSessionStore.getState().user).toEqual(TEST_USER);
+    expect(screen).toHavePathname('/');
+  });
+
+  it('offers a new link for a refused token', async () => {
+    stubCallable(redeemMagicLinkContract, () => {
+      throw new FunctionsError('failed-precondition', 'refused', { reason: 'invalidMagicLink' });
+    });
+    await renderApp(LINK_PATH);
+
+    await press('Demander un nouveau lien');
+
+    expect(screen).toHavePathname('/request-link');
+  });
+
+  it('retries the same token after a network failure', async () => {
+    await renderApp(LINK_PATH);
+    const redeem = stubRedemption();
+
+    await press('Réessayer');
+
+    expect(redeem).toHaveBeenCalledWith({ token: TOKEN });
+  });
+
+  it('asks a signed-in user before switching accounts', async () => {
+    const redeem = stubRedemption();
+
+    await renderApp(LINK_PATH, { user: TEST_USER });
+
+    expect(screen.getByRole('heading', { name: /Changer de compte/ })).toBeOnTheScreen();
+    expect(redeem).not.toHaveBeenCalled();
+  });
+
+  it('resumes the interrupted action from a pasted link', async () => {
+    stubCallable(requestMagicLinkContract, () => ({}));
+    stubRedemption();
+    const action = await startAccountAction();
+    await fillField('Adresse e-mail', 'camille@example.org');
+    await press('Recevoir un lien par e-mail');
+    await press('Envoyer le lien');
+    await press('Coller le lien reçu');
+    await fillField('Lien de connexion', `https://example.org/openMagicLink?token=${TOKEN}`);
+
+    await press('Continuer');
+    await advanceTime();
+
+    expect(screen).toHavePathname('/legal/credits');
+    expect(action).toHaveBeenCalledTimes(1);
+  });
+});
