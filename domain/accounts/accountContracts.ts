@@ -37,3 +37,5 @@ export const exportAccountDataContract = {
   input: noInputSchema,
   output: z.record(z.string(), z.unknown()),
 };
+
+export type MagicLinkRedemptionResult = z.output<typeof redeemMagicLinkContract.output>;

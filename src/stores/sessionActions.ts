@@ -1,6 +1,6 @@
 import {
   deleteAccountContract,
-  redeemMagicLinkContract,
+  type MagicLinkRedemptionResult,
   resumeAccountDeletionContract,
 } from '@domain/accounts/accountContracts';
 import type { Credentials } from '@domain/accounts/credentials';
@@ -86,9 +86,10 @@ export async function signInWithPassword(backend: Backend, credentials: Credenti
   await refreshSession(backend);
 }
 
-/** A refused `token` leaves the current session unchanged. */
-export async function signInWithMagicLink(backend: Backend, token: string): Promise<void> {
-  const { customToken, wasPasswordRevoked } = await callFunction(backend, redeemMagicLinkContract, { token });
+export async function signInWithRedemption(
+  backend: Backend,
+  { customToken, wasPasswordRevoked }: MagicLinkRedemptionResult,
+): Promise<void> {
   await authenticateWithCustomToken(backend, customToken);
   setSessionUser(null);
   await refreshSession(backend);

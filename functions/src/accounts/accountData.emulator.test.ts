@@ -1,6 +1,7 @@
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 
 import { callFunction } from '@/services/backend/callFunction';
+import { saveRating } from '@/services/backend/ratings';
 
 import { getFunctionsUrl } from '../../../dev/config';
 import {
@@ -9,7 +10,13 @@ import {
   requestMagicLinkContract,
   resumeAccountDeletionContract,
 } from '../../../domain/accounts/accountContracts';
-import { adminAuth, adminFirestore, insertUser, readRecord } from '../../../testing/emulator/admin';
+import {
+  adminAuth,
+  adminFirestore,
+  insertPlace,
+  insertUser,
+  readRecord,
+} from '../../../testing/emulator/admin';
 import { createGuestClient, createSignedInClient } from '../../../testing/emulator/clients';
 import { hashText } from '../runtime/hashText';
 
@@ -49,6 +56,15 @@ describe('deleteAccount', () => {
 
     expect(await countDocuments('magicLinks', 'email', client.email)).toBe(0);
     expect(await countDocuments('rateLimits', 'keyHash', hashText(client.email))).toBe(0);
+  });
+
+  it('removes the ratings of the user from the counters', async () => {
+    const placeId = await insertPlace({ category: 'restaurant', ratingSum: 5, ratingCount: 1 });
+    await saveRating(client, client.userId, placeId, { stars: 4, comment: '' });
+
+    await deleteAccount();
+
+    expect(await readRecord(`places/${placeId}`)).toMatchObject({ ratingSum: 5, ratingCount: 1 });
   });
 
   it('leaves a tombstone that holds only an expiry', async () => {

@@ -1,6 +1,7 @@
 import * as dogData from '../dogs/userData';
 import * as savedEventData from '../events/userData';
 import * as friendData from '../friends/userData';
+import * as ratingData from '../ratings/userData';
 import * as walkData from '../walks/userData';
 import * as profileData from './userData';
 
@@ -17,6 +18,7 @@ export const USER_DATA_MODULES: UserDataModule[] = [
   friendData,
   walkData,
   savedEventData,
+  ratingData,
   dogData,
   profileData,
 ];

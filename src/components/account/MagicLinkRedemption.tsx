@@ -1,10 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import lockedIllustration from '@assets/illustrations/state-locked.webp';
 import mailIllustration from '@assets/illustrations/state-mail.webp';
-import type { MagicLinkRefusal } from '@domain/accounts/accountContracts';
+import {
+  type MagicLinkRedemptionResult,
+  type MagicLinkRefusal,
+  redeemMagicLinkContract,
+} from '@domain/accounts/accountContracts';
 import { MAGIC_LINK_LIFETIME_MINUTES } from '@domain/accounts/magicLink';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -12,8 +16,9 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
 import { getRefusalReason } from '@/services/backend/backendErrors';
+import { callFunction } from '@/services/backend/callFunction';
 import { useSessionStore } from '@/stores/session';
-import { signInWithMagicLink } from '@/stores/sessionActions';
+import { signInWithRedemption } from '@/stores/sessionActions';
 
 const INVALID_LINK_REASON: MagicLinkRefusal = 'invalidMagicLink';
 
@@ -35,11 +40,18 @@ export function InvalidMagicLink(): ReactNode {
 export function MagicLinkRedemption({ token }: { token: string }): ReactNode {
   const { backend } = useServices();
   const [initialUser] = useState(useSessionStore.getState().user);
+  const resultRef = useRef<MagicLinkRedemptionResult>(null);
   const {
     mutate: redeem,
     error,
     isIdle,
-  } = useMutation({ mutationFn: () => signInWithMagicLink(backend, token) });
+  } = useMutation({
+    async mutationFn() {
+      // A token works once, so a retry after a later step has failed reuses its result.
+      resultRef.current ??= await callFunction(backend, redeemMagicLinkContract, { token });
+      await signInWithRedemption(backend, resultRef.current);
+    },
+  });
 
   useEffect(() => {
     if (initialUser === null) {

@@ -15,6 +15,7 @@ import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/r
 
 jest.mock('@/services/backend/authentication');
 jest.mock('@/services/backend/userProfiles');
+jest.mock('@/services/dogs/dogRecords', () => ({ fetchDogs: async () => [] }));
 
 let server;
 

@@ -6,6 +6,7 @@ import { redeemMagicLinkContract, requestMagicLinkContract } from '@domain/accou
 
 import { requireAccount } from '@/hooks/account/requireAccount';
 import {
+  authenticateWithCustomToken,
   authenticateWithPassword,
   registerCredentials,
   requestPasswordReset,
@@ -19,6 +20,7 @@ import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/r
 
 jest.mock('@/services/backend/authentication');
 jest.mock('@/services/backend/userProfiles');
+jest.mock('@/services/dogs/dogRecords', () => ({ fetchDogs: async () => [] }));
 
 const TOKEN = 'a'.repeat(64);
 const LINK_PATH = `/magic-link?token=${TOKEN}`;
@@ -196,6 +198,17 @@ describe('magic link', () => {
     await press('Réessayer');
 
     expect(redeem).toHaveBeenCalledWith({ token: TOKEN });
+  });
+
+  it('redeems the token once when a later step is retried', async () => {
+    const redeem = stubRedemption();
+    authenticateWithCustomToken.mockRejectedValueOnce(NETWORK_ERROR);
+    await renderApp(LINK_PATH);
+
+    await press('Réessayer');
+
+    expect(useSessionStore.getState().user).toEqual(TEST_USER);
+    expect(redeem).toHaveBeenCalledTimes(1);
   });
 
   it('asks a signed-in user before switching accounts', async () => {
