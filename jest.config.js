@@ -43,7 +43,7 @@ const nodeConfig = {
   transform: {
     '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'babel-jest', platform: 'web', isServer: true } }],
   },
-  transformIgnorePatterns: ['/node_modules/(?!supercluster|kdbush|flatbush|flatqueue|@exodus/bytes|polylabel|tinyqueue)'],
+  transformIgnorePatterns: ['/node_modules/(?!supercluster|kdbush|flatbush|flatqueue|@exodus/bytes|marked|polylabel|tinyqueue)'],
 };
 
 function createPlatformProject(platform) {

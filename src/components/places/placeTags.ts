@@ -3,7 +3,7 @@ import { type DogPolicy, isVenue, type Place } from '@domain/places/place';
 import type { TagProps } from '@/components/ui/Tag';
 import { translate } from '@/locales/translate';
 
-function getVenueTags(policy: DogPolicy | null): TagProps[] {
+export function getVenueTags(policy: DogPolicy | null): TagProps[] {
   if (policy === null) {
     return [{ label: translate('places.unknownPolicy'), icon: 'help-circle-outline' }];
   }
