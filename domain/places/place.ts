@@ -7,6 +7,8 @@ import { contentMetadataSchema, instantSchema, phoneSchema, webUrlSchema } from 
 
 export const PLACE_CATEGORIES = ['park', 'offleash', 'beach', 'restaurant', 'bar'] as const;
 
+export const MAX_PLACE_PHOTO_COUNT = 6;
+
 export const dogPolicySchema = z.object({
   inside: z.boolean(),
   terraceOnly: z.boolean(),
@@ -23,7 +25,7 @@ export const placeFieldsSchema = z.object({
   description: z.string().trim().max(2000),
   openingNotes: z.string().trim().max(300),
   phone: phoneSchema.nullable(),
-  photos: z.array(photoPathSchema).max(6),
+  photos: z.array(photoPathSchema).max(MAX_PLACE_PHOTO_COUNT),
   policy: dogPolicySchema.nullable(),
   isFenced: z.boolean().nullable(),
   hasWaterPoint: z.boolean().nullable(),
