@@ -7,10 +7,16 @@ import type { Backend } from '@/services/backend/backend';
 import { fetchOwnRatings } from '@/services/backend/ratings';
 import { defineStoredValue } from '@/services/storage/storedValue';
 
-import { getUserQueryKey } from './session';
+import { getUserQueryKey, useSessionStore } from './session';
 
-/** Offline, this copy tells an edit from a first rating. */
+/** Offline, this copy tells an edit from a first rating. It is removed when its user signs out. */
 const storedRatings = defineStoredValue('ownRatings', 1, z.array(ratingSchema));
+
+useSessionStore.subscribe(({ user }, previous) => {
+  if (previous.user !== null && previous.user.id !== user?.id) {
+    storedRatings.remove().catch(console.warn);
+  }
+});
 
 async function readStoredRatings(userId: string | undefined): Promise<Rating[]> {
   return ((await storedRatings.read()) ?? []).filter((rating) => rating.userId === userId);

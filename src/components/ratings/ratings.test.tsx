@@ -1,0 +1,208 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FirebaseError } from 'firebase/app';
+
+import { listReviewsContract } from '@domain/ratings/ratingContracts';
+
+import { deleteRating, fetchOwnRatings, saveRating } from '@/services/backend/ratings';
+import { refreshContent } from '@/services/content/contentQueries';
+import { placeSource } from '@/services/content/contentSource';
+import { setSessionUser } from '@/stores/session';
+
+import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';
+import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { buildPlace } from '../../../testing/records';
+
+jest.mock('@/services/backend/ratings');
+
+const NETWORK_ERROR = new FirebaseError('unknown', 'Network request failed');
+const VENUE = buildPlace({ category: 'restaurant', name: 'Chez Marguerite' });
+const RATED_VENUE = { ...VENUE, ratingSum: 4, ratingCount: 1 };
+const OWN_RATING = {
+  placeId: 'place-1',
+  userId: 'camille',
+  stars: 4,
+  comment: 'Au calme.',
+  createdAt: 1,
+  status: 'published',
+  countedStars: 4,
+  reviewId: 'review-0',
+  publishedComment: 'Au calme.',
+  publishedAt: 1,
+};
+
+function buildReview(overrides = {}) {
+  return {
+    reviewId: 'review-1',
+    authorName: 'Aline',
+    stars: 5,
+    comment: '',
+    publishedAt: 1,
+    isOwn: false,
+    ...overrides,
+  };
+}
+
+function openPlace(place, { ownRatings = [], url = '/places/place-1', user = TEST_USER } = {}) {
+  fetchOwnRatings.mockResolvedValue(ownRatings);
+  return renderApp(url, { user, content: { places: [place] } });
+}
+
+async function publishRating(starsLabel) {
+  await press('Noter');
+  await press(starsLabel, 'radio');
+  await press(/^(Publier|Mettre à jour) mon avis$/);
+}
+
+beforeEach(() => {
+  saveRating.mockReset().mockRejectedValue(NETWORK_ERROR);
+  deleteRating.mockReset().mockRejectedValue(NETWORK_ERROR);
+});
+
+it('offers no rating on a park', async () => {
+  await openPlace(buildPlace());
+
+  expect(screen.queryByRole('button', { name: 'Noter' })).toBeNull();
+});
+
+it('sends a guest to sign-in', async () => {
+  await openPlace(VENUE, { user: null });
+
+  await press('Noter');
+
+  expect(screen.getByLabelText('Adresse e-mail')).toBeOnTheScreen();
+});
+
+it('requires stars', async () => {
+  await openPlace(VENUE);
+  await press('Noter');
+
+  await press('Publier mon avis');
+
+  expect(screen.getByRole('alert', { name: 'Choisissez de 1 à 5 étoiles.' })).toBeOnTheScreen();
+});
+
+it('shows an offline rating at once, marked as pending', async () => {
+  const { setOnline } = await openPlace(VENUE);
+  await setOnline(false);
+
+  await publishRating('4 étoiles');
+
+  expect(screen.getByText('4,0 (1)')).toBeOnTheScreen();
+  expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+});
+
+it('replaces the published rating in the average', async () => {
+  await openPlace(RATED_VENUE, { ownRatings: [OWN_RATING] });
+
+  await publishRating('2 étoiles');
+
+  expect(screen.getByText('2,0 (1)')).toBeOnTheScreen();
+});
+
+it('does not count a rating twice when a refresh includes it before its response arrives', async () => {
+  await openPlace(VENUE);
+  await publishRating('4 étoiles');
+
+  setServerContent({ places: [RATED_VENUE] });
+  void refreshContent(placeSource);
+  await advanceTime();
+
+  expect(screen.getByText('4,0 (1)')).toBeOnTheScreen();
+});
+
+it('keeps a sent rating pending until the refreshed data has arrived', async () => {
+  await openPlace(VENUE);
+  saveRating.mockResolvedValue(undefined);
+  fetchOwnRatings.mockRejectedValue(NETWORK_ERROR);
+  await publishRating('4 étoiles');
+  expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+
+  setServerContent({ places: [RATED_VENUE] });
+  fetchOwnRatings.mockResolvedValue([OWN_RATING]);
+  await advanceTime(1000);
+
+  expect(screen.queryByText('Sera synchronisé')).toBeNull();
+  expect(screen.getByText('4,0 (1)')).toBeOnTheScreen();
+});
+
+it('restores the average after a refusal', async () => {
+  saveRating.mockRejectedValue(new FirebaseError('functions/failed-precondition', ''));
+  await openPlace(VENUE);
+
+  await publishRating('4 étoiles');
+
+  expect(screen.getByText('Pas encore d’avis')).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent(/Avis sur «.Chez Marguerite.».: l’envoi a été refusé/);
+});
+
+it('keeps the form open with its text when storage fails', async () => {
+  await openPlace(VENUE);
+  await press('Noter');
+  await press('4 étoiles', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Commentaire (facultatif)'), 'Au calme.');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+
+  await press('Publier mon avis');
+
+  expect(screen.getByDisplayValue('Au calme.')).toBeOnTheScreen();
+});
+
+it('asks before discarding a changed form', async () => {
+  await openPlace(VENUE);
+  await press('Noter');
+  await press('4 étoiles', 'radio');
+
+  await press('Fermer');
+  await press('Reprendre la saisie');
+
+  expect(screen.getByRole('radio', { name: '4 étoiles' })).toBeChecked();
+});
+
+it('removes a deleted rating from the average at once', async () => {
+  await openPlace(RATED_VENUE, { ownRatings: [OWN_RATING] });
+  await press('Modifier');
+
+  await press('Supprimer mon avis');
+  await press('Supprimer');
+
+  expect(screen.getByText('Pas encore d’avis')).toBeOnTheScreen();
+});
+
+it('tells the author of a hidden review, and does not count its edit', async () => {
+  await openPlace(VENUE, { ownRatings: [{ ...OWN_RATING, status: 'hidden', countedStars: null }] });
+
+  await publishRating('5 étoiles');
+
+  expect(screen.getByText('Masqué par notre équipe')).toBeOnTheScreen();
+  expect(screen.getByText('Pas encore d’avis')).toBeOnTheScreen();
+});
+
+it('leaves nothing of the user’s rating on screen or in storage after sign-out', async () => {
+  await openPlace(RATED_VENUE, { ownRatings: [OWN_RATING] });
+
+  act(() => setSessionUser(null));
+  await advanceTime();
+
+  expect(screen.queryByText('Votre avis')).toBeNull();
+  expect(await AsyncStorage.getItem('cabot/ownRatings/v1')).toBeNull();
+});
+
+it('shows the user’s review once', async () => {
+  const reviews = [buildReview({ reviewId: 'review-0', comment: 'Au calme.', isOwn: true }), buildReview()];
+  stubCallable(listReviewsContract, () => ({ reviews, nextCursor: null }));
+
+  await openPlace({ ...VENUE, ratingSum: 9, ratingCount: 2 }, { ownRatings: [OWN_RATING] });
+
+  expect(screen.getByText('Aline')).toBeOnTheScreen();
+  expect(screen.getAllByText('Au calme.')).toHaveLength(1);
+});
+
+it('loads the reviews on a retry after a failure', async () => {
+  await openPlace(RATED_VENUE);
+  stubCallable(listReviewsContract, () => ({ reviews: [buildReview()], nextCursor: null }));
+
+  await press(/Réessayer/);
+
+  expect(screen.getByText('Aline')).toBeOnTheScreen();
+});
