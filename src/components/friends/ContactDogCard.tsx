@@ -4,16 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { PublicDog } from '@domain/dogs/dog';
 
 import { DogPicture } from '@/components/dogs/DogPicture';
+import { formatBreedAndAge, formatTrait } from '@/components/dogs/dogTexts';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { TagList } from '@/components/ui/TagList';
-import { translate } from '@/locales/translate';
 import { colors, radii, spacing } from '@/theme/theme';
 
 export function ContactDogCard({ dog }: { dog: PublicDog }): ReactNode {
-  const age =
-    dog.ageYears === 0 ? translate('dogs.puppyAge') : translate('dogs.age', { count: dog.ageYears });
   return (
     <Card>
       <Row gap="md">
@@ -21,11 +19,11 @@ export function ContactDogCard({ dog }: { dog: PublicDog }): ReactNode {
         <View style={styles.texts}>
           <AppText variant="headline">{dog.name}</AppText>
           <AppText variant="caption" color={colors.textSecondary}>
-            {`${dog.breed} · ${age}`}
+            {formatBreedAndAge(dog)}
           </AppText>
           <TagList
             tags={dog.traits.map((trait) => ({
-              label: translate(`dogs.traits.${trait}.${dog.sex}`),
+              label: formatTrait(trait, dog.sex),
               tone: 'green',
             }))}
           />
