@@ -5,6 +5,7 @@ import { seedArticles } from './seedArticles';
 import { seedPhotos, seedPlaces, seedRedZones } from './seedCity';
 import { seedDogs } from './seedDogs';
 import { seedEvents } from './seedEvents';
+import { seedFriends } from './seedFriends';
 import { seedPromotions } from './seedPromotions';
 import { seedReviews } from './seedReviews';
 
@@ -18,6 +19,7 @@ const SEED_STEPS: SeedStep[] = [
   seedReviews,
   seedAccounts,
   seedDogs,
+  seedFriends,
 ];
 
 /** The Admin SDK would retry a refused connection for a minute before reporting it. */
