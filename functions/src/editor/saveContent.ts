@@ -1,0 +1,21 @@
+import { saveContentContract } from '../../../domain/editor/editorContracts';
+import { requireEditorId } from '../runtime/authorization';
+import { defineCallable } from '../runtime/defineCallable';
+import { savePlace } from './savePlace';
+import { writeVersionedContent } from './writeVersionedContent';
+
+export const saveContent = defineCallable({
+  contract: saveContentContract,
+  authorize: requireEditorId,
+  handle: async ({ kind, fields, ...target }) => {
+    if (kind === 'places') {
+      await savePlace(target, fields);
+    } else if (kind === 'infoArticles') {
+      const { saveArticle } = await import('./saveArticle');
+      await saveArticle(target, fields);
+    } else {
+      await writeVersionedContent(kind, target, fields);
+    }
+    return {};
+  },
+});
