@@ -18,3 +18,16 @@ it('returns a cached place with its id, address and position', () => {
     },
   ]);
 });
+
+it.each([
+  ['restaurant carouge', 'Chez Margot'],
+  ['parc à chiens', 'Pelouse des Saules'],
+])('finds by its category, for "%s", only %s', (query, label) => {
+  const search = createPlaceSearch([
+    buildPlace({ id: '1', category: 'restaurant', name: 'Chez Margot', address: 'Rue Ancienne 2, Carouge' }),
+    buildPlace({ id: '2', category: 'offleash', name: 'Pelouse des Saules', address: 'Carouge' }),
+    buildPlace({ id: '3' }),
+  ]);
+
+  expect(search(query)).toMatchObject([{ label }]);
+});

@@ -72,6 +72,34 @@ it('ranks a street, then the place at the typed number, then its other places', 
   expect(searchLabels(index, 'rue du stand 40')).toEqual(['Rue du Stand', 'Chez Margot', 'Le Tilleul']);
 });
 
+it.each(['Rue du Stand 40, 1204 Genève', 'rue du stand 40 geneve'])(
+  'ignores the locality of "%s" for the street',
+  (query) => {
+    const index = buildIndex([
+      buildResult('Le Tilleul', 'place', 'Rue du Stand 3, 1204 Genève'),
+      buildResult('Chez Margot', 'place', 'Rue du Stand 40'),
+    ]);
+
+    expect(searchLabels(index, query)).toEqual(['Rue du Stand', 'Chez Margot', 'Le Tilleul']);
+  },
+);
+
+it('ranks first the homonym in the typed locality', () => {
+  const index = createSearchIndex();
+  index.setEntry('1', buildResult('Chemin des Vignes', 'street', 'Secteur Onex'));
+  index.setEntry('2', buildResult('Chemin des Vignes', 'street', 'Secteur Bernex'));
+
+  expect(index.search('ch. des vignes, Bernex')[0].detail).toBe('Secteur Bernex');
+});
+
+it('drops a street that has the name and the position of a place', () => {
+  const index = createSearchIndex();
+  index.setEntry('1', buildResult('Parc La-Grange'));
+  index.setEntry('2', buildResult('Parc La Grange', 'place'));
+
+  expect(index.search('grange').map(({ kind }) => kind)).toEqual(['place']);
+});
+
 it('returns 8 results at most', () => {
   expect(buildIndex().search('rue')).toHaveLength(8);
 });

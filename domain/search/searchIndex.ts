@@ -1,50 +1,21 @@
-import MiniSearch, { type Query, type SearchResult as IndexMatch } from 'minisearch';
+import MiniSearch, { type Query } from 'minisearch';
 
+import { getEntryKeys, type RankedEntry, rankMatches } from './rankMatches';
 import type { SearchResult } from './searchAddressContract';
-import {
-  expandAbbreviation,
-  getIndexTerms,
-  getKeywords,
-  getKeywordVariants,
-  isNumberTerm,
-  splitTerms,
-} from './searchTerms';
+import { expandAbbreviation, getIndexTerms, getKeywordVariants, splitLocality } from './searchTerms';
 
-const MAX_RESULT_COUNT = 8;
 const MAX_KEYWORD_COUNT = 8;
 
-const KIND_WEIGHTS: Record<SearchResult['kind'], number> = {
-  commune: 1.5,
-  district: 1.5,
-  place: 1.1,
-  street: 1,
-};
-
 export interface SearchIndex {
-  /** Adds the entry, or replaces the one that has this `id`. */
-  setEntry: (id: string, result: SearchResult) => void;
+  /** Adds the entry, or replaces the one that has this `id`. `categoryWords` find it but are not shown. */
+  setEntry: (id: string, result: SearchResult, categoryWords?: string) => void;
   deleteEntry: (id: string) => void;
   search: (query: string) => SearchResult[];
 }
 
-/** The forms in which an entry and a query are compared for ranking. */
-interface RankingKeys {
-  phrase: string;
-  keywordPhrase: string;
-  numberTerms: string[];
-}
-
-interface IndexEntry extends RankingKeys {
-  result: SearchResult;
-}
-
-function getRankingKeys(label: string, keywords: string[], detail = ''): RankingKeys {
-  const terms = splitTerms(label);
-  return {
-    phrase: terms.map(expandAbbreviation).join(' '),
-    keywordPhrase: keywords.map(expandAbbreviation).join(' '),
-    numberTerms: [...terms, ...splitTerms(detail)].filter(isNumberTerm),
-  };
+interface IndexDocument extends Pick<SearchResult, 'label' | 'detail'> {
+  id: string;
+  categoryWords: string;
 }
 
 /** A transposition counts as two edits. */
@@ -73,58 +44,36 @@ function buildQuery(keywords: string[], isFuzzy: boolean): Query {
   };
 }
 
-/** In descending priority: the whole label, a number, the start of the label, no keyword left to the detail. */
-function getMatchTier(entry: IndexEntry, query: RankingKeys, { match }: IndexMatch): number {
-  const isWholeLabel = entry.keywordPhrase === query.keywordPhrase;
-  const hasNumber = query.numberTerms.some((term) => entry.numberTerms.includes(term));
-  const isLabelPrefix = entry.phrase.startsWith(query.phrase);
-  const isLabelMatch = Object.values(match).every((fields) => fields.includes('label'));
-  return Number(isWholeLabel) * 8 + Number(hasNumber) * 4 + Number(isLabelPrefix) * 2 + Number(isLabelMatch);
-}
-
 export function createSearchIndex(): SearchIndex {
-  const entries = new Map<string, IndexEntry>();
-  const index = new MiniSearch<SearchResult & { id: string }>({
-    fields: ['label', 'detail'],
+  const entries = new Map<string, RankedEntry & { document: IndexDocument }>();
+  const index = new MiniSearch<IndexDocument>({
+    fields: ['label', 'detail', 'categoryWords'],
     tokenize: getIndexTerms,
-    searchOptions: { tokenize: (term) => [term], boost: { label: 4 } },
+    searchOptions: { tokenize: (term) => [term], boost: { label: 10 } },
   });
-
-  function rankMatches(matches: IndexMatch[], query: RankingKeys): SearchResult[] {
-    return matches
-      .flatMap((match) => {
-        const entry = entries.get(String(match.id));
-        if (entry === undefined) {
-          return [];
-        }
-        const tier = getMatchTier(entry, query, match);
-        return { result: entry.result, tier, score: match.score * KIND_WEIGHTS[entry.result.kind] };
-      })
-      .sort((left, right) => right.tier - left.tier || right.score - left.score)
-      .slice(0, MAX_RESULT_COUNT)
-      .map(({ result }) => result);
-  }
 
   function deleteEntry(id: string): void {
     const entry = entries.get(id);
     if (entry !== undefined) {
-      index.remove({ ...entry.result, id });
+      index.remove(entry.document);
       entries.delete(id);
     }
   }
 
-  function setEntry(id: string, result: SearchResult): void {
+  function setEntry(id: string, result: SearchResult, categoryWords = ''): void {
     deleteEntry(id);
-    index.add({ ...result, id });
-    entries.set(id, { result, ...getRankingKeys(result.label, getKeywords(result.label), result.detail) });
+    const document = { id, label: result.label, detail: result.detail, categoryWords };
+    index.add(document);
+    entries.set(id, { result, document, ...getEntryKeys(result) });
   }
 
   function search(query: string): SearchResult[] {
-    for (const keywords of getKeywordVariants(query)) {
-      for (const isFuzzy of [false, true]) {
+    const keywordVariants = getKeywordVariants(splitLocality(query).subject);
+    for (const isFuzzy of [false, true]) {
+      for (const keywords of keywordVariants) {
         const matches = index.search(buildQuery(keywords, isFuzzy));
         if (matches.length > 0) {
-          return rankMatches(matches, getRankingKeys(query, keywords));
+          return rankMatches(matches, entries, query, keywords);
         }
       }
     }

@@ -29,7 +29,10 @@ const STOP_WORDS = new Set('a au aux bis d de des du en et l la le les no s ter'
 
 const STREET_TYPES = new Set(['avenue', 'boulevard', 'chemin', 'place', 'quai', 'route', 'rue']);
 
-const CITY_TERM = normalizeText(cityConfig.name);
+/** After a word: a comma, a postcode, or the city's name at the end, unless it is part of "rue de Genève". */
+const LOCALITY_START = new RegExp(
+  `^(.*?\\b[a-z]{3}.*?)(?:,| \\d{4,5}\\b|(?<! de) ${normalizeText(cityConfig.name)}$)`,
+);
 
 export function expandAbbreviation(term: string): string {
   return ABBREVIATIONS.get(term) ?? term;
@@ -59,14 +62,17 @@ export function getIndexTerms(text: string): string[] {
   ];
 }
 
-/** Returns the keywords of `query`, then without its locality, then also without its street type. */
-export function getKeywordVariants(query: string): string[][] {
-  const withoutPostcode = query.replace(/([a-z].*?)\s\d{4,5}\b.*$/i, '$1');
-  const withoutLocality = getKeywords(withoutPostcode.replace(/([a-z].*?),.*$/i, '$1')).filter(
-    (term) => term !== CITY_TERM,
-  );
-  const withoutStreetType = withoutLocality.filter((term) => !STREET_TYPES.has(expandAbbreviation(term)));
-  return [getKeywords(query), withoutLocality, withoutStreetType].filter(
-    (keywords, index, variants) => keywords.length > 0 && keywords.length !== variants[index - 1]?.length,
-  );
+/** Returns the keywords of `text`, then the same without their street type, which users often mistake. */
+export function getKeywordVariants(text: string): string[][] {
+  const keywords = getKeywords(text);
+  const nameKeywords = keywords.filter((term) => !STREET_TYPES.has(expandAbbreviation(term)));
+  const variants = nameKeywords.length < keywords.length ? [keywords, nameKeywords] : [keywords];
+  return variants.filter(({ length }) => length > 0);
+}
+
+/** Splits "Rue du Rhône 12, 1204 Genève" into what a result must match and the locality, which only ranks it. */
+export function splitLocality(query: string): { subject: string; locality: string } {
+  const text = normalizeText(query);
+  const [, subject = text] = LOCALITY_START.exec(text) ?? [];
+  return { subject, locality: text.slice(subject.length) };
 }

@@ -2,7 +2,7 @@ import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { placeSchema } from '../../../domain/places/place';
 import { parseDocuments } from '../../../domain/records/parseDocuments';
-import { toPlaceResult } from '../../../domain/search/placeSearch';
+import { setPlaceEntry } from '../../../domain/search/placeSearch';
 import type { SearchResult } from '../../../domain/search/searchAddressContract';
 import { createSearchIndex } from '../../../domain/search/searchIndex';
 import type { StreetEntry } from '../../../domain/search/street';
@@ -11,6 +11,7 @@ const REFRESH_INTERVAL_MS = 60_000;
 
 const indexedPlaceSchema = placeSchema.pick({
   id: true,
+  category: true,
   name: true,
   address: true,
   lat: true,
@@ -35,11 +36,11 @@ export function createAddressSearch(firestore: Firestore, streets: readonly Stre
       .collection('places')
       .where('updatedAt', '>', cursor)
       .orderBy('updatedAt')
-      .select('name', 'address', 'lat', 'lon', 'active', 'updatedAt')
+      .select('category', 'name', 'address', 'lat', 'lon', 'active', 'updatedAt')
       .get();
     for (const place of parseDocuments(indexedPlaceSchema, snapshot.docs)) {
       if (place.active) {
-        index.setEntry(place.id, toPlaceResult(place));
+        setPlaceEntry(index, place);
       } else {
         index.deleteEntry(place.id);
       }
