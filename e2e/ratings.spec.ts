@@ -1,10 +1,10 @@
-import { insertPlace, readRecord } from '../testing/emulator/admin';
+import { readRecord } from '../testing/emulator/admin';
 import { createUser, openAppAs } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { getAverage, submitRatingForm, waitUntilSynced } from './support/ratings';
+import { getAverage, insertVenue, submitRatingForm, waitUntilSynced } from './support/ratings';
 
 test('offline ratings survive a restart and a lost response, and count once', async ({ page, device }) => {
-  const placeId = await insertPlace({ category: 'bar', name: 'Le Bar Hors Ligne' });
+  const placeId = await insertVenue({ name: 'Le Bar Hors Ligne' });
   await openAppAs(device, await createUser(), `/places/${placeId}`);
   await expect(page.getByRole('heading', { name: 'Le Bar Hors Ligne' })).toBeVisible();
   await device.setOffline(true);

@@ -28,11 +28,12 @@ function generateRatings(
   const featuredCount = FEATURED_REVIEW_COUNTS[place.id];
   const distribution = featuredCount ? BEST_STARS : random.pickItem(STAR_DISTRIBUTIONS);
   const firstReviewerIndex = Math.floor(random.getNumber(0, REVIEWER_NAMES.length));
+  const firstAgeDays = featuredCount ? 1 : random.getNumber(1, 120);
   return Array.from({ length: featuredCount ?? random.pickItem(REVIEW_COUNTS) }, (_rating, index) => {
     const userId = `reviewer${((firstReviewerIndex + index) % REVIEWER_NAMES.length) + 1}`;
     const stars = random.pickItem(distribution);
-    const comment = generateComment(random, stars, policy);
-    const createdAt = now - Math.round(random.getNumber(1, 300) * DAY_MS);
+    const comment = generateComment(random, stars, policy, firstReviewerIndex + index);
+    const createdAt = now - Math.round((firstAgeDays + 6 * index + random.getNumber(0, 5)) * DAY_MS);
     return {
       id: getRatingId(place.id, userId),
       placeId: place.id,

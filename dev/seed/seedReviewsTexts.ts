@@ -64,11 +64,20 @@ function getPolicySentences({ inside, waterBowl, maxSize }: DogPolicy): string[]
 }
 
 /** Returns a comment that agrees with the stars and the venue's policy, or sometimes none. */
-export function generateComment(random: Random, stars: Stars, policy: DogPolicy): string {
+export function generateComment(
+  random: Random,
+  stars: Stars,
+  policy: DogPolicy,
+  sequenceNumber: number,
+): string {
   if (random.getBoolean(0.12)) {
     return '';
   }
-  const sentences = [random.pickItem(WELCOME_SENTENCES[stars]).replace('{dog}', random.pickItem(DOG_NAMES))];
+  // Cycling through the sentences keeps consecutive reviews of a venue different.
+  const welcomes = WELCOME_SENTENCES[stars];
+  const sentences = [
+    (welcomes[sequenceNumber % welcomes.length] ?? '').replace('{dog}', random.pickItem(DOG_NAMES)),
+  ];
   if (stars >= 4 && random.getBoolean(0.5)) {
     sentences.push(random.pickItem(getPolicySentences(policy)));
   }

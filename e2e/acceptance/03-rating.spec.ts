@@ -1,10 +1,10 @@
-import { insertPlace, readRecord } from '../../testing/emulator/admin';
+import { readRecord } from '../../testing/emulator/admin';
 import { createUser, openAppAs } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { getAverage, submitRatingForm, waitUntilSynced } from '../support/ratings';
+import { getAverage, insertVenue, submitRatingForm, waitUntilSynced } from '../support/ratings';
 
 test('check 3: a first rating shows 4,0 (1), and changing it shows 2,0 (1)', async ({ page, device }) => {
-  const placeId = await insertPlace({ category: 'restaurant', name: 'La Table d’Essai' });
+  const placeId = await insertVenue({ name: 'La Table d’Essai' });
   await openAppAs(device, await createUser(), `/places/${placeId}`);
   await expect(page.getByRole('heading', { name: 'La Table d’Essai' })).toBeVisible();
 

@@ -1,4 +1,10 @@
+import { insertPlace } from '../../testing/emulator/admin';
 import { expect } from './fixtures';
+
+/** The venue is far from the centre, where it would cluster with the pins that other tests look for. */
+export function insertVenue(overrides) {
+  return insertPlace({ category: 'restaurant', lat: 46.27, lon: 6.22, ...overrides });
+}
 
 /** Rates the place whose detail is open. */
 export async function submitRatingForm(page, starsLabel, comment) {

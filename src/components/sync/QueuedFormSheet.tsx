@@ -1,12 +1,16 @@
 import { type FormikContextType, FormikProvider } from 'formik';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DiscardSheet } from '@/components/forms/DiscardSheet';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FactLine } from '@/components/ui/FactLine';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { requireAccount } from '@/hooks/account/requireAccount';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { colors } from '@/theme/theme';
 
 interface QueuedFormSheetProps<Values> {
   form: FormikContextType<Values>;
@@ -45,7 +49,14 @@ export function QueuedFormSheet<Values>({
       onClose={form.dirty ? () => setIsConfirmingDiscard(true) : onClose}
     >
       <FormikProvider value={form}>{children}</FormikProvider>
-      {!isOnline && <FactLine icon="cloud-offline-outline" text={offlineHint} />}
+      {!isOnline && (
+        <Row>
+          <Icon name="cloud-offline-outline" size={16} color={colors.textSecondary} />
+          <AppText variant="caption" color={colors.textSecondary} style={styles.hint}>
+            {offlineHint}
+          </AppText>
+        </Row>
+      )}
       <Button
         label={submitLabel}
         isLoading={form.isSubmitting}
@@ -55,3 +66,7 @@ export function QueuedFormSheet<Values>({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { flex: 1 },
+});
