@@ -5,6 +5,8 @@ import { type Rating, ratingSchema } from '@domain/ratings/rating';
 
 import type { Backend } from '@/services/backend/backend';
 import { fetchOwnRatings } from '@/services/backend/ratings';
+import { refreshContent } from '@/services/content/contentQueries';
+import { placeSource } from '@/services/content/contentSource';
 import { defineStoredValue } from '@/services/storage/storedValue';
 
 import { getUserQueryKey, useSessionStore } from './session';
@@ -15,6 +17,8 @@ const storedRatings = defineStoredValue('ownRatings', 1, z.array(ratingSchema));
 useSessionStore.subscribe(({ user }, previous) => {
   if (previous.user !== null && previous.user.id !== user?.id) {
     storedRatings.remove().catch(console.warn);
+    // When the session ends with the account's deletion, its ratings have left the counters.
+    void refreshContent(placeSource);
   }
 });
 

@@ -188,6 +188,16 @@ it('leaves nothing of the user’s rating on screen or in storage after sign-out
   expect(await AsyncStorage.getItem('cabot/ownRatings/v1')).toBeNull();
 });
 
+it('refreshes the average when the account is deleted', async () => {
+  await openPlace(RATED_VENUE, { ownRatings: [OWN_RATING] });
+  setServerContent({ places: [VENUE] });
+
+  act(() => setSessionUser(null));
+  await advanceTime();
+
+  expect(screen.getByText('Pas encore d’avis')).toBeOnTheScreen();
+});
+
 it('shows the user’s review once', async () => {
   const reviews = [buildReview({ reviewId: 'review-0', comment: 'Au calme.', isOwn: true }), buildReview()];
   stubCallable(listReviewsContract, () => ({ reviews, nextCursor: null }));
