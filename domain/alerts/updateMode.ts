@@ -5,7 +5,7 @@ import type { Position } from '../geo/position';
 import type { ZoneIndex } from '../zones/zoneIndex';
 import { findZonesWithin } from './zoneDistance';
 
-const NEAR_ZONE_DISTANCE_METERS = 150;
+const NEAR_ZONE_DISTANCE_METERS = 100;
 const MAX_ACCURACY_MARGIN_METERS = 100;
 const MAX_WALKING_SPEED_METERS_PER_SECOND = 5;
 const STATIONARY_RADIUS_METERS = 50;
