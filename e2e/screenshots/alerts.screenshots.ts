@@ -22,6 +22,10 @@ test('shield', async ({ page, device }) => {
   await expect(page.getByText('Même en arrière-plan')).toBeVisible();
   await captureScreen(page, 'alerts-shield-always');
   await page.getByRole('button', { name: 'Démarrer le mode balade' }).click();
+  await expect(page.getByText(/Bonne promenade/)).toBeVisible();
+  await captureScreen(page, 'alerts-walk');
+  await page.getByRole('button', { name: /Mode balade en cours/ }).click();
+  await expect(page.getByText(/Bonne promenade/)).toBeHidden();
   await expect(page.getByText('Terminer la balade')).toBeVisible();
   await captureScreen(page, 'alerts-shield-walk');
 });

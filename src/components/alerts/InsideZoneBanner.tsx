@@ -28,7 +28,6 @@ export function InsideZoneBanner(): ReactNode {
           {translate('alerts.here.boundary', { name: zone.name, distance: formatDistance(-distanceMeters) })}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color={colors.textInverse} />
     </Touchable>
   );
 }

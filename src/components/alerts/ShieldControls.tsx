@@ -38,7 +38,9 @@ export function ShieldControls(): ReactNode {
         variant={status === 'walk' ? 'primary' : 'surface'}
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <ShieldSheet status={status} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <ShieldSheet status={status} onStartWalk={startWalk} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

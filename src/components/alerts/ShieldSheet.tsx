@@ -6,22 +6,25 @@ import { Button } from '@/components/ui/Button';
 import { FactLine } from '@/components/ui/FactLine';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCurrentZone } from '@/hooks/alerts/useCurrentZone';
-import { useStartWalk } from '@/hooks/alerts/useStartWalk';
 import { translate } from '@/locales/translate';
 import { canStartWalk, type MonitoringStatus } from '@/services/zoneAlerts/monitoringStatus';
 import { colors } from '@/theme/theme';
 
 import { StatusCard } from './StatusCard';
 
-export function ShieldSheet({
-  status,
-  onClose,
-}: {
+interface ShieldSheetProps {
   status: MonitoringStatus;
+  onStartWalk: () => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function ShieldSheet({ status, onStartWalk, onClose }: ShieldSheetProps): ReactNode {
   const isOutsideZones = useCurrentZone() === null;
-  const { startWalk, isPending } = useStartWalk();
+
+  function startWalk(): void {
+    onClose();
+    onStartWalk();
+  }
 
   function openSettings(): void {
     onClose();
@@ -34,12 +37,7 @@ export function ShieldSheet({
       {isOutsideZones && <FactLine icon="location-outline" text={translate('alerts.here.noKnownZone')} />}
       {canStartWalk(status) && (
         <>
-          <Button
-            icon="walk"
-            label={translate('alerts.walk.start')}
-            isLoading={isPending}
-            onPress={startWalk}
-          />
+          <Button icon="walk" label={translate('alerts.walk.start')} onPress={startWalk} />
           <AppText variant="caption" color={colors.textSecondary} isCentered>
             {translate('alerts.walk.hint')}
           </AppText>
