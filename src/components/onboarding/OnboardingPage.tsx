@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,11 +10,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { PageDots } from '@/components/ui/PageDots';
 import { Row } from '@/components/ui/Row';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { translate } from '@/locales/translate';
 import { colors, motion, radii, spacing } from '@/theme/theme';
-
-/** Below this height the cover has no room for the logo above its subject. */
-const COMPACT_HEIGHT = 740;
 
 export interface OnboardingStepProps {
   stepIndex: number;
@@ -45,7 +43,8 @@ export function OnboardingPage({
   children,
 }: OnboardingPageProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  // A short screen has no room for the logo above the cover's subject.
+  const isCompact = useIsShortScreen();
   return (
     <Animated.View entering={FadeIn.duration(motion.slowMs)} style={styles.page}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>

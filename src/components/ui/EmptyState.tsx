@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { colors, spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
@@ -16,9 +17,15 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
-      <Image source={illustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
+      <Image
+        source={illustration}
+        accessibilityLabel=""
+        contentFit="contain"
+        style={[styles.illustration, isShortScreen && styles.shortIllustration]}
+      />
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
@@ -39,5 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   illustration: { width: 280, height: 180 },
+  shortIllustration: { height: 100 },
   action: { marginTop: spacing.md },
 });
