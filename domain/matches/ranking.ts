@@ -21,7 +21,8 @@ export function toCandidate(dog: Dog, position: Coordinates, now: number): Candi
 
 /** Returns null when the dogs are not within both radii. */
 export function getRank(seeker: Candidate, candidate: Candidate): Rank | null {
-  const distanceMeters = getDistanceMeters(seeker.position, candidate.position);
+  // Rounding to the metre keeps floating-point error from excluding a cell that is exactly at the radius.
+  const distanceMeters = Math.round(getDistanceMeters(seeker.position, candidate.position));
   if (distanceMeters > Math.min(seeker.radiusKm, candidate.radiusKm) * 1000) {
     return null;
   }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import friendsIllustration from '@assets/illustrations/state-friends.webp';
+import dogsIllustration from '@assets/illustrations/state-dogs.webp';
 import lockedIllustration from '@assets/illustrations/state-locked.webp';
 import type { Dog } from '@domain/dogs/dog';
 
@@ -28,7 +28,7 @@ export function HiddenDogState({ dog }: { dog: Dog }): ReactNode {
   }
   return (
     <EmptyState
-      illustration={friendsIllustration}
+      illustration={dogsIllustration}
       title={translate('matches.hidden.title', { name: dog.name })}
       message={translate('matches.hidden.message')}
       action={{

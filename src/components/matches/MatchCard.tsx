@@ -55,7 +55,8 @@ export function MatchCard({ match }: { match: Match }): ReactNode {
             <AppText color={colors.textSecondary}>{details}</AppText>
           </View>
           <View>
-            <FriendRequestButton ownerId={match.ownerId} ownerName={match.ownerName} />
+            {/* The list recycles cards, and the key keeps a pending state from passing to another owner. */}
+            <FriendRequestButton key={match.ownerId} ownerId={match.ownerId} ownerName={match.ownerName} />
           </View>
         </Row>
         {sharedTraits.length > 0 && (

@@ -8,6 +8,7 @@ import { createDog, deleteDog, updateDog } from '@/services/dogs/dogRecords';
 import { getErrorMessage } from '@/services/errorMessage';
 import { saveApproxLocation } from '@/services/matches/approxLocation';
 import { selectDog } from '@/stores/dogSelection';
+import { getUserQueryKey } from '@/stores/session';
 import { showErrorToast } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
@@ -30,6 +31,11 @@ export function useDogMutations(ownerId: string): DogMutations {
     const dogs = change(previousDogs);
     queryClient.setQueryData(queryKey, dogs);
     void queryClient.invalidateQueries({ queryKey });
+    // An edit that is undone would otherwise show its cached ranking, and store no position.
+    void queryClient.invalidateQueries({
+      queryKey: getUserQueryKey(ownerId, 'matches'),
+      refetchType: 'none',
+    });
     // The position is stored for matching only, so it goes with the last visible dog.
     if (previousDogs.some(isVisibleForMatching) && !dogs.some(isVisibleForMatching)) {
       saveApproxLocation(backend, ownerId, null).catch(console.warn);

@@ -3,15 +3,21 @@ import {
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQueryClient,
 } from '@tanstack/react-query';
 
 import { type Dog, isVisibleForMatching } from '@domain/dogs/dog';
 import type { Match, MatchPage } from '@domain/matches/matchContracts';
 
+import { getRefusalReason } from '@/services/backend/backendErrors';
 import { fetchMatchPage } from '@/services/matches/fetchMatchPage';
 import { getUserQueryKey } from '@/stores/session';
 
 import { useServices } from '../app/useServices';
+import { getDogsQueryKey } from '../dogs/useMyDogs';
+
+/** These mean that an editor or another device has changed the dog since it was loaded. */
+const STALE_DOG_REASONS = ['dogHidden', 'dogNotFound'];
 
 /** A dog whose score changed between two requests can be in both pages. */
 function selectMatches({ pages }: InfiniteData<MatchPage>): Match[] {
@@ -22,12 +28,22 @@ function selectMatches({ pages }: InfiniteData<MatchPage>): Match[] {
 /** The matches loaded so far for `dog`. The key holds the whole dog, so an edit starts a new ranking. */
 export function useMatches(dog: Dog | undefined): UseInfiniteQueryResult<Match[]> {
   const services = useServices();
+  const queryClient = useQueryClient();
+
+  async function fetchPage(visibleDog: Dog, cursor: string | null): Promise<MatchPage> {
+    try {
+      return await fetchMatchPage(services, visibleDog, cursor);
+    } catch (error) {
+      if (STALE_DOG_REASONS.includes(getRefusalReason(error) ?? '')) {
+        await queryClient.invalidateQueries({ queryKey: getDogsQueryKey(visibleDog.ownerId) });
+      }
+      throw error;
+    }
+  }
+
   return useInfiniteQuery({
     queryKey: getUserQueryKey(dog?.ownerId, 'matches', dog),
-    queryFn:
-      dog && isVisibleForMatching(dog)
-        ? ({ pageParam }) => fetchMatchPage(services, dog, pageParam)
-        : skipToken,
+    queryFn: dog && isVisibleForMatching(dog) ? ({ pageParam }) => fetchPage(dog, pageParam) : skipToken,
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }: MatchPage) => nextCursor,
     select: selectMatches,
