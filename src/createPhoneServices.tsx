@@ -7,6 +7,7 @@ import type { AppServices } from '@/services/appServices';
 import type { Backend } from '@/services/backend/backend';
 import { expoLocation } from '@/services/device/expoLocation';
 import { createExpoPush } from '@/services/device/expoPush';
+import { pickFile } from '@/services/device/pickFile';
 import { shareFile } from '@/services/device/shareFile';
 import type { TileSource } from '@/services/device/tileSource';
 
@@ -24,6 +25,7 @@ export function createPhoneServices(
     push: createExpoPush(),
     watchConnectivity: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    pickFile,
     shareFile,
     openSystemSettings: openSettings,
   };

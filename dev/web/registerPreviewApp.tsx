@@ -13,6 +13,7 @@ import { CONTACT_EMAIL } from '../config';
 import { BrowserDateTimeInput } from './device/BrowserDateTimeInput';
 import { downloadFile } from './device/downloadFile';
 import { NotificationBanner } from './device/NotificationBanner';
+import { pickBrowserFile } from './device/pickBrowserFile';
 import { deviceStore, fakePush, recordSettingsOpening } from './device/simulatedDevice';
 import { simulateAppSwitchOnPermissionChange } from './device/simulatedLifecycle';
 import { simulatedLocation } from './device/simulatedLocation';
@@ -44,6 +45,7 @@ export function registerPreviewApp(): void {
     location: simulatedLocation,
     push: fakePush,
     watchConnectivity,
+    pickFile: pickBrowserFile,
     shareFile: downloadFile,
     openSystemSettings: recordSettingsOpening,
   });

@@ -51,6 +51,7 @@ export async function renderApp(
     ...createPhoneServices(backend, TILE_SOURCE, 'contact@example.org'),
     location: createFakeLocation(location),
     push: createFakePush(push),
+    pickFile: jest.fn(async () => null),
     shareFile: jest.fn(async () => undefined),
     openSystemSettings: jest.fn(async () => undefined),
     watchConnectivity(listener) {
