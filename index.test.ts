@@ -14,7 +14,6 @@ jest.mock('@/routeContext', () => ({}));
 jest.mock('@/services/productionConfig', () => ({
   readProductionConfig: () => ({ projectId: 'demo-cabot', apiKey: 'test', mapboxToken: 'pk.test' }),
 }));
-jest.mock('@/services/backend/createProductionBackend', () => ({ createProductionBackend: () => ({}) }));
 
 it('alerts in French after a launch with no React tree and no network', async () => {
   resetSystem();

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { useAlertSettings } from '@/hooks/alerts/useAlertSettings';
 import { useStatusRemedy } from '@/hooks/alerts/useStatusRemedy';
 import { formatCityDate } from '@/locales/formatDates';
+import { formatTime } from '@/locales/formatPeriods';
 import { translate } from '@/locales/translate';
 import { isActiveStatus, type MonitoringStatus } from '@/services/zoneAlerts/monitoringStatus';
 import { tones } from '@/theme/theme';
@@ -17,7 +18,7 @@ import { getStatusAppearance } from './statusAppearance';
 
 function formatEndTime(endsAt: number): string {
   const isMidnight = formatCityDate(endsAt, 'HH:mm') === '00:00';
-  return isMidnight ? translate('alerts.pause.midnight') : formatCityDate(endsAt, "H\u00a0'h'\u00a0mm");
+  return isMidnight ? translate('alerts.pause.midnight') : formatTime(endsAt);
 }
 
 /** Says what is being monitored, with the action that changes it. */
