@@ -1,6 +1,8 @@
 import { useSavedEventsCleanup } from '@/hooks/events/useSavedEventsCleanup';
 import { useArticles } from '@/hooks/info/useArticles';
 import { useEventReminders } from '@/hooks/notifications/useEventReminders';
+import { useFriendNotices } from '@/hooks/notifications/useFriendNotices';
+import { useWalkReminders } from '@/hooks/notifications/useWalkReminders';
 
 /** Runs whichever screen is open. It is a component so that its updates do not render the root layout. */
 export function BackgroundTasks(): null {
@@ -8,5 +10,7 @@ export function BackgroundTasks(): null {
   useArticles();
   useSavedEventsCleanup();
   useEventReminders();
+  useWalkReminders();
+  useFriendNotices();
   return null;
 }

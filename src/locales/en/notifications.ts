@@ -18,7 +18,9 @@ export const notifications = {
   eventReminder: 'Starts at %{time} · %{address}',
   walkReminderTitle: 'Almost time for the walk',
   walkReminder: 'Meet at %{time} · %{place}',
-  requestTitle: { one: 'New friend request', other: '%{count} new friend requests' },
-  requestBody: 'From %{names}.',
-  invitationTitle: { one: 'Invitation to a walk', other: '%{count} invitations to a walk' },
+  noticeTitles: {
+    request: { one: 'New friend request', other: '%{count} new friend requests' },
+    invitation: { one: 'Invitation to a walk', other: '%{count} invitations to a walk' },
+  },
+  noticeBody: { one: 'Sent by %{names}.', other: 'Sent by %{names}.' },
 };

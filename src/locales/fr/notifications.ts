@@ -18,7 +18,9 @@ export const notifications = {
   eventReminder: 'Début à %{time} · %{address}',
   walkReminderTitle: 'Bientôt l’heure de la balade',
   walkReminder: 'Rendez-vous à %{time} · %{place}',
-  requestTitle: { one: 'Nouvelle demande d’ami', other: '%{count} nouvelles demandes d’ami' },
-  requestBody: 'De la part de %{names}.',
-  invitationTitle: { one: 'Invitation à une balade', other: '%{count} invitations à une balade' },
+  noticeTitles: {
+    request: { one: 'Nouvelle demande d’ami', other: '%{count} nouvelles demandes d’ami' },
+    invitation: { one: 'Invitation à une balade', other: '%{count} invitations à une balade' },
+  },
+  noticeBody: { one: 'Envoyée par %{names}.', other: 'Envoyées par %{names}.' },
 };

@@ -1,0 +1,85 @@
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { openAppAs } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const CAMILLE = { ...TEST_LOGINS.camille, password: TEST_PASSWORD };
+
+async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+test('info', async ({ page, device }) => {
+  await device.openApp('/info');
+  await captureWithText(page, 'Vétérinaire d’urgence', 'info');
+  await page.getByRole('searchbox').fill('rage');
+  await captureWithText(page, /^\d+ articles$/, 'info-search');
+  await page.getByRole('searchbox').fill('xylophone');
+  await captureWithText(page, 'Aucun article trouvé', 'info-search-empty');
+  await pressButton(page, 'Effacer');
+  await pressButton(page, /^Lois et règlements/);
+  await captureWithText(page, 'Les lieux interdits', 'info-section');
+  await page.goto('/articles/chien-perdu-ou-trouve');
+  await captureWithText(page, 'Vous avez perdu votre chien', 'info-article');
+  await page.getByText(/^Ces conseils/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'info-article-end');
+});
+
+test('beaches', async ({ page, device }) => {
+  await device.openApp();
+  await pressButton(page, 'Liste');
+  await page.getByRole('checkbox', { name: 'Plages' }).click();
+  await captureWithText(page, 'Plages publiques interdites', 'map-list-beaches');
+});
+
+test('offers', async ({ page, device }) => {
+  await device.openApp('/offers');
+  await captureWithText(page, 'Premier toilettage complet', 'offers');
+  await pressButton(page, /Premier toilettage complet/);
+  await captureWithText(page, 'CABOT20', 'offer');
+  await page.goto('/offers/friandises-sechees');
+  await captureWithText(page, 'Pas besoin de code', 'offer-without-code');
+  await page.goto('/offers/medaille-gravee');
+  await captureWithText(page, 'Cette offre a expiré', 'offer-expired');
+});
+
+test('offers without a network', async ({ page, device }) => {
+  await device.openApp('/offers', { device: { isOffline: true } });
+  await captureWithText(page, 'Connexion nécessaire', 'offers-offline');
+});
+
+test('events', async ({ page, device }) => {
+  await openAppAs(device, CAMILLE, '/events');
+  await expect(page.getByRole('button', { name: /^Retirer/ })).toBeVisible();
+  await captureScreen(page, 'events');
+  await device.setOffline(true);
+  await pressButton(page, /^Enregistrer.*parcours/);
+  await page.getByRole('radio', { name: 'Enregistrés' }).click();
+  await captureWithText(page, 'Sera synchronisé', 'events-saved');
+});
+
+test('event', async ({ page, device }) => {
+  await openAppAs(device, CAMILLE, '/events/comprendre-son-chien');
+  await captureWithText(page, /^Vous recevrez un rappel/, 'event');
+  await page.goto('/events/salon-du-chien-en-ville');
+  await page.getByRole('button', { name: 'Itinéraire' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'event-multi-day');
+  await page.goto('/events/nuit-du-flair');
+  await captureWithText(page, 'Annulé', 'event-cancelled');
+});
+
+test('saved events of a guest', async ({ page, device }) => {
+  await device.openApp('/events');
+  await page.getByRole('radio', { name: 'Enregistrés' }).click();
+  await captureWithText(page, 'Me connecter', 'events-saved-guest');
+});
+
+test('notifications', async ({ page, device }) => {
+  await openAppAs(device, CAMILLE, '/account/notifications', { push: { permission: 'denied' } });
+  await captureWithText(page, 'Notifications coupées', 'notifications');
+});

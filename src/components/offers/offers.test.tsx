@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { fetchPromotion, fetchPromotions } from '@/services/backend/promotions';
+
+import { advanceTime, press, renderApp } from '../../../testing/app/renderApp';
+import { buildPromotion } from '../../../testing/contentRecords';
+
+jest.mock('@/services/backend/promotions');
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+const NOW = Date.parse('2027-01-10T12:00:00+01:00');
+const BOUNDARY = NOW + 90_000;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  fetchPromotion.mockResolvedValue(null);
+});
+
+function openOffers(promotions, url = '/offers') {
+  fetchPromotions.mockResolvedValue(promotions);
+  return renderApp(url);
+}
+
+/** Stops at each minute, so that the screen renders and sets its next timer. */
+async function advanceTo(instant) {
+  while (Date.now() < instant) {
+    await advanceTime(Math.min(60_000, instant - Date.now()));
+  }
+}
+
+it('shows the business, the discount, the dates and the badge on a card', async () => {
+  await openOffers([buildPromotion({ isExclusive: true })]);
+
+  expect(screen.getByRole('button', { name: /Premier toilettage/ })).toHaveTextContent(
+    /−20 %.*Poil & Plume.*Exclusif.*Du 3 janv\. au 31 janv\./,
+  );
+});
+
+it('filters by category', async () => {
+  await openOffers([
+    buildPromotion(),
+    buildPromotion({ id: 'treats', category: 'food', title: 'Friandises' }),
+  ]);
+
+  await press('Alimentation', 'radio');
+
+  expect(screen.getByText('Friandises')).toBeOnTheScreen();
+  expect(screen.queryByText('Premier toilettage')).toBeNull();
+});
+
+it('removes an offer at endsAt with the list open', async () => {
+  await openOffers([buildPromotion({ endsAt: BOUNDARY })]);
+
+  await advanceTo(BOUNDARY - 1);
+  expect(screen.getByText('Dernier jour')).toBeOnTheScreen();
+  await advanceTo(BOUNDARY);
+  expect(screen.getByText('Aucune offre pour le moment')).toBeOnTheScreen();
+});
+
+it('adds an offer at startsAt with the list open', async () => {
+  await openOffers([buildPromotion({ startsAt: BOUNDARY })]);
+
+  await advanceTo(BOUNDARY - 1);
+  expect(screen.queryByText('Premier toilettage')).toBeNull();
+  await advanceTo(BOUNDARY);
+  expect(screen.getByText('Premier toilettage')).toBeOnTheScreen();
+});
+
+it('loads the offers on retry after a failure', async () => {
+  fetchPromotions.mockRejectedValueOnce(new Error('Request failed'));
+  await openOffers([buildPromotion()]);
+
+  await press('Réessayer');
+
+  expect(screen.getByText('Premier toilettage')).toBeOnTheScreen();
+});
+
+it('copies the code', async () => {
+  await openOffers([buildPromotion()], '/offers/promotion-1');
+
+  await press('Copier le code');
+
+  expect(setStringAsync).toHaveBeenCalledWith('CABOT20');
+});
+
+it('hides the code when the offer expires with its detail open', async () => {
+  await openOffers([buildPromotion({ endsAt: BOUNDARY })], '/offers/promotion-1');
+
+  await advanceTo(BOUNDARY);
+
+  expect(screen.getByText('Cette offre a expiré')).toBeOnTheScreen();
+  expect(screen.queryByText('CABOT20')).toBeNull();
+});
+
+it('gives the last day of an expired offer opened by a link', async () => {
+  fetchPromotion.mockResolvedValue(buildPromotion({ endsAt: Date.parse('2027-01-10T00:00:00+01:00') }));
+
+  await openOffers([], '/offers/promotion-1');
+
+  expect(screen.getByText('Proposée par Poil & Plume, elle a pris fin le 9 janvier 2027.')).toBeOnTheScreen();
+});
+
+it('says that a withdrawn offer is unavailable', async () => {
+  await openOffers([], '/offers/promotion-1');
+
+  expect(screen.getByText('Offre indisponible')).toBeOnTheScreen();
+});
