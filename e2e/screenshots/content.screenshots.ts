@@ -65,7 +65,7 @@ test('events', async ({ page, device }) => {
 
 test('event', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/events/comprendre-son-chien');
-  await captureWithText(page, /^Vous recevrez un rappel/, 'event');
+  await captureWithText(page, /^Rappel prévu/, 'event');
   await page.goto('/events/salon-du-chien-en-ville');
   await page.getByRole('button', { name: 'Itinéraire' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-multi-day');

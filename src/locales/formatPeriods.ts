@@ -3,12 +3,13 @@ import { getLastInstant, type Period } from '@domain/time/period';
 import { formatCityDate } from './formatDates';
 import { translate } from './translate';
 
-function isSameDate(left: number, right: number, pattern: string): boolean {
-  return formatCityDate(left, pattern) === formatCityDate(right, pattern);
+/** True when `period` starts and ends in the same year, month or day, which `unitPattern` identifies. */
+function isWithinUnit(period: Period, unitPattern: string): boolean {
+  return formatCityDate(period.startsAt, unitPattern) === formatCityDate(getLastInstant(period), unitPattern);
 }
 
 export function isSingleDay(period: Period): boolean {
-  return isSameDate(period.startsAt, getLastInstant(period), 'yyyy-MM-dd');
+  return isWithinUnit(period, 'yyyy-MM-dd');
 }
 
 export function isMidnight(instant: number): boolean {
@@ -24,11 +25,20 @@ export function formatTime(instant: number): string {
   return formatCityDate(instant, "H\u00a0'h'\u00a0mm").replace('\u00a000', '');
 }
 
-/** Formats the days that `period` covers with a date-fns `pattern`, as in "Du 3 janv. au 28 févr.". */
+/** Omits the year, then the month, when the last day repeats them. */
+function formatFirstDay(period: Period, pattern: string): string {
+  const day = formatCityDate(period.startsAt, pattern);
+  if (!isWithinUnit(period, 'yyyy')) {
+    return day;
+  }
+  const dayAndMonth = day.replace(/ \d{4}$/, '');
+  return isWithinUnit(period, 'yyyy-MM') ? dayAndMonth.replace(/ \S+$/, '') : dayAndMonth;
+}
+
+/** Formats the days that `period` covers with a date-fns `pattern`, as in "Du 3 au 31 janvier 2027". */
 export function formatDayRange(period: Period, pattern: string): string {
-  const firstDay = formatCityDate(period.startsAt, pattern);
   const lastDay = formatCityDate(getLastInstant(period), pattern);
   return isSingleDay(period)
-    ? translate('events.dates.singleDay', { day: firstDay })
-    : translate('events.dates.dayRange', { firstDay, lastDay });
+    ? translate('events.dates.singleDay', { day: lastDay })
+    : translate('events.dates.dayRange', { firstDay: formatFirstDay(period, pattern), lastDay });
 }

@@ -14,7 +14,7 @@ import { colors, radii, spacing, tones } from '@/theme/theme';
 
 import { EVENT_APPEARANCE } from './eventAppearance';
 import { EventTags } from './EventTags';
-import { formatEventStart } from './eventTexts';
+import { formatEventStart, getLocality } from './eventTexts';
 import { SaveEventButton } from './SaveEventButton';
 
 export interface EventCardProps {
@@ -49,7 +49,7 @@ export function EventCard({ event, status, isSaved, isPending }: EventCardProps)
             {event.title}
           </AppText>
           <AppText variant="caption" color={colors.textSecondary} numberOfLines={2}>
-            {`${formatEventStart(event, 'EEEE')} · ${event.address}`}
+            {`${formatEventStart(event, 'EEEE')} · ${getLocality(event.address)}`}
           </AppText>
           <EventTags status={status} isPending={isPending} />
         </View>

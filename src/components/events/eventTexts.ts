@@ -32,3 +32,8 @@ export function formatEventHours(period: Period): string {
     end: isMidnight(period.endsAt) ? translate('events.dates.midnight') : formatTime(period.endsAt),
   });
 }
+
+/** Returns the last part of `address` without its postcode: "Carouge" for "Place du Marché, 1227 Carouge". */
+export function getLocality(address: string): string {
+  return address.replace(/^.*,\s*(\d{4,5}\s+)?(?=\D{3,}$)/, '');
+}

@@ -151,7 +151,7 @@ describe('detail', () => {
     };
     await openAgenda([buildEvent(period)], '/events/event-1');
 
-    expect(screen.getByText('Du samedi 27 mars 2027 au dimanche 28 mars 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Du samedi 27 au dimanche 28 mars 2027')).toBeOnTheScreen();
     expect(screen.getByText('Début à 20 h, fin le dernier jour à 10 h')).toBeOnTheScreen();
   });
 

@@ -42,7 +42,9 @@ it('lists the articles of a section in order', async () => {
 });
 
 it('shows an article with its source and date', async () => {
-  await renderApp('/articles/article-1', { content });
+  await renderApp('/info/laws', { content });
+
+  await press(/La laisse/);
 
   expect(screen.getByText('Elle est obligatoire sur les quais.')).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: /Source : ge\.ch/ })).toBeOnTheScreen();

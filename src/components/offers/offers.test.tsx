@@ -33,7 +33,7 @@ it('shows the business, the discount, the dates and the badge on a card', async 
   await openOffers([buildPromotion({ isExclusive: true })]);
 
   expect(screen.getByRole('button', { name: /Premier toilettage/ })).toHaveTextContent(
-    /−20 %.*Poil & Plume.*Exclusif.*Du 3 janv\. au 31 janv\./,
+    /−20 %.*Poil & Plume.*Exclusif.*Du 3 au 31 janv\./,
   );
 });
 

@@ -13,7 +13,7 @@ export const notifications = {
   friendNoticesHint: 'While Cabot is open',
   localOnly:
     'Reminders arrive even offline. A friend request, an invitation or a change of time is only found when you open Cabot.',
-  reminderOn: 'You will get a reminder %{hours} h before the start.',
+  reminderOn: 'Reminder set for %{hours} h before the start.',
   reminderOff: 'Turn reminders on to get one %{hours} h before the start.',
   eventReminder: 'Starts at %{time} · %{address}',
   walkReminderTitle: 'Almost time for the walk',

@@ -13,7 +13,7 @@ export const notifications = {
   friendNoticesHint: 'Quand Cabot est ouvert',
   localOnly:
     'Les rappels arrivent même sans réseau. Une demande d’ami, une invitation ou un changement d’horaire ne sont connus que lorsque vous ouvrez Cabot.',
-  reminderOn: 'Vous recevrez un rappel %{hours} h avant le début.',
+  reminderOn: 'Rappel prévu %{hours} h avant le début.',
   reminderOff: 'Activez les rappels pour en recevoir un %{hours} h avant le début.',
   eventReminder: 'Début à %{time} · %{address}',
   walkReminderTitle: 'Bientôt l’heure de la balade',
