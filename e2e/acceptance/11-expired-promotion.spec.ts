@@ -13,7 +13,7 @@ function insertPromotion(title, endsAt) {
 
 test('check 11: a promotion that ended yesterday is not listed', async ({ page, device }) => {
   const currentTitle = `Offre en cours ${createId()}`;
-  await insertPromotion(currentTitle, Date.now() + 60_000);
+  await insertPromotion(currentTitle, Date.now() + DAY_MS);
   const expiredId = await insertPromotion('Offre finie hier', Date.now() - DAY_MS);
 
   await device.openApp('/offers');

@@ -62,13 +62,15 @@ export function Agenda(): ReactNode {
           onChange={setListName}
         />
       </View>
-      <FilterChips
-        allLabel={translate('events.all')}
-        values={EVENT_TYPES}
-        getLabel={(value) => translate(`events.filters.${value}`)}
-        selectedValue={type}
-        onSelect={setType}
-      />
+      {events.length > 0 && (
+        <FilterChips
+          allLabel={translate('events.all')}
+          values={EVENT_TYPES}
+          getLabel={(value) => translate(`events.filters.${value}`)}
+          selectedValue={type}
+          onSelect={setType}
+        />
+      )}
       <TabList
         key={`${listName}/${type}`}
         content={listName === 'saved' ? saved : content}

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', minHeight: 104 },
   stub: {
     width: '30%',
+    minWidth: 96,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
