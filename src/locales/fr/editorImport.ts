@@ -1,1 +1,202 @@
-export const editorImport = {};
+export const editorImport = {
+  title: 'Importer',
+  file: {
+    title: 'Tout un fichier d’un coup',
+    message:
+      'CSV, Excel (.xlsx), GeoJSON ou Overpass, jusqu’à %{maxMegabytes} Mo et %{maxRows} lignes. Rien n’est publié avant votre accord.',
+    kind: 'Que contient le fichier ?',
+    select: 'Choisir un fichier',
+    tooLarge:
+      'Ce fichier dépasse %{maxMegabytes} Mo. Découpez-le en plusieurs fichiers, ou retirez les colonnes inutiles.',
+    unreadable:
+      'Ce fichier n’a pas pu être ouvert. Enregistrez-le sur le téléphone, puis choisissez-le à nouveau.',
+    requirements: {
+      places: 'Chaque lieu a besoin d’un nom, d’une catégorie et de coordonnées.',
+      'red-zones': 'Chaque zone a besoin d’un contour : un polygone, en GeoJSON par exemple.',
+      events: 'Chaque événement a besoin d’un titre, d’un type, de dates, d’une adresse et de coordonnées.',
+      promotions:
+        'Chaque offre a besoin d’un commerce, d’un titre, d’une catégorie, d’une remise et de dates.',
+      articles: 'Chaque article a besoin d’un titre, d’une rubrique et d’un texte.',
+    },
+  },
+  export: {
+    title: 'Exporter les lieux',
+    subtitle: 'Un fichier CSV à compléter dans un tableur, puis à réimporter',
+    fileName: 'cabot-lieux.csv',
+    empty: 'Aucun lieu publié à exporter.',
+  },
+  counts: {
+    new: {
+      one: 'nouveau',
+      other: 'nouveaux',
+    },
+    changed: {
+      one: 'modifié',
+      other: 'modifiés',
+    },
+    unchanged: {
+      one: 'inchangé',
+      other: 'inchangés',
+    },
+    refused: {
+      one: 'refusé',
+      other: 'refusés',
+    },
+  },
+  preview: {
+    title: 'Aperçu de l’import',
+    loading: 'Analyse en cours…',
+    change: 'Changer',
+    changeFile: 'Choisir un autre fichier',
+    refresh: 'Actualiser l’aperçu',
+    confirm: {
+      one: 'Importer %{total} fiche',
+      other: 'Importer %{total} fiches',
+    },
+    rejected: 'Import impossible en l’état',
+    tabs: {
+      sample: 'Extrait',
+      refusals: 'Refus',
+      options: 'Réglages',
+    },
+    sample: 'Premières fiches',
+    sampleSize: '%{size} sur %{total}',
+    statuses: {
+      new: 'Nouveau',
+      changed: 'Modifié',
+    },
+    upToDate: 'Rien à importer : les lignes valides de ce fichier sont déjà dans Cabot.',
+    allRefused: 'Aucune ligne ne peut être importée. L’onglet « Refus » en donne les raisons.',
+    row: 'Ligne %{row}',
+    quotedValue: '« %{value} »',
+  },
+  options: {
+    category: 'Catégorie par défaut',
+    noCategory: 'Aucune',
+    swapCoordinates: 'Inverser latitude et longitude',
+    headerRow: 'Ligne d’en-tête (0 si aucune)',
+    headerRowPlaceholder: 'Automatique',
+    columns: 'Colonnes',
+    noColumn: 'Aucune colonne',
+    selectColumn: 'Dans quelle colonne lire cette information ?',
+    searchColumns: 'Chercher parmi %{total} colonnes',
+  },
+  progress: {
+    label: 'Avancement de l’import',
+    percent: '%{percent} %',
+    running: {
+      title: 'Import en cours',
+      message: 'Gardez Cabot ouvert. En cas de coupure, vous pourrez reprendre ici.',
+    },
+    interrupted: {
+      title: 'Import interrompu',
+      message: 'Rien n’est perdu : il reprendra où il s’est arrêté, sans doublon.',
+    },
+    expired: {
+      title: 'Cet import a expiré',
+      message:
+        'Il date de plus de 24 heures. Choisissez à nouveau le fichier : seul ce qui manque sera importé.',
+    },
+    resume: 'Reprendre l’import',
+    restart: 'Recommencer',
+    abandon: 'Abandonner',
+    abandonTitle: 'Abandonner cet import ?',
+    abandonMessage: 'Les fiches déjà importées restent dans Cabot.',
+    confirmAbandon: 'Abandonner l’import',
+  },
+  summary: {
+    title: 'Import terminé',
+    message: 'Le contenu de « %{fileName} » est dans Cabot.',
+    refusals: 'Lignes refusées',
+    refusalsOmitted: 'Choisissez à nouveau ce fichier pour revoir toutes les lignes refusées.',
+    openList: 'Voir la liste',
+    importAnother: 'Importer un autre fichier',
+  },
+  fields: {
+    name: 'Nom',
+    title: 'Titre',
+    category: 'Catégorie',
+    lat: 'Latitude',
+    lon: 'Longitude',
+    position: 'Coordonnées en une colonne',
+    geometry: 'Géométrie',
+    address: 'Adresse',
+    houseNumber: 'Numéro de rue',
+    postcode: 'Code postal',
+    locality: 'Localité',
+    description: 'Description',
+    openingNotes: 'Horaires',
+    phone: 'Téléphone',
+    dogAccess: 'Chiens admis',
+    inside: 'Admis à l’intérieur',
+    terraceOnly: 'Terrasse uniquement',
+    waterBowl: 'Gamelle',
+    maxSize: 'Taille maximale',
+    isFenced: 'Clôturé',
+    hasWaterPoint: 'Point d’eau',
+    sourceUrl: 'Lien de la source',
+    sourceId: 'Identifiant de la source',
+    recordId: 'Identifiant Cabot',
+    recordVersion: 'Version Cabot',
+    ruleText: 'Règle affichée',
+    seasonStart: 'Début de saison',
+    seasonEnd: 'Fin de saison',
+    startsAt: 'Date de début',
+    startTime: 'Heure de début',
+    endsAt: 'Date de fin',
+    endTime: 'Heure de fin',
+    businessName: 'Commerce',
+    discountText: 'Remise',
+    details: 'Conditions',
+    code: 'Code',
+    isExclusive: 'Exclusivité',
+    summary: 'Résumé',
+    body: 'Texte',
+    order: 'Rang',
+    locale: 'Langue',
+  },
+  causes: {
+    fileTooLarge:
+      'Le fichier dépasse %{maxMegabytes} Mo, ou compte trop de colonnes ou de cellules. Découpez-le, ou retirez les colonnes inutiles.',
+    tooManyRows: 'Le fichier compte plus de %{maxRows} lignes. Découpez-le en plusieurs fichiers.',
+    emptyFile:
+      'Le fichier ne contient aucune ligne de données. Vérifiez qu’il a bien été enregistré, avec des lignes sous l’en-tête.',
+    unreadableFile:
+      'Le format n’est pas reconnu, ou le fichier est abîmé. Enregistrez-le en CSV, .xlsx ou GeoJSON.',
+    unclosedQuote:
+      'Un guillemet n’est pas refermé. Corrigez la cellule, ou réenregistrez le fichier depuis un tableur.',
+    noHeader:
+      'Aucune ligne d’en-tête n’a été reconnue. Indiquez ci-dessous son numéro, ou ce que contient chaque colonne.',
+    unknownColumn: 'Le fichier n’a pas de colonne de ce nom. Choisissez-en une autre ci-dessous.',
+    missingColumn:
+      'Cette information est obligatoire, mais sa colonne n’a pas été trouvée. Précisez-la ci-dessous, ou ajoutez-la au fichier.',
+    noGeometry:
+      'Ni coordonnées ni géométrie n’ont été trouvées. Indiquez leurs colonnes ci-dessous, ou ajoutez-les au fichier : une adresse ne suffit pas.',
+    monthFirstDates: 'Les dates commencent par le mois. Écrivez-les comme 16.01.2027 ou 2027-01-16.',
+    extraCells:
+      'La ligne a plus de cellules que l’en-tête. Mettez entre guillemets les textes qui contiennent le séparateur.',
+    missingValue: 'Cette valeur obligatoire est vide.',
+    invalidValue: 'Cette valeur ne convient pas à cette colonne.',
+    tooLong: 'Ce texte est trop long. Raccourcissez-le.',
+    invalidDate: 'Date illisible. Écrivez-la comme 16.01.2027 10h30, ou 15.05 pour une saison.',
+    endBeforeStart: 'La fin doit venir après le début.',
+    unknownCategory:
+      'Catégorie absente ou inconnue. Corrigez-la, ou choisissez une catégorie par défaut dans les réglages.',
+    missingCoordinates: 'Les coordonnées manquent.',
+    swappedCoordinates:
+      'Latitude et longitude semblent inversées. Vous pouvez les inverser dans les réglages.',
+    outOfBounds: 'Cette position est hors de la région couverte par Cabot.',
+    unknownProjection:
+      'Système de coordonnées inconnu. Convertissez-les en degrés (WGS 84) ou en coordonnées suisses MN95.',
+    invalidGeometry:
+      'La géométrie est illisible ou trop complexe. Utilisez un point, une ligne ou un polygone GeoJSON.',
+    notPolygon: 'Une zone rouge doit être un polygone qui entoure une surface.',
+    selfCrossing: 'Le contour se croise ou se touche lui-même.',
+    dogsForbidden: 'D’après le fichier, les chiens sont interdits dans ce lieu.',
+    dogsAllowed: 'D’après le fichier, les chiens sont admis dans cette zone.',
+    invalidPolicy: 'Indiquez « oui » soit pour l’intérieur, soit pour la terrasse uniquement.',
+    duplicateRow: 'Cette ligne répète la ligne %{firstRow}.',
+    unknownRecord: 'Aucun lieu ne porte cet identifiant. Videz la cellule pour créer le lieu.',
+    staleRecord: 'Ce lieu a été modifié depuis l’export. Exportez à nouveau les lieux.',
+  },
+};

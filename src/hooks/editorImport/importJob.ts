@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import type { ContentKind } from '@domain/editor/contentKinds';
+import { applyImportContract, type ImportPreview } from '@domain/import/importContracts';
+import { CONTENT_IMPORT_KINDS, type ContentImportKind } from '@domain/import/importFields';
+
+import { defineStoredValue, type StoredValue } from '@/services/storage/storedValue';
+
+export const CONTENT_KINDS_BY_IMPORT_KIND: Record<ContentImportKind, ContentKind> = {
+  places: 'places',
+  'red-zones': 'redZones',
+  events: 'events',
+  promotions: 'promotions',
+  articles: 'infoArticles',
+};
+
+const importJobSchema = applyImportContract.output.extend({
+  id: z.string(),
+  kind: z.enum(CONTENT_IMPORT_KINDS),
+  fileName: z.string(),
+  sliceCount: z.number(),
+  appliedSliceCount: z.number(),
+});
+
+/** A confirmed import. `counts` and `refusals` cover the applied slices, and the rows that are in no slice. */
+export type ImportJob = z.infer<typeof importJobSchema>;
+
+export function getStoredJob(userId: string | undefined): StoredValue<ImportJob> {
+  return defineStoredValue(`importJob/${userId}`, 1, importJobSchema);
+}
+
+/** Returns null when the preview has nothing to write. */
+export function createJob(
+  kind: ContentImportKind,
+  fileName: string,
+  { job, counts, refusals }: ImportPreview,
+): ImportJob | null {
+  return (
+    job && {
+      ...job,
+      kind,
+      fileName,
+      appliedSliceCount: 0,
+      counts: { ...counts, new: 0, changed: 0 },
+      refusals,
+    }
+  );
+}
+
+export function isJobComplete(job: ImportJob): boolean {
+  return job.appliedSliceCount === job.sliceCount;
+}
+
+export function addSliceResult(
+  job: ImportJob,
+  { counts, refusals }: z.infer<typeof applyImportContract.output>,
+): ImportJob {
+  return {
+    ...job,
+    appliedSliceCount: job.appliedSliceCount + 1,
+    counts: {
+      new: job.counts.new + counts.new,
+      changed: job.counts.changed + counts.changed,
+      unchanged: job.counts.unchanged + counts.unchanged,
+      refused: job.counts.refused + counts.refused,
+    },
+    refusals: [...job.refusals, ...refusals],
+  };
+}
