@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ContentKind } from '@domain/editor/contentKinds';
+import { addCounts } from '@domain/import/addCounts';
 import { applyImportContract, type ImportPreview } from '@domain/import/importContracts';
 import { CONTENT_IMPORT_KINDS, type ContentImportKind } from '@domain/import/importFields';
 
@@ -58,12 +59,7 @@ export function addSliceResult(
   return {
     ...job,
     appliedSliceCount: job.appliedSliceCount + 1,
-    counts: {
-      new: job.counts.new + counts.new,
-      changed: job.counts.changed + counts.changed,
-      unchanged: job.counts.unchanged + counts.unchanged,
-      refused: job.counts.refused + counts.refused,
-    },
+    counts: addCounts(job.counts, counts),
     refusals: [...job.refusals, ...refusals],
   };
 }
