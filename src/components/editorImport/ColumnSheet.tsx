@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import type { ImportPreview } from '@domain/import/importContracts';
 import { normalizeText } from '@domain/search/normalizeText';
 
-import { Icon } from '@/components/ui/Icon';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
@@ -42,7 +41,9 @@ export function ColumnSheet({
         aria-checked={isSelected}
         title={column ?? translate('editorImport.options.noColumn')}
         subtitle={example}
-        trailing={isSelected ? <Icon name="checkmark" /> : null}
+        icon={isSelected ? 'checkmark' : 'ellipse-outline'}
+        tone={isSelected ? 'green' : 'neutral'}
+        trailing={null}
         onPress={() => onSelect(column)}
       />
     );

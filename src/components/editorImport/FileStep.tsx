@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import importIllustration from '@assets/illustrations/state-import.webp';
 import { CONTENT_IMPORT_KINDS, type ContentImportKind } from '@domain/import/importFields';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,6 +15,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import type { FileFailure } from '@/hooks/editorImport/useImportFile';
 import { translate } from '@/locales/translate';
+import { colors } from '@/theme/theme';
 
 import { ExportPlacesRow } from './ExportPlacesRow';
 import { getKindLabel, IMPORT_LIMITS } from './importLabels';
@@ -69,10 +71,9 @@ export function FileStep({ kind, failure, isPicking, onKindChange, onSelectFile 
           />
         ))}
       </Row>
-      <Notice
-        icon="information-circle-outline"
-        message={translate(`editorImport.file.requirements.${kind}`)}
-      />
+      <AppText variant="caption" color={colors.textSecondary}>
+        {translate(`editorImport.file.requirements.${kind}`)}
+      </AppText>
       <ListGroup>
         <ExportPlacesRow />
       </ListGroup>

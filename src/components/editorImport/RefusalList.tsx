@@ -40,7 +40,7 @@ export function RefusalList({ refusals, children }: RefusalListProps): ReactNode
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.screen },
+  list: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.screen },
   header: { gap: spacing.md, paddingBottom: spacing.xs },
   refusal: { gap: 2, paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.border },
 });

@@ -2,8 +2,7 @@ export const editorImport = {
   title: 'Import',
   file: {
     title: 'A whole file at once',
-    message:
-      'CSV, Excel (.xlsx), GeoJSON or Overpass, up to %{maxMegabytes} MB and %{maxRows} rows. Nothing is published until you confirm.',
+    message: 'CSV, Excel (.xlsx), GeoJSON or Overpass, up to %{maxMegabytes} MB and %{maxRows} rows.',
     kind: 'What does the file contain?',
     select: 'Choose a file',
     tooLarge: 'This file exceeds %{maxMegabytes} MB. Split it, or remove the columns you do not need.',
@@ -18,7 +17,7 @@ export const editorImport = {
   },
   export: {
     title: 'Export places',
-    subtitle: 'A CSV file to fill in a spreadsheet, then import again',
+    subtitle: 'A CSV to fill in and import again',
     fileName: 'cabot-places.csv',
     empty: 'There is no published place to export.',
   },

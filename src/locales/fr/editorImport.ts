@@ -2,8 +2,7 @@ export const editorImport = {
   title: 'Importer',
   file: {
     title: 'Tout un fichier d’un coup',
-    message:
-      'CSV, Excel (.xlsx), GeoJSON ou Overpass, jusqu’à %{maxMegabytes} Mo et %{maxRows} lignes. Rien n’est publié avant votre accord.',
+    message: 'CSV, Excel (.xlsx), GeoJSON ou Overpass, jusqu’à %{maxMegabytes} Mo et %{maxRows} lignes.',
     kind: 'Que contient le fichier ?',
     select: 'Choisir un fichier',
     tooLarge:
@@ -21,7 +20,7 @@ export const editorImport = {
   },
   export: {
     title: 'Exporter les lieux',
-    subtitle: 'Un fichier CSV à compléter dans un tableur, puis à réimporter',
+    subtitle: 'Un CSV à compléter et à réimporter',
     fileName: 'cabot-lieux.csv',
     empty: 'Aucun lieu publié à exporter.',
   },
