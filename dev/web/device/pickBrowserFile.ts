@@ -14,6 +14,6 @@ function readBase64(file: Blob): Promise<string> {
 /** expo-file-system does not run in a browser. */
 export async function pickBrowserFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({ base64: false });
-  const file = assets?.[0].file;
+  const file = assets?.[0]?.file;
   return file ? { fileName: file.name, sizeBytes: file.size, readBase64: () => readBase64(file) } : null;
 }

@@ -10,11 +10,11 @@ export interface PickedFile {
 
 /** Resolves to null when the user cancels. It accepts every type: providers disagree on those of CSV and GeoJSON. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const result = await getDocumentAsync();
-  if (result.canceled) {
+  const { assets } = await getDocumentAsync();
+  const asset = assets?.[0];
+  if (asset === undefined) {
     return null;
   }
-  const [{ name, uri }] = result.assets;
-  const file = new File(uri);
-  return { fileName: name, sizeBytes: file.size, readBase64: () => file.base64() };
+  const file = new File(asset.uri);
+  return { fileName: asset.name, sizeBytes: file.size, readBase64: () => file.base64() };
 }
