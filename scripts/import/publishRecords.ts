@@ -1,5 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { addCounts } from '../../domain/import/addCounts';
 import type { ImportCounts } from '../../domain/import/importContracts';
 import type { ImportRecord } from '../../functions/src/import/importRecord';
 import type { ContentKind } from '../../functions/src/import/kinds/contentKind';
@@ -21,16 +22,14 @@ export async function publishRecords(
 ): Promise<ImportResult> {
   const firestore = getFirestore(await connectToProject(projectId));
   const plan = await compareWithStore(firestore, kind, file);
-  const counts = { ...plan.counts, new: 0, changed: 0 };
+  let counts = { ...plan.counts, new: 0, changed: 0 };
   const refusals = [...plan.refusals];
   let writtenCount = 0;
   for (const slice of splitIntoSlices(plan)) {
     const result = await firestore.runTransaction((transaction) =>
       writeSlice(firestore, transaction, kind, slice),
     );
-    for (const status of ['new', 'changed', 'unchanged', 'refused'] as const) {
-      counts[status] += result.counts[status];
-    }
+    counts = addCounts(counts, result.counts);
     refusals.push(...result.refusals);
     writtenCount += slice.length;
     onProgress?.(writtenCount, plan.writes.length);

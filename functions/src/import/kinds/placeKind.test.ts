@@ -66,6 +66,9 @@ it.each([
   [';x;;', { inside: false, terraceOnly: true, waterBowl: false, maxSize: null }],
   [';;;', null],
   ['?;;;', null],
+  ['?;?;?;?', null],
+  ['-;-;-;-', null],
+  ['✅;❌;✗;', { inside: true, terraceOnly: false, waterBowl: false, maxSize: null }],
 ])('reads the policy cells "%s"', async (cells, policy) => {
   expect((await parseParkWith(POLICY_COLUMNS, cells)).fields).toMatchObject([{ policy }]);
 });

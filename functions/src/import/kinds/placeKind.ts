@@ -40,7 +40,7 @@ function readPolicy(row: MappedRow): DogPolicy | null | undefined {
   if (answers.every((answer) => answer === undefined)) {
     return undefined;
   }
-  if (answers.every((answer) => answer === undefined || answer === null)) {
+  if (answers.every((answer) => answer === undefined || answer === null || answer === 'none')) {
     return null;
   }
   if (inside === false && terraceOnly === false) {

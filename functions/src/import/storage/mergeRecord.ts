@@ -53,7 +53,15 @@ function mergeExport(
   const baseline = { ...stored.baseline, export: { version, fields } };
   const lastImport = stored.baseline.export;
   if (lastImport?.version === version) {
-    return [filterFields(differences, (key) => !isSameValue(fields[key], lastImport.fields[key])), baseline];
+    const lastFields = lastImport.fields;
+    const changes = filterFields(differences, (key) => !isSameValue(fields[key], lastFields[key]));
+    const overwritesEdit = Object.keys(changes).some(
+      (key) => key in lastFields && !isSameValue(stored.fields[key], lastFields[key]),
+    );
+    if (version !== null && overwritesEdit) {
+      throw new ImportError('staleRecord', { field: 'recordId', value: id });
+    }
+    return [changes, baseline];
   }
   if (version !== null && version !== stored.fields.editVersion && Object.keys(differences).length > 0) {
     throw new ImportError('staleRecord', { field: 'recordId', value: id });

@@ -133,6 +133,15 @@ describe('an edited export', () => {
     expect(refusals).toMatchObject([{ row: 2, cause: 'staleRecord' }]);
   });
 
+  it('is refused when a second import corrects a field that was edited since the first', async () => {
+    await importLines([EXPORT_HEADER, 'place-1;1;Premier']);
+    editFirstRecord({ description: 'Corrigé' });
+
+    const { refusals } = await importLines([EXPORT_HEADER, 'place-1;1;Second']);
+
+    expect(refusals).toMatchObject([{ row: 2, cause: 'staleRecord' }]);
+  });
+
   it('is refused for an unknown id', async () => {
     const { refusals } = await importLines([EXPORT_HEADER, 'place-2;1;Premier']);
 

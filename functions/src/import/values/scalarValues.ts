@@ -21,7 +21,8 @@ const parseAnswer = createEnumParser({
 
 /** Returns null for an answer such as "?" or "inconnu". */
 export function parseBoolean(text: string): boolean | null | undefined {
-  const answer = /^[✓✔]/.test(text) ? 'yes' : parseAnswer(text);
+  // The lookup drops symbols, so a check mark or a cross would otherwise be read as "?".
+  const answer = parseAnswer(text.replace(/^[✓✔✅☑].*/, 'yes').replace(/^[✗✘✕✖❌].*/, 'no'));
   return answer === undefined ? undefined : { yes: true, no: false, unknown: null }[answer];
 }
 
