@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import type { RedZone } from '@domain/zones/redZone';
 import { getCityMonthDay, isZoneInSeason } from '@domain/zones/season';
 import { createZoneIndex, type ZoneIndex } from '@domain/zones/zoneIndex';
@@ -13,20 +11,28 @@ const SEASON_CHECK_INTERVAL_MS = 60_000;
 
 export type DatedZone = RedZone & { isInSeason: boolean };
 
-interface RedZonesState extends ContentState<DatedZone> {
+interface DatedZones {
+  records: readonly DatedZone[];
   /** Indexes the zones that are in season today. */
   inForceIndex: ZoneIndex<DatedZone>;
 }
 
-export function useRedZones(): RedZonesState {
+/** Shared by all components, whereas `useMemo` would build one index in each. */
+const datedZonesCache = new WeakMap<readonly RedZone[], Map<string, DatedZones>>();
+
+function getDatedZones(zones: readonly RedZone[], monthDay: string): DatedZones {
+  const byMonthDay = datedZonesCache.get(zones) ?? new Map<string, DatedZones>();
+  let datedZones = byMonthDay.get(monthDay);
+  if (datedZones === undefined) {
+    const records = zones.map((zone) => ({ ...zone, isInSeason: isZoneInSeason(zone, monthDay) }));
+    datedZones = { records, inForceIndex: createZoneIndex(records.filter((zone) => zone.isInSeason)) };
+    datedZonesCache.set(zones, byMonthDay.set(monthDay, datedZones));
+  }
+  return datedZones;
+}
+
+export function useRedZones(): ContentState<DatedZone> & DatedZones {
   const content = useContent(redZoneSource);
   const monthDay = getCityMonthDay(useNow(SEASON_CHECK_INTERVAL_MS));
-
-  const records = useMemo(
-    () => content.records.map((zone) => ({ ...zone, isInSeason: isZoneInSeason(zone, monthDay) })),
-    [content.records, monthDay],
-  );
-  const inForceIndex = useMemo(() => createZoneIndex(records.filter((zone) => zone.isInSeason)), [records]);
-
-  return { ...content, records, inForceIndex };
+  return { ...content, ...getDatedZones(content.records, monthDay) };
 }
