@@ -21,6 +21,6 @@ runMain(async () => {
   express()
     .use(express.static(EXPORT_DIRECTORY))
     .use((_request, response) => response.sendFile('index.html', { root: EXPORT_DIRECTORY }))
-    .listen(PORTS.preview);
+    .listen(PORTS.preview, () => console.log(`Serving the preview on port ${PORTS.preview}`));
   await serverFailure;
 });

@@ -1,12 +1,14 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colors, fonts, tones } from './theme';
 
+// Paper's Babel plugin does not know `MD3LightTheme`, the other name of `DefaultTheme`: importing that name
+// would bundle every component.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400' } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.textInverse,
     primaryContainer: colors.surfaceMuted,
