@@ -1,6 +1,6 @@
 import { normalizeText } from '../search/normalizeText';
 
-export const MIXED_BREED = 'Croisé';
+const MIXED_BREED = 'Croisé';
 
 /** The suggested breeds, under the portrait that resembles them most. */
 const BREEDS_BY_PORTRAIT = {
