@@ -1,6 +1,13 @@
 import TurndownService from 'turndown';
 
-const converter = new TurndownService({ headingStyle: 'atx', bulletListMarker: '-', emDelimiter: '*' });
+class MarkdownConverter extends TurndownService {
+  /** Also escapes text that reads as an HTML entity, which Markdown would decode. */
+  override escape(text: string): string {
+    return super.escape(text).replace(/&(?=#?\w+;)/g, '\\&');
+  }
+}
+
+const converter = new MarkdownConverter({ headingStyle: 'atx', bulletListMarker: '-', emDelimiter: '*' });
 
 /** Load this module with `await import()`. */
 export function convertToMarkdown(html: string): string {

@@ -79,6 +79,7 @@ export function ArticleBodyField(): ReactNode {
   const markdown = typedMarkdown ?? initialMarkdown;
   return (
     <>
+      <SectionTitle title={translate('editor.home.content')} />
       <MarkdownInput value={markdown} error={fieldError} onChange={handleChange} />
       <BodyPreview markdown={markdown} />
     </>

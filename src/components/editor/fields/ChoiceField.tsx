@@ -1,5 +1,6 @@
 import { useField } from 'formik';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
@@ -26,18 +27,20 @@ export function ChoiceField<Option extends string>({
   return (
     <>
       <SectionTitle title={label} />
-      <Row role="radiogroup" aria-label={label} isWrapping>
-        {options.map((option) => (
-          <Chip
-            key={option}
-            role="radio"
-            label={getLabel(option)}
-            isSelected={option === value}
-            onPress={() => void setValue(option)}
-          />
-        ))}
-      </Row>
-      <FieldError message={error} />
+      <View>
+        <Row role="radiogroup" aria-label={label} isWrapping>
+          {options.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={getLabel(option)}
+              isSelected={option === value}
+              onPress={() => void setValue(option)}
+            />
+          ))}
+        </Row>
+        <FieldError message={error} />
+      </View>
     </>
   );
 }

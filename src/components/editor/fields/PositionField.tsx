@@ -55,7 +55,7 @@ export function PositionField({ pinImage }: { pinImage: PinMarker['image'] }): R
     <>
       <SectionTitle title={translate('editor.position.title')} />
       <MapPreview
-        points={points}
+        points={isDialogOpen ? [] : points}
         markers={markers}
         actionLabel={translate(position ? 'editor.position.change' : 'editor.position.set')}
         error={error}

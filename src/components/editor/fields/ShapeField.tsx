@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { findShapeProblem, type ZoneShape } from '@domain/editor/zoneShape';
 
@@ -13,23 +13,23 @@ import { formatShapeProblem, toMapPolygons } from '../map/shapeDisplay';
 export function ShapeField(): ReactNode {
   const { values, submitCount, setValues } = useFormikContext<ZoneShape>();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const isStarted = values.polygon.length > 0;
-  const problem = isStarted || submitCount > 0 ? findShapeProblem(values) : null;
+  const { polygon, exclusions } = values;
+  const problem = useMemo(() => findShapeProblem({ polygon, exclusions }), [polygon, exclusions]);
+  const isStarted = polygon.length > 0;
+  const isProblemShown = problem !== null && !isDialogOpen && (isStarted || submitCount > 0);
 
   return (
     <>
       <SectionTitle
         title={translate('editor.shape.outline')}
-        detail={
-          isStarted ? translate('editor.shape.pointCount', { count: values.polygon.length }) : undefined
-        }
+        detail={isStarted ? translate('editor.shape.pointCount', { count: polygon.length }) : undefined}
       />
       <MapPreview
-        points={values.polygon}
+        points={isDialogOpen ? [] : polygon}
         markers={[]}
-        polygons={isDialogOpen ? [] : toMapPolygons(values)}
+        polygons={toMapPolygons(values)}
         actionLabel={translate(isStarted ? 'editor.shape.change' : 'editor.shape.draw')}
-        error={problem === null || isDialogOpen ? undefined : formatShapeProblem(problem)}
+        error={isProblemShown ? formatShapeProblem(problem) : undefined}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { framePoints } from '@domain/editor/framePoints';
@@ -8,13 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FieldError';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/app/useServices';
-import type { MapViewHandle, MapViewProps } from '@/services/device/mapViewProps';
+import type { MapViewProps } from '@/services/device/mapViewProps';
 
 const MAP_HEIGHT = 160;
 const FRAME_SIZE_POINTS = 140;
 
 interface MapPreviewProps extends Pick<MapViewProps, 'markers' | 'polygons'> {
-  /** The map frames these points, and is hidden without any. */
+  /** The map frames these points when it mounts, and is unmounted without any. */
   points: readonly Coordinates[];
   actionLabel: string;
   error: string | undefined;
@@ -23,11 +23,6 @@ interface MapPreviewProps extends Pick<MapViewProps, 'markers' | 'polygons'> {
 
 export function MapPreview({ points, actionLabel, error, onPress, ...mapProps }: MapPreviewProps): ReactNode {
   const { MapView } = useServices();
-  const mapRef = useRef<MapViewHandle>(null);
-  const { center, zoom } = framePoints(points, FRAME_SIZE_POINTS);
-  const { lat, lon } = center;
-
-  useEffect(() => mapRef.current?.animateTo({ center: { lat, lon }, zoom }), [lat, lon, zoom]);
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -41,8 +36,7 @@ export function MapPreview({ points, actionLabel, error, onPress, ...mapProps }:
           <View style={styles.map}>
             <MapView
               {...mapProps}
-              ref={mapRef}
-              initialCamera={{ center, zoom }}
+              initialCamera={framePoints(points, FRAME_SIZE_POINTS)}
               isInteractive={false}
               onPress={handlePress}
             />

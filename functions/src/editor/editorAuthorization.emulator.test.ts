@@ -1,0 +1,53 @@
+import {
+  closeReportContract,
+  convertArticleBodyContract,
+  listReportsContract,
+  saveContentContract,
+} from '../../../domain/editor/editorContracts';
+import { callFunction } from '../../../src/services/backend/callFunction';
+import { adminAuth, createId, insertContent } from '../../../testing/emulator/admin';
+import { createGuestClient, createSignedInClient } from '../../../testing/emulator/clients';
+import { buildPlace } from '../../../testing/records';
+
+const REPORT = {
+  subjectType: 'place',
+  subjectId: 'gone',
+  reason: 'closed',
+  message: '',
+  proposedPolicy: null,
+};
+
+async function createRevokedEditorClient() {
+  const client = await createSignedInClient({ isEditor: true });
+  await adminAuth.setCustomUserClaims(client.userId, null);
+  return client;
+}
+
+async function createCloseInput() {
+  const id = await insertContent('reports', { ...REPORT, id: createId(), createdAt: 1000 });
+  return { id, createdAt: 1000, shouldApplyAction: true };
+}
+
+describe.each([
+  {
+    contract: saveContentContract,
+    createInput: () => ({ kind: 'places', id: createId(), expectedVersion: null, fields: buildPlace() }),
+  },
+  { contract: convertArticleBodyContract, createInput: () => ({ body: 'Texte', targetFormat: 'html' }) },
+  { contract: listReportsContract, createInput: () => ({}) },
+  { contract: closeReportContract, createInput: createCloseInput },
+])('$contract.name', ({ contract, createInput }) => {
+  it.each([
+    ['a guest', 'functions/unauthenticated', createGuestClient],
+    ['an owner', 'functions/permission-denied', () => createSignedInClient()],
+    ['a revoked editor', 'functions/permission-denied', createRevokedEditorClient],
+    ['an editor', 'success', () => createSignedInClient({ isEditor: true })],
+  ])('answers %s with %s', async (_role, expectedOutcome, createClient) => {
+    const outcome = await callFunction(await createClient(), contract, await createInput()).then(
+      () => 'success',
+      (error) => error.code,
+    );
+
+    expect(outcome).toBe(expectedOutcome);
+  });
+});
