@@ -1,0 +1,96 @@
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { insertFriendship, insertWalk } from '../../testing/emulator/friends';
+import { createUser, openAppAs } from '../support/accounts';
+import { captureScreen } from '../support/captureScreen';
+import { createDogOwner, createIsolatedPosition } from '../support/dogs';
+import { FAKE_CAMERA_OPTIONS, pointCameraAtQrCode } from '../support/fakeCamera';
+import { expect, test } from '../support/fixtures';
+
+const CAMILLE = { ...TEST_LOGINS.camille, password: TEST_PASSWORD };
+const NETWORK_PATH = '/friends?section=network';
+const LONG_NAME = 'Marie-Hélène de la Tour-Saint-Gervais';
+
+test.use(FAKE_CAMERA_OPTIONS);
+
+async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('network, friend and blocked list', async ({ page, device }) => {
+  await openAppAs(device, CAMILLE, NETWORK_PATH);
+  await captureWithText(page, 'Léo et Sarah', 'network');
+  await page.getByRole('button', { name: /^Sarah/ }).click();
+  await captureWithText(page, 'Ses chiens', 'friend');
+  await page.getByRole('button', { name: 'Bloquer' }).click();
+  await captureScreen(page, 'friend-block');
+  await page.goto('/account/blocked');
+  await captureWithText(page, 'Débloquer', 'blocked');
+});
+
+test('walk and its form', async ({ page, device }) => {
+  await openAppAs(device, CAMILLE, '/walks/demo-walk');
+  await captureWithText(page, 'avec Biscotte', 'walk');
+  await page.goto('/walks/new');
+  await page.getByRole('button', { name: 'Proposer la balade' }).click();
+  await captureWithText(page, 'Choisissez un parc', 'walk-form-errors');
+  await page.getByRole('button', { name: /^Lieu/ }).click();
+  await captureScreen(page, 'walk-form-places');
+  await page.getByRole('searchbox').fill('parc bertrand');
+  await page.getByRole('button', { name: /^Parc Bertrand/ }).click();
+  await page.getByRole('checkbox', { name: 'Léo' }).click();
+  await captureScreen(page, 'walk-form');
+});
+
+test('long names and walks of a host', async ({ page, device }) => {
+  const host = await createUser();
+  const friend = await createDogOwner({
+    displayName: LONG_NAME,
+    dog: { name: 'Sir Archibald de Champel III' },
+  });
+  await insertFriendship(host, friend);
+  await insertFriendship(await createUser({ displayName: LONG_NAME }), host, 'pending');
+  await insertWalk(host, [friend]);
+  await insertWalk(friend, [host], { isCancelled: true });
+  await openAppAs(device, host, NETWORK_PATH);
+  await captureWithText(page, 'Mes amis', 'network-long-names');
+  await page.getByRole('button', { name: /Vous y serez/ }).click();
+  await captureWithText(page, 'Proposée par vous', 'walk-host');
+});
+
+test('signed-out, empty and offline network', async ({ page, device }) => {
+  await device.openApp(NETWORK_PATH);
+  await captureWithText(page, 'Se connecter', 'network-signed-out');
+  const position = createIsolatedPosition();
+  await createDogOwner({ displayName: 'Inès', position });
+  await openAppAs(device, await createDogOwner({ position }), NETWORK_PATH, { device: { position } });
+  await captureWithText(page, 'Votre meute commence ici', 'network-empty');
+  await page.getByRole('radio', { name: 'Rencontres' }).click();
+  await expect(page.getByRole('button', { name: 'Inviter Inès' })).toBeEnabled();
+  await device.setOffline(true);
+  await page.getByRole('button', { name: 'Inviter Inès' }).click();
+  await page.getByRole('radio', { name: 'Mon réseau' }).click();
+  await captureWithText(page, 'Sera synchronisé', 'network-offline');
+});
+
+test('my QR and the scanner', async ({ page, device }) => {
+  await openAppAs(device, CAMILLE, '/friends/qr');
+  await captureWithText(page, /^Se renouvelle/, 'my-qr');
+  await pointCameraAtQrCode(page);
+  await page.getByRole('button', { name: 'Scanner un code' }).click();
+  await captureWithText(page, 'C’est votre propre code', 'scan-own-code');
+});
+
+test('new friend', async ({ page, device, secondDevice }) => {
+  const leo = await createDogOwner({ displayName: 'Léo', dog: { name: 'Biscotte', breed: 'Beagle' } });
+  await openAppAs(secondDevice, leo, '/friends/qr');
+  await pointCameraAtQrCode(secondDevice.page);
+  await openAppAs(device, await createUser(), '/friends/scan');
+  await captureWithText(page, 'Voir mon réseau', 'scan-new-friend');
+});
+
+test('camera permission', async ({ page, context, device }) => {
+  await context.clearPermissions();
+  await openAppAs(device, CAMILLE, '/friends/scan');
+  await captureWithText(page, /^Cabot a besoin/, 'scan-permission');
+});
