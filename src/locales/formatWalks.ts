@@ -3,16 +3,12 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { toCityTime } from '@domain/time/cityTime';
 
 import { formatCityDate } from './formatDates';
+import { capitalizeText, formatTime } from './formatPeriods';
 import { translate } from './translate';
-
-/** "18 h 30", or "18 h" on the hour. */
-function formatTime(instant: number): string {
-  return formatCityDate(instant, "H\u00a0'h'\u00a0mm").replace(/\u00a000$/, '');
-}
 
 /** "Samedi 16 janvier à 10 h", which stays true in a message that is read later. */
 export function formatAbsoluteStart(startsAt: number): string {
-  const day = formatCityDate(startsAt, 'EEEE d MMMM').replace(/^./, (letter) => letter.toUpperCase());
+  const day = capitalizeText(formatCityDate(startsAt, 'EEEE d MMMM'));
   return translate('walks.start', { day, time: formatTime(startsAt) });
 }
 

@@ -11,7 +11,7 @@ import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 
 import { getUserQueryKey } from './session';
 
-/** With no remote push, returning to the app is what reveals a change. Opening a screen reads nothing. */
+/** Every match card and walk card observes these queries, so mounting an observer must not refetch. */
 const REFRESH_OPTIONS = { staleTime: 30_000, refetchOnMount: false };
 
 export type UserQuery = 'network' | 'walks' | 'blocks' | 'matches';
@@ -30,6 +30,14 @@ export function getWalksQuery(backend: Backend, userId: string | undefined): Use
     queryKey: getUserQueryKey(userId, 'walks'),
     queryFn: userId === undefined ? skipToken : () => fetchUpcomingWalks(backend, userId),
   };
+}
+
+/** With no remote push, this and a return to the app are what reveal the changes made by other users. */
+export function refetchStaleNetwork(userId: string | undefined): void {
+  for (const name of ['network', 'walks']) {
+    const filters = { queryKey: getUserQueryKey(userId, name), stale: true };
+    void queryClient.refetchQueries(filters, { cancelRefetch: false });
+  }
 }
 
 /** Resolves once those of the queries that are in use have been refetched, successfully or not. */

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 import { useTabBarInset } from '@/hooks/app/useTabBarInset';
 import { translate } from '@/locales/translate';
-import { invalidateUserQueries } from '@/stores/networkQueries';
+import { invalidateUserQueries, refetchStaleNetwork } from '@/stores/networkQueries';
 import { useUser } from '@/stores/session';
 import { spacing } from '@/theme/theme';
 
@@ -15,17 +15,18 @@ import { NetworkSections } from './NetworkSections';
 import { SignInPrompt } from './SignInPrompt';
 
 export function NetworkPanel(): ReactNode {
-  const user = useUser();
-  const refresh = (): Promise<void> => invalidateUserQueries(user?.id, ['network', 'walks']);
+  const userId = useUser()?.id;
+  const refresh = (): Promise<void> => invalidateUserQueries(userId, ['network', 'walks']);
   const refreshProps = usePullToRefresh(refresh);
   const paddingBottom = useTabBarInset() + spacing.screen;
+  useFocusEffect(useCallback(() => refetchStaleNetwork(userId), [userId]));
 
   return (
     <ScrollView
       contentContainerStyle={[styles.content, { paddingBottom }]}
       refreshControl={<RefreshControl {...refreshProps} />}
     >
-      {user === null ? (
+      {userId === undefined ? (
         <SignInPrompt />
       ) : (
         <>

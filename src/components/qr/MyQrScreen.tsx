@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Tag } from '@/components/ui/Tag';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { useMyDogs } from '@/hooks/dogs/useMyDogs';
 import { useMyQrCode } from '@/hooks/qr/useMyQrCode';
 import { useScannedBy } from '@/hooks/qr/useScannedBy';
@@ -19,8 +20,6 @@ import { colors, spacing } from '@/theme/theme';
 import { ContactCard } from './ContactCard';
 import { NewFriendScreen } from './NewFriendScreen';
 import { TintedScreen } from './TintedScreen';
-
-const COMPACT_SCREEN_HEIGHT = 700;
 
 /** Memoised because the countdown renders the screen every second. */
 const QrImage = memo(function QrImage({ payload, size }: { payload: string; size: number }): ReactNode {
@@ -41,8 +40,8 @@ export function MyQrScreen({ user }: { user: SessionUser }): ReactNode {
   const { code, error, refetch } = useMyQrCode(user.id);
   const newFriend = useScannedBy(user.id, code?.issuedAt);
   const dogs = useMyDogs().data ?? [];
-  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
-  const codeSize = isCompact ? 200 : 244;
+  const isShortScreen = useIsShortScreen();
+  const codeSize = isShortScreen ? 200 : 244;
   const title = translate('friends.qr.title');
 
   if (newFriend !== null) {
@@ -74,7 +73,7 @@ export function MyQrScreen({ user }: { user: SessionUser }): ReactNode {
         />
       }
     >
-      <ContactCard displayName={user.displayName} dogs={dogs} avatarSize={isCompact ? 56 : 96}>
+      <ContactCard displayName={user.displayName} dogs={dogs} avatarSize={isShortScreen ? 56 : 96}>
         {code === undefined ? (
           <View style={{ width: codeSize }}>
             <Skeleton cardHeight={codeSize} count={1} />

@@ -36,6 +36,15 @@ export function WalkDetail({ walk }: { walk: UserWalk }): ReactNode {
   const isHost = useUser()?.id === walk.hostId;
   const { place, participants, note, isCancelled } = walk;
   const hostName = participants.find(({ userId }) => userId === walk.hostId)?.displayName ?? '';
+  const shareNotice = (
+    <Notice
+      icon="paper-plane-outline"
+      tone="blue"
+      title={translate('walks.detail.shareTitle')}
+      message={translate('walks.detail.shareMessage')}
+      onPress={() => shareWalk(walk)}
+    />
+  );
 
   return (
     <CoverScreen
@@ -76,14 +85,9 @@ export function WalkDetail({ walk }: { walk: UserWalk }): ReactNode {
         text={place.address || translate('walks.detail.openPlace')}
         onPress={() => router.navigate(`/places/${place.id}`)}
       />
-      <Notice
-        icon="paper-plane-outline"
-        tone="blue"
-        title={translate('walks.detail.shareTitle')}
-        message={translate('walks.detail.shareMessage')}
-        onPress={() => shareWalk(walk)}
-      />
+      {isHost && shareNotice}
       {!isCancelled && <ParticipantList participants={participants} />}
+      {!isHost && shareNotice}
     </CoverScreen>
   );
 }

@@ -5,6 +5,7 @@ import type { Contact } from '@domain/friends/network';
 import type { Place } from '@domain/places/place';
 import { MAX_NOTE_LENGTH } from '@domain/walks/walk';
 
+import { CityDateTimeField } from '@/components/forms/CityDateTimeField';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SelectField } from '@/components/forms/SelectField';
@@ -18,7 +19,6 @@ import { colors } from '@/theme/theme';
 
 import { InviteePicker } from './InviteePicker';
 import { PlacePickerSheet } from './PlacePickerSheet';
-import { StartFields } from './StartFields';
 
 interface WalkFormProps {
   friends: readonly Contact[];
@@ -63,8 +63,10 @@ export function WalkForm({ friends, initialPlace, initialInviteeIds }: WalkFormP
             message={translate('walks.form.unverifiedPlace')}
           />
         )}
-        <StartFields
-          startsAt={values.startsAt}
+        <CityDateTimeField
+          dateLabel={translate('walks.form.date')}
+          timeLabel={translate('walks.form.time')}
+          instant={values.startsAt}
           error={form.errors.startsAt}
           onChange={(startsAt) => void setFieldValue('startsAt', startsAt)}
         />

@@ -70,7 +70,7 @@ export const friends = {
     title: 'Mon QR',
     codeLabel: 'Votre code QR',
     renewal: 'Se renouvelle dans %{time}',
-    hint: 'Faites scanner ce code pour devenir amis tout de suite.',
+    hint: 'Faites scanner ce code pour devenir amis tout de suite.',
     scan: 'Scanner un code',
     showAgain: 'Montrer à nouveau mon code',
     newFriendTitle: 'Vous voilà amis !',

@@ -1,0 +1,103 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FunctionsError } from 'firebase/functions';
+
+import { listNetworkContract, respondRequestContract } from '@domain/friends/friendContracts';
+import { computeMatchesContract } from '@domain/matches/matchContracts';
+
+import { fetchDogs } from '@/services/dogs/dogRecords';
+import { sendFriendRequest } from '@/services/friends/friendRequests';
+
+import { stubCallable } from '../../../testing/app/fakeServer';
+import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { buildDog } from '../../../testing/dogRecords';
+import { buildNetwork, LEO } from '../../../testing/friendRecords';
+
+jest.mock('@/services/dogs/dogRecords');
+jest.mock('@/services/friends/friendRequests');
+jest.mock('@/services/matches/approxLocation');
+
+const MATCH = {
+  ...LEO.dogs[0],
+  dogId: 'leo_0',
+  ownerId: 'leo',
+  ownerName: 'Léo',
+  score: 70,
+  scoreParts: { traits: 20, energy: 30, size: 10, age: 10 },
+  sharedTraits: [],
+  distanceMeters: 2500,
+};
+const COOLDOWNS = [{ userId: 'leo', endsAt: Date.parse('2027-03-12T10:00:00Z') }];
+
+let network;
+
+async function openMatches(overrides = {}) {
+  network = buildNetwork(overrides);
+  fetchDogs.mockResolvedValue([buildDog()]);
+  stubCallable(listNetworkContract, () => network);
+  stubCallable(computeMatchesContract, () => ({ matches: [MATCH], nextCursor: null }));
+  sendFriendRequest.mockReset().mockImplementation(async () => {
+    network = buildNetwork({ sentRequests: [LEO] });
+  });
+  const services = await renderApp('/friends', { user: TEST_USER });
+  await advanceTime();
+  return services;
+}
+
+it('sends one request for two quick presses, and shows it as pending', async () => {
+  await openMatches();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Inviter Léo' }));
+  await press('Inviter Léo');
+
+  expect(sendFriendRequest.mock.calls).toMatchObject([[{}, 'camille', { toUserId: 'leo' }]]);
+  expect(screen.getByText('Demande envoyée')).toBeOnTheScreen();
+});
+
+it('queues a request offline, and sends it on reconnection', async () => {
+  const { setOnline } = await openMatches();
+  await setOnline(false);
+  await press('Inviter Léo');
+  expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+
+  await setOnline(true);
+
+  expect(screen.getByText('Demande envoyée')).toBeOnTheScreen();
+});
+
+it('never sends a queued request that is cancelled from Network', async () => {
+  const { setOnline } = await openMatches();
+  await setOnline(false);
+  await press('Inviter Léo');
+  await press('Mon réseau', 'radio');
+
+  await press('Annuler la demande à Léo');
+  await setOnline(true);
+
+  expect(sendFriendRequest).not.toHaveBeenCalled();
+});
+
+it('accepts a received request', async () => {
+  const respond = stubCallable(respondRequestContract, () => null);
+  await openMatches({ receivedRequests: [LEO] });
+
+  await press(/^Accepter la demande/);
+
+  expect(respond).toHaveBeenCalledWith({ friendshipId: 'camille_leo', response: 'accept' });
+});
+
+it('is disabled until the end of a cooldown', async () => {
+  await openMatches({ cooldowns: COOLDOWNS });
+
+  expect(screen.getByRole('button', { name: 'Inviter Léo' })).toBeDisabled();
+  expect(screen.getByText('Possible dès le 12 mars')).toBeOnTheScreen();
+});
+
+it('shows the cooldown that caused a refusal', async () => {
+  await openMatches();
+  network = buildNetwork({ cooldowns: COOLDOWNS });
+  sendFriendRequest.mockRejectedValue(new FunctionsError('failed-precondition'));
+
+  await press('Inviter Léo');
+
+  expect(screen.getByText('Possible dès le 12 mars')).toBeOnTheScreen();
+});
