@@ -5,7 +5,7 @@ import { toCityTime } from '@domain/time/cityTime';
 
 /** Formats `instant` in the city's time zone with a date-fns `pattern`. The first of a month reads "1er". */
 export function formatCityDate(instant: number, pattern: string): string {
-  return format(toCityTime(instant), pattern, { locale: fr }).replace(/(^|\s)1 (?=[a-zé]{3})/, '$11er ');
+  return format(toCityTime(instant), pattern, { locale: fr }).replace(/(^|\s)1 (?=[a-zéû]{3})/, '$11er ');
 }
 
 /** "12 décembre 2026" */
