@@ -11,6 +11,8 @@ import { buildPlace, buildRedZone } from '../records';
 process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${PORTS.firestore}`;
 process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${PORTS.auth}`;
 process.env.METADATA_SERVER_DETECTION = 'none';
+// Server modules that a test imports directly initialize the default Admin app, which reads this variable.
+process.env.GCLOUD_PROJECT = PROJECT_ID;
 
 const app = initializeApp({ projectId: PROJECT_ID }, 'test-admin');
 

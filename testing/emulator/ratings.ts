@@ -3,11 +3,7 @@ import { listReviewsContract } from '@domain/ratings/ratingContracts';
 import { callFunction } from '@/services/backend/callFunction';
 import { saveRating } from '@/services/backend/ratings';
 
-import { PROJECT_ID } from '../../dev/config';
 import { readRecord } from './admin';
-
-// Server modules that a test imports directly initialize the default Admin app, which reads this variable.
-process.env.GCLOUD_PROJECT = PROJECT_ID;
 
 /** Rates a place as the app does, and returns the stored rating. */
 export async function ratePlace(client, placeId, stars, comment = '') {
