@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import {
   deleteAccountContract,
   type MagicLinkRedemptionResult,
@@ -19,6 +21,7 @@ import type { Backend } from '@/services/backend/backend';
 import { getErrorCode } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { createProfile, fetchProfile, updateProfile } from '@/services/backend/userProfiles';
+import { defineStoredValue } from '@/services/storage/storedValue';
 
 import { setSessionUser, useSessionStore } from './session';
 import { discardUserItems } from './syncQueue';
@@ -35,10 +38,25 @@ const REVOKED_SESSION_CODES = [
 
 const DELETION_TIMEOUT_MS = 120_000;
 
+/** Stored until Firebase has signed out, since it would otherwise restore its user after a kill. */
+const storedPendingSignOut = defineStoredValue('pendingSignOut', 1, z.literal(true));
+
+async function endFirebaseSession(backend: Backend): Promise<void> {
+  await Promise.all([storedPendingSignOut.write(true).catch(console.warn), signOutOfFirebase(backend)]);
+  await storedPendingSignOut.remove();
+}
+
 /** Clears the store first, because Firebase queues the sign-out behind its initialization request. */
 export function signOut(backend: Backend): void {
   setSessionUser(null);
-  signOutOfFirebase(backend).catch(console.warn);
+  endFirebaseSession(backend).catch(console.warn);
+}
+
+/** Completes a sign-out that was still pending when the app was killed. */
+export async function resumeSignOut(backend: Backend): Promise<void> {
+  if (await storedPendingSignOut.read()) {
+    await endFirebaseSession(backend).catch(console.warn);
+  }
 }
 
 async function loadSession(backend: Backend): Promise<void> {

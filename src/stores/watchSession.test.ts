@@ -4,13 +4,14 @@ import { FirebaseError } from 'firebase/app';
 
 import { resumeAccountDeletionContract } from '@domain/accounts/accountContracts';
 
-import { fetchIdentity } from '@/services/backend/authentication';
+import { fetchIdentity, signOutOfFirebase } from '@/services/backend/authentication';
 import { fetchProfile } from '@/services/backend/userProfiles';
 import { queryClient } from '@/services/queryClient';
 
 import { NETWORK_ERROR, stubAccount } from '../../testing/app/fakeAccounts';
 import { stubCallable } from '../../testing/app/fakeServer';
 import { useSessionStore } from './session';
+import { signOut } from './sessionActions';
 import { useToastStore } from './toast';
 import { watchSession } from './watchSession';
 
@@ -87,6 +88,26 @@ it('says that the session ended when Firebase has signed out', async () => {
 
   expect(getUser()).toBeNull();
   expect(getToastMessage()).toBe('Votre session a pris fin. Reconnectez-vous pour continuer.');
+});
+
+it('stays signed out when the app was killed before Firebase had signed out', async () => {
+  signOutOfFirebase.mockReturnValueOnce(new Promise(() => undefined));
+  signOut({});
+  await jest.advanceTimersByTimeAsync(0);
+
+  await launchApp();
+
+  expect(getUser()).toBeNull();
+});
+
+it('keeps a session that started after a completed sign-out', async () => {
+  signOut({});
+  await jest.advanceTimersByTimeAsync(0);
+  stubAccount({ isAuthenticated: true });
+
+  await launchApp();
+
+  expect(getUser()).toEqual(STORED_USER);
 });
 
 it('completes an interrupted deletion', async () => {

@@ -6,7 +6,7 @@ import { getErrorCode, isConnectionError } from '@/services/backend/backendError
 import { queryClient } from '@/services/queryClient';
 
 import { restoreSessionUser, setSessionUser, useSessionStore } from './session';
-import { refreshSession } from './sessionActions';
+import { refreshSession, resumeSignOut } from './sessionActions';
 import { showErrorToast } from './toast';
 
 /** Includes the "sessionRevoked" refusal, whose code is "permission-denied". */
@@ -49,21 +49,22 @@ function subscribeToAccessErrors(listener: () => void): void {
  * reconnection, and when a request is denied.
  */
 export async function watchSession(backend: Backend): Promise<void> {
-  function verifySession(): void {
+  function startSessionRefresh(): void {
     refreshSession(backend).catch((error: unknown) => {
       if (!isConnectionError(error)) {
-        console.warn('Failed to verify the session', error);
+        console.warn('Failed to refresh the session', error);
       }
     });
   }
 
-  function verifyActiveSession(): void {
+  function refreshActiveSession(): void {
     if (useSessionStore.getState().user !== null) {
-      verifySession();
+      startSessionRefresh();
     }
   }
 
   await restoreSessionUser();
+  await resumeSignOut(backend);
   await backend.auth.authStateReady();
 
   const { currentUser } = backend.auth;
@@ -71,14 +72,14 @@ export async function watchSession(backend: Backend): Promise<void> {
     if (currentUser.uid !== useSessionStore.getState().user?.id) {
       setSessionUser(null);
     }
-    verifySession();
+    startSessionRefresh();
   }
   backend.auth.onAuthStateChanged((firebaseUser) => {
     if (firebaseUser === null) {
       handleFirebaseSignOut();
     }
   });
-  focusManager.subscribe((isFocused) => isFocused && verifyActiveSession());
-  onlineManager.subscribe((isOnline) => isOnline && verifyActiveSession());
-  subscribeToAccessErrors(verifyActiveSession);
+  focusManager.subscribe((isFocused) => isFocused && refreshActiveSession());
+  onlineManager.subscribe((isOnline) => isOnline && refreshActiveSession());
+  subscribeToAccessErrors(refreshActiveSession);
 }
