@@ -21,5 +21,7 @@ export async function connectToProject(projectId = EMULATOR_PROJECT_ID): Promise
   if (projectId === EMULATOR_PROJECT_ID) {
     await connectToEmulators();
   }
-  return initializeApp({ projectId });
+  // The functions' modules call `initializeApp()` too, which returns this app only if it has no options.
+  process.env.FIREBASE_CONFIG = JSON.stringify({ projectId });
+  return initializeApp();
 }

@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 
 import { getAuth } from 'firebase-admin/auth';
 
-import { emailSchema } from '../domain/accounts/credentials';
 import { connectToProject } from './connectToProject';
 import { runScript } from './runScript';
+import { parseEmailArgument, requireUserByEmail } from './userArgument';
 
 const USAGE = 'Usage: npm run grant-editor -- EMAIL [--revoke] [--project=ID]';
 
@@ -13,16 +13,9 @@ runScript(async () => {
     allowPositionals: true,
     options: { revoke: { type: 'boolean', default: false }, project: { type: 'string' } },
   });
-  const email = emailSchema.safeParse(positionals[0]).data;
-  if (email === undefined || positionals.length > 1) {
-    throw new Error(`EMAIL must be one e-mail address, received "${positionals.join(' ')}".\n${USAGE}`);
-  }
-
+  const email = parseEmailArgument(positionals, USAGE);
   const auth = getAuth(await connectToProject(values.project));
-  const [user] = (await auth.getUsers([{ email }])).users;
-  if (user === undefined) {
-    throw new Error(`No account has the address ${email}: create it in the app first.`);
-  }
+  const user = await requireUserByEmail(auth, email);
   // Anyone can register an address that is not theirs.
   if (!values.revoke && !user.emailVerified) {
     throw new Error(`${email} is not verified: open its verification e-mail, or sign in by link.`);
