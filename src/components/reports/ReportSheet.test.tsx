@@ -10,8 +10,8 @@ import { buildPlace } from '../../../testing/records';
 
 jest.mock('@/services/backend/reports');
 
-function openPlace(overrides = {}) {
-  return renderApp('/places/place-1', { user: TEST_USER, content: { places: [buildPlace(overrides)] } });
+function openPlace(overrides = {}, user = TEST_USER) {
+  return renderApp('/places/place-1', { user, content: { places: [buildPlace(overrides)] } });
 }
 
 function getSentReport() {
@@ -42,6 +42,25 @@ it('requires a reason', async () => {
   await press('Envoyer');
 
   expect(screen.getByRole('alert', { name: 'Choisissez un motif.' })).toBeOnTheScreen();
+});
+
+it('shows a guest the missing reason before asking to sign in', async () => {
+  await openPlace({}, null);
+  await press('Signaler un problème');
+
+  await press('Envoyer');
+
+  expect(screen.getByRole('alert', { name: 'Choisissez un motif.' })).toBeOnTheScreen();
+});
+
+it('asks a guest to sign in to send a valid report', async () => {
+  await openPlace({}, null);
+  await press('Signaler un problème');
+  await press('Fermé', 'radio');
+
+  await press('Envoyer');
+
+  expect(screen.getByLabelText('Adresse e-mail')).toBeOnTheScreen();
 });
 
 it('requires a message for the reason "Autre"', async () => {

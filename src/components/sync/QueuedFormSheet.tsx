@@ -38,6 +38,16 @@ export function QueuedFormSheet<Values>({
   const isOnline = useIsOnline();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
+  async function handleSubmit(): Promise<void> {
+    const hasErrors = Object.keys(await form.validateForm()).length > 0;
+    if (hasErrors) {
+      // Submitting invalid values only shows their errors, which needs no account.
+      await form.submitForm();
+    } else {
+      requireAccount(() => void form.submitForm());
+    }
+  }
+
   if (isConfirmingDiscard) {
     return <DiscardSheet onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
   }
@@ -57,11 +67,7 @@ export function QueuedFormSheet<Values>({
           </AppText>
         </Row>
       )}
-      <Button
-        label={submitLabel}
-        isLoading={form.isSubmitting}
-        onPress={() => requireAccount(() => void form.submitForm())}
-      />
+      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={() => void handleSubmit()} />
       {secondaryAction}
     </Sheet>
   );
