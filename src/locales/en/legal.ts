@@ -3,7 +3,7 @@ export const legal = {
     title: 'Privacy',
     position: {
       title: 'Your location',
-      text: 'Your exact location does not leave your phone: distances and red-zone alerts are computed on it.\n\nIf you use matching, Cabot stores a location rounded to about 500 m. Others only see an approximate distance.',
+      text: 'Your exact location does not leave your phone: distances and red-zone alerts are computed on it.\n\nIf you use matching, Cabot stores a location rounded to about 500 m. Others only see an approximate distance. This location is erased when you hide or delete your last visible dog.',
     },
     account: {
       title: 'Your account',
@@ -11,19 +11,19 @@ export const legal = {
     },
     dogs: {
       title: 'Your dogs',
-      text: 'We keep their name, breed, birth date, sex, size, character and photo, without its metadata. Your friends see them. Other owners see a dog, with your name, only if you make it visible for matching.',
+      text: 'We keep their name, breed, birth date, sex, size, energy, character, matching radius and photo, without its metadata. Your friends see them. Other owners see a dog, with your name, only if you make it visible for matching.',
     },
     friends: {
       title: 'Your friends and walks',
-      text: 'We keep your requests, friendships and blocks. The place, time, note and replies of a walk are visible only to its host and guests. When you scan a code, the camera’s images are neither kept nor sent.',
+      text: 'We keep your requests, friendships, blocks and the temporary code in your QR. The place, time, note and replies of a walk are visible only to its host and guests, and are erased about a week afterwards. When you scan a code, the camera’s images are neither kept nor sent.',
     },
     contributions: {
       title: 'Your reviews and reports',
-      text: 'Your reviews are public and signed with your name. Only the Cabot team reads your reports.',
+      text: 'Your reviews are public and signed with your name. Only the Cabot team reads your reports. We also keep reports about you until they are handled, and a record of hidden content.',
     },
     device: {
       title: 'On your phone',
-      text: 'Places, zones, info, your settings, the time of recent alerts and your waiting changes are kept on it to work offline. Notifications are created by the phone itself.',
+      text: 'Places, zones, offers, events, info, your settings, the time of recent alerts and your waiting changes are kept on it to work offline. Your name, e-mail address, reviews and saved events stay on it until you sign out. Notifications are created by the phone itself.',
     },
     providers: {
       title: 'Our providers',

@@ -3,7 +3,7 @@ export const legal = {
     title: 'Confidentialité',
     position: {
       title: 'Votre position',
-      text: 'Votre position exacte ne quitte pas votre téléphone : les distances et les alertes de zone rouge y sont calculées.\n\nSi vous utilisez les rencontres, Cabot enregistre une position arrondie à environ 500 m. Les autres n’en voient qu’une distance approximative.',
+      text: 'Votre position exacte ne quitte pas votre téléphone : les distances et les alertes de zone rouge y sont calculées.\n\nSi vous utilisez les rencontres, Cabot enregistre une position arrondie à environ 500 m. Les autres n’en voient qu’une distance approximative. Cette position est effacée quand vous masquez ou supprimez votre dernier chien visible.',
     },
     account: {
       title: 'Votre compte',
@@ -11,19 +11,19 @@ export const legal = {
     },
     dogs: {
       title: 'Vos chiens',
-      text: 'Nous conservons leur nom, leur race, leur date de naissance, leur sexe, leur taille, leur caractère et leur photo, sans ses métadonnées. Vos amis les voient. Les autres maîtres ne voient un chien, avec votre prénom, que si vous le rendez visible dans les rencontres.',
+      text: 'Nous conservons leur nom, leur race, leur date de naissance, leur sexe, leur taille, leur énergie, leur caractère, leur rayon de rencontre et leur photo, sans ses métadonnées. Vos amis les voient. Les autres maîtres ne voient un chien, avec votre prénom, que si vous le rendez visible dans les rencontres.',
     },
     friends: {
       title: 'Vos amis et vos balades',
-      text: 'Nous conservons vos demandes, vos amitiés et vos blocages. Le lieu, l’heure, le mot et les réponses d’une balade ne sont visibles que de son hôte et de ses invités. Les images de la caméra, quand vous scannez un code, ne sont ni gardées ni envoyées.',
+      text: 'Nous conservons vos demandes, vos amitiés, vos blocages et le code temporaire de votre QR. Le lieu, l’heure, le mot et les réponses d’une balade ne sont visibles que de son hôte et de ses invités, et sont effacés environ une semaine après. Les images de la caméra, quand vous scannez un code, ne sont ni gardées ni envoyées.',
     },
     contributions: {
       title: 'Vos avis et signalements',
-      text: 'Vos avis sont publics et signés de votre prénom. Vos signalements ne sont lus que par l’équipe de Cabot.',
+      text: 'Vos avis sont publics et signés de votre prénom. Vos signalements ne sont lus que par l’équipe de Cabot. Nous conservons aussi ceux qui vous concernent, jusqu’à leur traitement, et la trace d’un contenu masqué.',
     },
     device: {
       title: 'Sur votre téléphone',
-      text: 'Les lieux, les zones, les infos, vos réglages, l’heure des dernières alertes et vos envois en attente y sont gardés pour fonctionner sans réseau. Les notifications sont créées par le téléphone lui-même.',
+      text: 'Les lieux, les zones, les offres, l’agenda, les infos, vos réglages, l’heure des dernières alertes et vos envois en attente y sont gardés pour fonctionner sans réseau. Votre prénom, votre adresse e-mail, vos avis et vos événements enregistrés y restent jusqu’à la déconnexion. Les notifications sont créées par le téléphone lui-même.',
     },
     providers: {
       title: 'Nos prestataires',
