@@ -41,8 +41,9 @@ test('magic link', async ({ page, device }) => {
   await captureWithText(page, 'Ouvrez vos e-mails', 'magic-link-sent');
   const link = await readMagicLink(email);
   await pressButton(page, 'Coller le lien reçu');
+  // Filling a field while its sheet slides in makes the browser scroll the sheet out of position.
+  await captureWithText(page, 'Lien de connexion', 'magic-link-paste');
   await page.getByRole('textbox', { name: 'Lien de connexion' }).fill(link.href);
-  await captureScreen(page, 'magic-link-paste');
   await pressButton(page, 'Continuer');
   await captureWithText(page, 'Faisons connaissance', 'complete-profile');
   await device.openApp(`/magic-link${link.search}`);

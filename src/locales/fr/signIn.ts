@@ -43,7 +43,7 @@ export const signIn = {
     resend: 'Renvoyer le lien',
     resent: 'Un nouveau lien vient de partir.',
     paste: 'Coller le lien reçu',
-    pasteMessage: 'Si le lien n’ouvre pas Cabot, copiez-le depuis l’e-mail et collez-le ici.',
+    pasteMessage: 'Si le lien n’ouvre pas Cabot, copiez-le et collez-le ici.',
     pasteLabel: 'Lien de connexion',
     pasteInvalid: 'Collez le lien complet, tel qu’il figure dans l’e-mail.',
     redeem: 'Utiliser ce lien',
