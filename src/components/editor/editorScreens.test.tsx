@@ -201,7 +201,9 @@ describe('an article', () => {
     stubCallable(convertArticleBodyContract, ({ targetFormat }) => ({
       body: targetFormat === 'html' ? '<p>En ville</p>' : 'En ville',
     }));
-    await renderEditor('/editor/infoArticles/leash');
+    fetchUnpublishedRecords.mockResolvedValue([]);
+    await renderEditor('/editor/infoArticles', { content: { infoArticles: [ARTICLE] } });
+    await press(/La laisse/);
     await advanceTime();
   });
 
