@@ -35,6 +35,19 @@ async function readDisplayName({ firestore }: SeedContext, userId: string): Prom
   return String((await firestore.doc(`users/${userId}`).get()).get('displayName'));
 }
 
+function getMatchExclusions(): { id: string; ownerIds: string[] }[] {
+  const friendPairs = FRIENDSHIPS.filter(([, , status]) => status === 'accepted').map(
+    ([fromUserId, toUserId]) => [fromUserId, toUserId],
+  );
+  const pairs = [...friendPairs, [CAMILLE_ID, BLOCKED_ID]];
+  return [...new Set(pairs.flat())].map((id) => ({
+    id,
+    ownerIds: pairs
+      .filter((pair) => pair.includes(id))
+      .flatMap((pair) => pair.filter((userId) => userId !== id)),
+  }));
+}
+
 async function seedWalk(context: SeedContext): Promise<void> {
   const { docs } = await context.firestore.collection('places').where('name', '==', 'Parc Bertrand').get();
   const participants = await Promise.all(
@@ -78,6 +91,7 @@ export async function seedFriends(context: SeedContext): Promise<string> {
   };
   await writeRecords(context, 'friendships', friendships);
   await writeRecords(context, 'blocks', [block]);
+  await writeRecords(context, 'matchExclusions', getMatchExclusions());
   await seedWalk(context);
   return `${friendships.length} friendships, 1 walk`;
 }

@@ -81,9 +81,12 @@ it('denies reading a dog to a guest', async () => {
   await expect(getDoc(doc(createGuestClient().firestore, 'dogs', dogId))).rejects.toMatchObject(DENIED);
 });
 
-it.each(['dogs', 'matchIndex', 'matchIndexOwners'])('denies listing %s', async (collectionName) => {
-  await expect(getDocs(collection(client.firestore, collectionName))).rejects.toMatchObject(DENIED);
-});
+it.each(['dogs', 'matchIndex', 'matchIndexOwners', 'matchExclusions'])(
+  'denies listing %s',
+  async (collectionName) => {
+    await expect(getDocs(collection(client.firestore, collectionName))).rejects.toMatchObject(DENIED);
+  },
+);
 
 describe('createDog', () => {
   async function fetchNames() {

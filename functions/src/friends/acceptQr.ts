@@ -7,6 +7,7 @@ import {
   type QrRefusal,
 } from '../../../domain/friends/qrCode';
 import { toPlainRecord } from '../../../domain/records/toPlainRecord';
+import { addMatchExclusion } from '../matches/excludedOwners';
 import { requireUserId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
@@ -68,6 +69,7 @@ export const acceptQr = defineCallable({
         createdAt: FieldValue.serverTimestamp(),
         respondedAt: FieldValue.serverTimestamp(),
       });
+      addMatchExclusion(transaction, scannerId, code.userId);
     });
 
     const [friend] = await readContacts([{ userId: code.userId, isFriend: true }]);

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { blockUserContract } from '../../../domain/friends/friendContracts';
+import { addMatchExclusion } from '../matches/excludedOwners';
 import { requireUserId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
@@ -33,6 +34,7 @@ export const blockUser = defineCallable({
         blockedName: String(profile.get('displayName')),
         createdAt: FieldValue.serverTimestamp(),
       });
+      addMatchExclusion(transaction, blockerId, blockedId);
       return null;
     }),
 });

@@ -1,4 +1,5 @@
 import { removeFriendContract } from '../../../domain/friends/friendContracts';
+import { removeMatchExclusion } from '../matches/excludedOwners';
 import { requireUserId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
@@ -15,6 +16,7 @@ export const removeFriend = defineCallable({
       if (friendship?.status === 'accepted') {
         await withdrawInvitations(transaction, userId, friendId);
         transaction.delete(reference);
+        removeMatchExclusion(transaction, userId, friendId);
       }
       return null;
     }),

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { respondRequestContract } from '../../../domain/friends/friendContracts';
+import { addMatchExclusion } from '../matches/excludedOwners';
 import { requireUserId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
@@ -22,6 +23,9 @@ export const respondRequest = defineCallable({
       // A repeated response writes nothing, so it cannot restart the cooldown.
       if (friendship.status === 'pending') {
         transaction.update(reference, { status, respondedAt: FieldValue.serverTimestamp() });
+      }
+      if (status === 'accepted') {
+        addMatchExclusion(transaction, userId, friendship.fromUserId);
       }
       return null;
     }),

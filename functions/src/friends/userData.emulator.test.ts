@@ -1,6 +1,7 @@
 import { callFunction } from '@/services/backend/callFunction';
 
 import { deleteAccountContract, exportAccountDataContract } from '../../../domain/accounts/accountContracts';
+import { blockUserContract } from '../../../domain/friends/friendContracts';
 import { createQrPayloadContract } from '../../../domain/friends/qrCode';
 import { adminFirestore, readRecord } from '../../../testing/emulator/admin';
 import { createClients, insertBlock, insertFriendship, insertWalk } from '../../../testing/emulator/friends';
@@ -12,17 +13,19 @@ beforeEach(async () => {
   await insertFriendship(camille, leo);
   await insertFriendship(ines, camille, 'declined');
   await insertBlock(camille, ines);
-  await insertBlock(noah, camille);
+  await callFunction(noah, blockUserContract, { userId: camille.userId });
   await insertWalk(camille, [leo]);
   leoWalkId = await insertWalk(leo, [camille, noah]);
   await callFunction(camille, createQrPayloadContract, null);
 });
 
-it('leaves the id of a deleted user in no friendship, block, nonce or walk', async () => {
+it('leaves the id of a deleted user in no friendship, block, match exclusion, nonce or walk', async () => {
   await callFunction(camille, deleteAccountContract, null);
 
   const snapshots = await Promise.all(
-    ['friendships', 'blocks', 'qrNonces', 'walks'].map((name) => adminFirestore.collection(name).get()),
+    ['friendships', 'blocks', 'matchExclusions', 'qrNonces', 'walks'].map((name) =>
+      adminFirestore.collection(name).get(),
+    ),
   );
   const documents = snapshots.flatMap(({ docs }) => docs.map((snapshot) => [snapshot.id, snapshot.data()]));
   expect(JSON.stringify(documents)).not.toContain(camille.userId);

@@ -1,6 +1,7 @@
 import { Filter } from 'firebase-admin/firestore';
 
 import { toPlainRecord } from '../../../domain/records/toPlainRecord';
+import { deleteMatchExclusions } from '../matches/excludedOwners';
 import { deleteQueryResults } from '../runtime/deleteQueryResults';
 import { firestore } from '../runtime/firebaseAdmin';
 import { getFriendshipsQuery } from './friendshipStore';
@@ -15,6 +16,7 @@ export async function deleteUserData(userId: string): Promise<void> {
     deleteQueryResults(getFriendshipsQuery(userId)),
     deleteQueryResults(firestore.collection('blocks').where(isEitherUser)),
   ]);
+  await deleteMatchExclusions(userId);
 }
 
 /** Omits the blocks against the user, which belong to their authors and are never disclosed. */

@@ -1,21 +1,36 @@
-import type { Query } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from '../runtime/firebaseAdmin';
 
-async function readUserIds(query: Query, field: string): Promise<string[]> {
-  const { docs } = await query.select(field).get();
-  return docs.map((document) => String(document.get(field)));
+/**
+ * `matchExclusions/{userId}.ownerIds` repeats the user's friends and blocks in either direction, so that
+ * a page of matches reads one document for all of them. It is written in the transaction that changes them.
+ */
+const exclusions = firestore.collection('matchExclusions');
+
+export async function readExcludedOwnerIds(userId: string): Promise<Set<string>> {
+  const [snapshot] = await firestore.getAll(exclusions.doc(userId));
+  return new Set(snapshot?.get('ownerIds') as string[] | undefined);
 }
 
-/** Returns the ids of the user's friends, and of those with a block in either direction. */
-export async function readExcludedOwnerIds(userId: string): Promise<Set<string>> {
-  const friendships = firestore.collection('friendships').where('status', '==', 'accepted');
-  const blocks = firestore.collection('blocks');
-  const idLists = await Promise.all([
-    readUserIds(friendships.where('fromUserId', '==', userId), 'toUserId'),
-    readUserIds(friendships.where('toUserId', '==', userId), 'fromUserId'),
-    readUserIds(blocks.where('blockerId', '==', userId), 'blockedId'),
-    readUserIds(blocks.where('blockedId', '==', userId), 'blockerId'),
-  ]);
-  return new Set(idLists.flat());
+/** Hides each user's dogs from the other's matches. */
+export function addMatchExclusion(transaction: Transaction, userId: string, otherUserId: string): void {
+  transaction.set(exclusions.doc(userId), { ownerIds: FieldValue.arrayUnion(otherUserId) }, { merge: true });
+  transaction.set(exclusions.doc(otherUserId), { ownerIds: FieldValue.arrayUnion(userId) }, { merge: true });
+}
+
+/** The caller must have checked, in `transaction`, that no friendship or block remains between the users. */
+export function removeMatchExclusion(transaction: Transaction, userId: string, otherUserId: string): void {
+  transaction.set(exclusions.doc(userId), { ownerIds: FieldValue.arrayRemove(otherUserId) }, { merge: true });
+  transaction.set(exclusions.doc(otherUserId), { ownerIds: FieldValue.arrayRemove(userId) }, { merge: true });
+}
+
+export function deleteMatchExclusions(userId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(exclusions.where('ownerIds', 'array-contains', userId).select());
+    for (const { ref } of docs) {
+      transaction.update(ref, { ownerIds: FieldValue.arrayRemove(userId) });
+    }
+    transaction.delete(exclusions.doc(userId));
+  });
 }
