@@ -7,7 +7,7 @@ import { createQrPayloadContract } from '@domain/friends/qrCode';
 import { fetchScannerId } from '@/services/friends/friendRecords';
 
 import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildNetwork, LEO } from '../../../testing/friendRecords';
 
 jest.mock('@/services/friends/friendRecords');
@@ -77,4 +77,19 @@ it('shows the user who scanned the code, and stops polling', async () => {
 
   expect(screen.getByText('Léo fait maintenant partie de votre réseau.')).toBeOnTheScreen();
   expect(fetchScannerId).toHaveBeenCalledTimes(2);
+});
+
+it('shows a new code on request after a scan', async () => {
+  await openMyQr();
+  const scannedAt = Date.now();
+  fetchScannerId.mockImplementation(async (_backend, _userId, sinceAt) =>
+    sinceAt <= scannedAt ? 'leo' : null,
+  );
+  stubCallable(listNetworkContract, () => buildNetwork({ friends: [LEO] }));
+  await advanceTime(3000);
+
+  await press('Montrer à nouveau mon code');
+  await advanceTime();
+
+  expect(screen.getByRole('img', { name: 'Votre code QR' })).toBeOnTheScreen();
 });

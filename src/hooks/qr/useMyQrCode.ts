@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 
 import { createQrPayloadContract, QR_LIFETIME_MS } from '@domain/friends/qrCode';
 
@@ -27,9 +27,11 @@ export function useMyQrCode(userId: string): MyQrCode {
   const { backend } = useServices();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
+  // A screen that replaces this one mounts before the cache entry expires, and must get its own code.
+  const mountId = useId();
   const now = useNow(1000);
   const { data, dataUpdatedAt, error, refetch } = useQuery({
-    queryKey: getUserQueryKey(userId, 'qrCode'),
+    queryKey: getUserQueryKey(userId, 'qrCode', mountId),
     queryFn: () => callFunction(backend, createQrPayloadContract, null),
     staleTime: RENEWAL_INTERVAL_MS,
     gcTime: 0,
