@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
 import { type Dog, isVisibleForMatching } from '@domain/dogs/dog';
 import type { Match, MatchPage } from '@domain/matches/matchContracts';
@@ -29,6 +30,7 @@ function selectMatches({ pages }: InfiniteData<MatchPage>): Match[] {
 export function useMatches(dog: Dog | undefined): UseInfiniteQueryResult<Match[]> {
   const services = useServices();
   const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
 
   async function fetchPage(visibleDog: Dog, cursor: string | null): Promise<MatchPage> {
     try {
@@ -44,6 +46,8 @@ export function useMatches(dog: Dog | undefined): UseInfiniteQueryResult<Match[]
   return useInfiniteQuery({
     queryKey: getUserQueryKey(dog?.ownerId, 'matches', dog),
     queryFn: dog && isVisibleForMatching(dog) ? ({ pageParam }) => fetchPage(dog, pageParam) : skipToken,
+    // A fetch stores the phone's position, and the tab stays mounted while the user is on another screen.
+    enabled: isFocused,
     initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }: MatchPage) => nextCursor,
     select: selectMatches,
