@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Contact } from '@domain/friends/network';
 
 import { DogAvatar } from '@/components/dogs/DogAvatar';
+import { PendingReportNotice } from '@/components/reports/PendingReportNotice';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -80,6 +81,7 @@ export function ContactProfile({ contact, isFriend }: { contact: Contact; isFrie
           onPress={() => setOpenSheet('block')}
         />
       </ListGroup>
+      <PendingReportNotice subjectId={userId} />
       {openSheet === 'remove' && (
         <ConfirmSheet
           title={translate('friends.remove.title', { name })}

@@ -64,6 +64,15 @@ it('queues a request offline, and sends it on reconnection', async () => {
   expect(screen.getByText('Demande envoyée')).toBeOnTheScreen();
 });
 
+it('marks a request as queued when the server is unreachable', async () => {
+  await openMatches();
+  sendFriendRequest.mockRejectedValue(new FunctionsError('unavailable'));
+
+  await press('Inviter Léo');
+
+  expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+});
+
 it('never sends a queued request that is cancelled from Network', async () => {
   const { setOnline } = await openMatches();
   await setOnline(false);

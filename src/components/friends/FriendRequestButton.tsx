@@ -7,7 +7,6 @@ import { PendingSyncTag } from '@/components/sync/PendingSyncTag';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Tag';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useRespondRequest } from '@/hooks/friends/friendMutations';
 import { requestFriend } from '@/hooks/friends/requestFriend';
 import { useNetwork } from '@/hooks/friends/useNetwork';
@@ -24,8 +23,7 @@ interface FriendRequestButtonProps {
 /** The action, or the state, that applies between the signed-in user and a dog's owner. */
 export function FriendRequestButton({ ownerId, ownerName: name }: FriendRequestButtonProps): ReactNode {
   const network = useNetwork();
-  const isOnline = useIsOnline();
-  const isQueued = useQueuedRequests().some(({ toUserId }) => toUserId === ownerId);
+  const queuedRequest = useQueuedRequests().find(({ toUserId }) => toUserId === ownerId);
   const respond = useRespondRequest(ownerId, name);
   const isEnqueuingRef = useRef(false);
   const relation = network.data && getRelation(network.data, ownerId);
@@ -38,7 +36,7 @@ export function FriendRequestButton({ ownerId, ownerName: name }: FriendRequestB
     }
   }
 
-  if (isQueued && !isOnline) {
+  if (queuedRequest !== undefined && !queuedRequest.isSending) {
     return <PendingSyncTag />;
   }
   if (relation?.status === 'friends') {
@@ -66,7 +64,7 @@ export function FriendRequestButton({ ownerId, ownerName: name }: FriendRequestB
         icon="person-add-outline"
         label={translate('friends.request.send')}
         accessibilityLabel={translate('friends.request.sendLabel', { name })}
-        isLoading={isQueued || network.isLoading}
+        isLoading={queuedRequest !== undefined || network.isLoading}
         isDisabled={relation?.status === 'declined'}
         onPress={() => void sendRequest()}
       />

@@ -162,6 +162,18 @@ it.each([
   expect(screen.getByText('Votre meute commence ici')).toBeOnTheScreen();
 });
 
+it('marks an offline report of a friend as pending', async () => {
+  const { setOnline } = await openNetwork({ friends: [LEO] });
+  await press(/Léo/);
+  await setOnline(false);
+  await press('Signaler');
+  await press('Faux profil', 'radio');
+
+  await press('Envoyer');
+
+  expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+});
+
 it('unblocks a user from the blocked list', async () => {
   fetchBlocks
     .mockResolvedValueOnce([{ blockedId: 'leo', blockedName: 'Léo', createdAt: 0 }])

@@ -10,7 +10,7 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { useCancelRequest } from '@/hooks/friends/friendMutations';
 import { type QueuedRequest, useQueuedRequests } from '@/hooks/friends/useQueuedRequests';
 import { translate } from '@/locales/translate';
-import { removeItem, useSyncQueueStore } from '@/stores/syncQueue';
+import { removeItem } from '@/stores/syncQueue';
 import { toastError } from '@/stores/toast';
 import { sizes } from '@/theme/theme';
 
@@ -43,8 +43,11 @@ function SentRequestRow({ recipient }: { recipient: Contact }): ReactNode {
   );
 }
 
-function QueuedRequestRow({ request: { item, displayName } }: { request: QueuedRequest }): ReactNode {
-  const isSending = useSyncQueueStore(({ activeItemId }) => activeItemId === item.id);
+function QueuedRequestRow({
+  request: { item, displayName, isSending },
+}: {
+  request: QueuedRequest;
+}): ReactNode {
   return (
     <ListRow
       title={displayName}

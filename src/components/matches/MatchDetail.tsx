@@ -8,6 +8,7 @@ import { DogPicture } from '@/components/dogs/DogPicture';
 import { formatBreedAndAge, formatTrait } from '@/components/dogs/dogTexts';
 import { BlockUserSheet } from '@/components/friends/BlockUserSheet';
 import { FriendRequestButton } from '@/components/friends/FriendRequestButton';
+import { PendingReportNotice } from '@/components/reports/PendingReportNotice';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { AppText } from '@/components/ui/AppText';
 import { CoverScreen } from '@/components/ui/CoverScreen';
@@ -75,6 +76,7 @@ export function MatchDetail({ dog, match }: { dog: Dog; match: Match }): ReactNo
           onPress={() => setOpenSheet('block')}
         />
       </ListGroup>
+      <PendingReportNotice subjectId={dogId} />
       {openSheet === 'report' && (
         <ReportSheet subject={{ type: 'dog', id: dogId, name }} onClose={closeSheet} />
       )}

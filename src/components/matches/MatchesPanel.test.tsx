@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FunctionsError } from 'firebase/functions';
 
 import { listNetworkContract } from '@domain/friends/friendContracts';
@@ -70,6 +71,18 @@ it('stores no position while the dog is hidden', async () => {
 
   expect(screen.getByText('Nala est invisible')).toBeOnTheScreen();
   expect(saveApproxLocation).not.toHaveBeenCalled();
+});
+
+it('stores no position on a return to the app while another tab is open', async () => {
+  await openMatches();
+  await press('Infos', 'tab');
+  act(() => focusManager.setFocused(false));
+  await advanceTime(6 * 60_000);
+
+  act(() => focusManager.setFocused(true));
+  await advanceTime();
+
+  expect(saveApproxLocation).toHaveBeenCalledTimes(1);
 });
 
 it('makes a hidden dog visible on request', async () => {
@@ -154,6 +167,18 @@ it('opens a match with the four parts of its score', async () => {
     'Taille, Moyenne, 10 sur 20',
     'Âge, 3\u00a0ans, 10 sur 10',
   ]);
+});
+
+it('marks an offline report of a match as pending', async () => {
+  const { setOnline } = await openMatches();
+  await press(/^Oslo,/);
+  await setOnline(false);
+  await press('Signaler ce profil');
+  await press('Faux profil', 'radio');
+
+  await press('Envoyer');
+
+  expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
 });
 
 it('reloads the dog when the server says that it has been hidden', async () => {
