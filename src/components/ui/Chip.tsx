@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type DimensionValue, StyleSheet } from 'react-native';
 
 import { playSelectionHaptic } from '@/services/device/haptics';
 import { colors, radii, sizes, spacing } from '@/theme/theme';
@@ -20,6 +20,8 @@ interface ChipProps {
   leading?: ReactNode;
   color?: string;
   isDisabled?: boolean;
+  /** Truncates a label that users wrote. */
+  maxWidth?: DimensionValue;
 }
 
 export function Chip({
@@ -31,6 +33,7 @@ export function Chip({
   leading,
   color = colors.primary,
   isDisabled,
+  maxWidth,
 }: ChipProps): ReactNode {
   function handlePress(): void {
     playSelectionHaptic();
@@ -46,6 +49,7 @@ export function Chip({
       hitSlop={HIT_SLOP}
       style={[
         styles.chip,
+        { maxWidth },
         leading !== undefined && styles.withLeading,
         isSelected && { backgroundColor: color, borderColor: color },
         isDisabled && styles.disabled,
@@ -58,6 +62,7 @@ export function Chip({
         variant="captionStrong"
         color={isSelected ? colors.textInverse : colors.text}
         numberOfLines={1}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   withLeading: { paddingLeft: spacing.xs },
   disabled: { opacity: 0.4 },
 });
