@@ -82,7 +82,11 @@ export const fakeExpoLocation = {
   ActivityType,
   PermissionStatus,
   getForegroundPermissionsAsync: async () => toPermissionResponse(system.permission !== 'denied'),
-  getBackgroundPermissionsAsync: async () => toPermissionResponse(system.permission === 'always'),
+  getBackgroundPermissionsAsync: async () => ({
+    ...toPermissionResponse(system.permission === 'always'),
+    canAskAgain: true,
+  }),
+  requestBackgroundPermissionsAsync: async () => toPermissionResponse(system.permission === 'always'),
   hasServicesEnabledAsync: async () => system.areServicesEnabled,
 
   getCurrentPositionAsync: jest.fn(() =>

@@ -10,7 +10,7 @@ import { translate } from '@/locales/translate';
 
 export function AlertPermissions(): ReactNode {
   const { access } = useLocationAccess();
-  const { permission: notificationPermission = 'undetermined' } = useNotificationPermission();
+  const { permission: notificationPermission = 'undetermined' } = useNotificationPermission('zoneAlerts');
   const { applyRemedy } = useStatusRemedy();
   const hasLocationPermission = access?.permission === 'whileUsing' || access?.permission === 'always';
 

@@ -10,7 +10,7 @@ import { showToast, toastError } from '@/stores/toast';
 
 export function TestAlertButton(): ReactNode {
   const { push } = useServices();
-  const { permission } = useNotificationPermission();
+  const { permission } = useNotificationPermission('zoneAlerts');
   const { mutate: sendTestAlert, isPending } = useMutation({
     mutationFn: () => showTestAlert(push),
     onSuccess: () => showToast(translate('alerts.test.sent')),

@@ -1,8 +1,9 @@
+import { redZoneSource } from '@/services/content/contentSource';
 import { getMonitoringStatus, type MonitoringStatus } from '@/services/zoneAlerts/monitoringStatus';
 
 import { useNow } from '../app/useNow';
+import { useContent } from '../content/useContent';
 import { useLocationAccess } from '../location/useLocationAccess';
-import { useRedZones } from '../zones/useRedZones';
 import { useAlertSettings } from './useAlertSettings';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -12,8 +13,8 @@ const EXPIRY_CHECK_INTERVAL_MS = 15_000;
 export function useMonitoringStatus(): MonitoringStatus | undefined {
   const settings = useAlertSettings();
   const { access } = useLocationAccess();
-  const { permission: notificationPermission } = useNotificationPermission();
-  const areZonesMissing = useRedZones().status === 'error';
+  const { permission: notificationPermission } = useNotificationPermission('zoneAlerts');
+  const areZonesMissing = useContent(redZoneSource).status === 'error';
   const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
 
   if (settings === undefined || access === undefined || notificationPermission === undefined) {

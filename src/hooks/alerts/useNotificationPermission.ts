@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { NotificationPermission } from '@/services/device/pushGateway';
+import type { NotificationChannel, NotificationPermission } from '@/services/device/pushGateway';
+import { queryClient } from '@/services/queryClient';
 
 import { useServices } from '../app/useServices';
+
+const PERMISSION_QUERY_KEY = ['device', 'notificationPermission'];
 
 interface NotificationPermissionState {
   /** Undefined until the system has answered. */
@@ -12,17 +15,17 @@ interface NotificationPermissionState {
 }
 
 /** Reads the permission again on each return to the foreground, since it can change in the system settings. */
-export function useNotificationPermission(): NotificationPermissionState {
+export function useNotificationPermission(channel?: NotificationChannel): NotificationPermissionState {
   const { push, openSystemSettings } = useServices();
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['device', 'notificationPermission'],
-    queryFn: () => push.getPermission(),
+  const { data: permission } = useQuery({
+    queryKey: [...PERMISSION_QUERY_KEY, channel],
+    queryFn: () => push.getPermission(channel),
     refetchOnWindowFocus: 'always',
   });
 
   async function requestPermission(): Promise<void> {
     await (permission === 'denied' ? openSystemSettings() : push.register());
-    await refetch();
+    await queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY });
   }
 
   return { permission, requestPermission };

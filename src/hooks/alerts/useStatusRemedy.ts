@@ -18,7 +18,7 @@ export function useStatusRemedy(): { applyRemedy: (status: RemediableStatus) => 
   const { location, openSystemSettings } = useServices();
   const zoneMonitor = useZoneMonitor();
   const { requestAccess } = useLocationAccess();
-  const { requestPermission } = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission('zoneAlerts');
 
   const remedies: Record<RemediableStatus, () => Promise<unknown>> = {
     disabled: () => zoneMonitor.updateSettings({ isEnabled: true }),

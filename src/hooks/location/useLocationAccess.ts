@@ -4,6 +4,9 @@ import type { LocationAccess } from '@/services/device/locationGateway';
 
 import { useServices } from '../app/useServices';
 
+/** Android's quick settings switch location services without the app leaving the foreground. */
+const REFETCH_INTERVAL_MS = 15_000;
+
 interface LocationAccessState {
   /** Undefined until the system has answered. */
   access: LocationAccess | undefined;
@@ -18,6 +21,7 @@ export function useLocationAccess(): LocationAccessState {
     queryKey: ['device', 'locationAccess'],
     queryFn: () => location.getAccess(),
     refetchOnWindowFocus: 'always',
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
 
   async function requestAccess(level: 'whileUsing' | 'always'): Promise<LocationAccess | undefined> {

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import {
   fakeExpoLocation,
   resetSystem,
@@ -23,6 +25,16 @@ it.each([true, false])('reads a grant whose precision is %s', async (isPrecise) 
   system.isPrecise = isPrecise;
 
   expect(await expoLocation.getAccess()).toMatchObject({ isPrecise });
+});
+
+it('reads the "Always" prompt of iOS as unavailable once it has been declined', async () => {
+  system.permission = 'whileUsing';
+
+  await expoLocation.requestBackgroundPermission();
+
+  expect(await expoLocation.getAccess()).toMatchObject({
+    canAskAgain: Platform.select({ ios: false, android: true }),
+  });
 });
 
 it.each([0, -1, null])('reads an accuracy of %s as unknown', async (accuracy) => {

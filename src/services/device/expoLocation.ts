@@ -1,7 +1,9 @@
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 
+import { defineStoredValue } from '../storage/storedValue';
 import { withTimeout } from '../withTimeout';
 import { expoBackgroundLocation } from './expoBackgroundLocation';
 import type { LocationAccess, LocationGateway } from './locationGateway';
@@ -10,11 +12,15 @@ import { toPosition } from './toPosition';
 const POSITION_TIMEOUT_MS = 10_000;
 const WATCH_DISTANCE_INTERVAL_METERS = 5;
 
+/** iOS shows its "Always" prompt once, but expo-location reports `canAskAgain` again after each launch. */
+const storedIsBackgroundPromptUsed = defineStoredValue('isBackgroundLocationPromptUsed', 1, z.boolean());
+
 async function getAccess(): Promise<LocationAccess> {
-  const [foreground, background, areServicesEnabled] = await Promise.all([
+  const [foreground, background, areServicesEnabled, isBackgroundPromptUsed] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
     Location.getBackgroundPermissionsAsync(),
     Location.hasServicesEnabledAsync(),
+    storedIsBackgroundPromptUsed.read(),
   ]);
   if (!foreground.granted) {
     const permission = foreground.status === Location.PermissionStatus.DENIED ? 'denied' : 'undetermined';
@@ -22,7 +28,7 @@ async function getAccess(): Promise<LocationAccess> {
   }
   return {
     permission: background.granted ? 'always' : 'whileUsing',
-    canAskAgain: background.canAskAgain,
+    canAskAgain: background.canAskAgain && isBackgroundPromptUsed !== true,
     isPrecise: foreground.ios?.accuracy === 'full' || foreground.android?.accuracy === 'fine',
     areServicesEnabled,
   };
@@ -38,6 +44,9 @@ export const expoLocation: LocationGateway = {
 
   async requestBackgroundPermission() {
     await Location.requestBackgroundPermissionsAsync();
+    if (Platform.OS === 'ios') {
+      await storedIsBackgroundPromptUsed.write(true);
+    }
   },
 
   async requestServices() {

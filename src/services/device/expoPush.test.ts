@@ -27,6 +27,16 @@ it.each([
   expect(await createExpoPush().getPermission()).toBe(expected);
 });
 
+it('reads a channel that the user turned off as denied on Android', async () => {
+  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({
+    importance: Notifications.AndroidImportance.NONE,
+  });
+
+  expect(await createExpoPush().getPermission('zoneAlerts')).toBe(
+    Platform.select({ android: 'denied', ios: 'granted' }),
+  );
+});
+
 it('shows a notification at once, on its channel on Android', async () => {
   await createExpoPush().showLocal('Titre', 'Texte', { url: '/zones/zone-1' });
 

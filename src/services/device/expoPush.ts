@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { translate } from '@/locales/translate';
 
-import type { NotificationPermission, PushGateway } from './pushGateway';
+import type { NotificationChannel, NotificationPermission, PushGateway } from './pushGateway';
 
 function toPermission({
   granted,
@@ -27,6 +27,12 @@ async function createChannels(): Promise<void> {
   });
 }
 
+async function isChannelBlocked(channelId: NotificationChannel): Promise<boolean> {
+  const channel =
+    Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(channelId) : null;
+  return channel !== null && channel.importance === Notifications.AndroidImportance.NONE;
+}
+
 export function createExpoPush(): PushGateway {
   Notifications.setNotificationHandler({
     // Android hides the banner of a silent notification.
@@ -40,7 +46,10 @@ export function createExpoPush(): PushGateway {
   });
 
   return {
-    async getPermission() {
+    async getPermission(channel) {
+      if (channel !== undefined && (await isChannelBlocked(channel))) {
+        return 'denied';
+      }
       return toPermission(await Notifications.getPermissionsAsync());
     },
 

@@ -1,10 +1,12 @@
 export type NotificationPermission = 'undetermined' | 'denied' | 'granted';
 
+export type NotificationChannel = 'zoneAlerts' | 'reminders';
+
 export interface NotificationOptions {
   /** The app route that a tap opens. */
   url?: string;
   /** Defaults to 'zoneAlerts'. */
-  channel?: 'zoneAlerts' | 'reminders';
+  channel?: NotificationChannel;
 }
 
 export interface ScheduledNotification {
@@ -17,7 +19,8 @@ export interface ScheduledNotification {
 
 /** Local notifications only: the app has no push vendor. */
 export interface PushGateway {
-  getPermission(): Promise<NotificationPermission>;
+  /** Resolves to 'denied' also when the user has turned off `channel` alone, as Android allows. */
+  getPermission(channel?: NotificationChannel): Promise<NotificationPermission>;
   /** Asks for the permission if the system still allows it. */
   register(): Promise<NotificationPermission>;
   /** Calls `handler` for each tap, including the one that launched the app. Returns the unsubscribe function. */

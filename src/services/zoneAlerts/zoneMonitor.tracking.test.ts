@@ -115,6 +115,15 @@ describe('background updates', () => {
     expect(getUpdateAccuracy()).toBe(Accuracy.High);
   });
 
+  it('are not requested again while location services are off', async () => {
+    await openApp({ eastMeters: 150 });
+    Object.assign(system, { areServicesEnabled: false, coords: null });
+
+    await Promise.all([sendEnterEvent(), jest.advanceTimersByTimeAsync(10_000)]);
+
+    expect(fakeExpoLocation.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('ignore an error event', async () => {
     await openApp();
 

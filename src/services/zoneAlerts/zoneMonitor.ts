@@ -48,7 +48,7 @@ export function createZoneMonitor({ location, push }: Pick<AppServices, 'locatio
     const [settings, access, notificationPermission] = await Promise.all([
       readAlertSettings(),
       location.getAccess(),
-      push.getPermission(),
+      push.getPermission('zoneAlerts'),
     ]);
     const now = Date.now();
     const status = getMonitoringStatus(
@@ -58,9 +58,14 @@ export function createZoneMonitor({ location, push }: Pick<AppServices, 'locatio
     if (status !== 'walk') {
       await endWalk(settings, now);
     }
-    // Tracking outlasts a pause or a system switch, so that alerts resume without the app being opened.
+    // Android silently drops the updates that are requested again while location services are off,
+    // so the running ones are left as they are and resume without the app being opened.
+    if (status === 'servicesDisabled') {
+      return { status, canTrack: false };
+    }
+    // Tracking also continues during a pause, whose end needs no user action.
     const canTrack = settings.isEnabled && access.permission === 'always';
-    if (!canTrack && status !== 'servicesDisabled') {
+    if (!canTrack) {
       await stateStore.update({ tracking: await stopTracking(background) });
     }
     return { status, canTrack };
