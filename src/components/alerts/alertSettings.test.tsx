@@ -23,6 +23,14 @@ it('sends no alert once the switch is off', async () => {
   expect(push.store.getState().delivered).toEqual([]);
 });
 
+it('turns alerts off from the account screen', async () => {
+  await renderApp('/account', { content: { redZones: [buildSquareZone()] } });
+
+  await press(/Alertes zones rouges/, 'switch');
+
+  expect(screen.getByRole('switch', { name: /Désactivées/ })).not.toBeChecked();
+});
+
 it('shows when a pause ends', async () => {
   await renderSettings();
 
