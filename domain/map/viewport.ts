@@ -44,14 +44,15 @@ export function getViewport({ center, zoom }: Camera, { width, height }: ScreenS
   return { bounds, zoom };
 }
 
-const FRAME_SIZE_POINTS = 200;
-const FRAME_OFFSET_POINTS = 130;
+const FRAME_SCREEN_HEIGHT_RATIO = 0.2;
+const FRAME_OFFSET_POINTS = 140;
 
 /** Frames `bounds` in the upper half of the screen, which a bottom sheet leaves visible. */
-export function getCameraAboveSheet(bounds: Bounds): Camera {
+export function getCameraAboveSheet(bounds: Bounds, screenHeight: number): Camera {
   const { lat, lon } = getBoundsCenter(bounds);
   const span = Math.max(bounds.east - bounds.west, (bounds.north - bounds.south) / getLatitudeScale(lat));
-  const zoom = Math.max(MIN_ZOOM, Math.min(STREET_ZOOM, Math.floor(getZoom(span, FRAME_SIZE_POINTS))));
+  const frameSize = FRAME_SCREEN_HEIGHT_RATIO * screenHeight;
+  const zoom = Math.max(MIN_ZOOM, Math.min(STREET_ZOOM, Math.floor(getZoom(span, frameSize))));
   const offsetDegrees = FRAME_OFFSET_POINTS * getDegreesPerPoint(zoom) * getLatitudeScale(lat);
   return { center: { lat: lat - offsetDegrees, lon }, zoom };
 }

@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { create } from 'zustand';
 
 import { getBounds } from '@domain/geo/coordinates';
@@ -68,8 +69,8 @@ export function clearAddress(): void {
   useMapStore.setState({ searchedAddress: null });
 }
 
-export function selectZone(zoneId: string | null): void {
-  useMapStore.setState({ selectedZoneId: zoneId });
+export function closeZone(): void {
+  useMapStore.setState({ selectedZoneId: null });
 }
 
 /** Moves the map to `zone`, with its layer on and its sheet open. */
@@ -78,6 +79,6 @@ export function showZone(zone: RedZone): void {
     mode: 'map',
     layers: layers.includes('redZones') ? layers : [...layers, 'redZones'],
     selectedZoneId: zone.id,
-    requestedCamera: getCameraAboveSheet(getBounds(zone.polygon)),
+    requestedCamera: getCameraAboveSheet(getBounds(zone.polygon), Dimensions.get('window').height),
   }));
 }

@@ -15,7 +15,7 @@ import { ZoneSheet } from '@/components/zones/ZoneSheet';
 import { useBackButton } from '@/hooks/app/useBackButton';
 import { useWatchPosition } from '@/hooks/location/useWatchPosition';
 import { useMapResults } from '@/hooks/map/useMapResults';
-import { selectZone, toggleMapMode, useMapStore } from '@/stores/map';
+import { closeZone, toggleMapMode, useMapStore } from '@/stores/map';
 import { colors, spacing } from '@/theme/theme';
 
 export default function MapScreen(): ReactNode {
@@ -35,22 +35,20 @@ export default function MapScreen(): ReactNode {
         <PlacesMap places={results.places} zones={results.zones} />
       </View>
       <View style={[styles.overlay, isListShown && styles.listOverlay, { paddingTop: top + spacing.sm }]}>
-        <MapSearchBar placeCount={results.places.length} />
-        <LayerChips />
+        {!selectedZone && <MapSearchBar placeCount={results.places.length} />}
+        {!selectedZone && <LayerChips />}
         {isListShown ? (
           <NearbyList results={results} />
         ) : (
           <View style={styles.notices}>
             <InsideZoneBanner />
-            <AlertsOffBanner />
-            <MapStatus {...results} />
+            {!selectedZone && <AlertsOffBanner />}
+            {!selectedZone && <MapStatus {...results} />}
           </View>
         )}
       </View>
       <MapControls />
-      {selectedZone && (
-        <ZoneSheet key={selectedZone.id} zone={selectedZone} onClose={() => selectZone(null)} />
-      )}
+      {selectedZone && <ZoneSheet key={selectedZone.id} zone={selectedZone} onClose={closeZone} />}
     </View>
   );
 }

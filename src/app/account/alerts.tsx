@@ -1,21 +1,19 @@
 import type { ReactNode } from 'react';
 
 import { AlertPermissions } from '@/components/alerts/AlertPermissions';
+import { AlertSwitchRow } from '@/components/alerts/AlertSwitchRow';
 import { PauseOptions } from '@/components/alerts/PauseOptions';
 import { StatusCard } from '@/components/alerts/StatusCard';
 import { TestAlertButton } from '@/components/alerts/TestAlertButton';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useUpdateAlertSettings } from '@/hooks/alerts/useAlertSettings';
 import { useMonitoringStatus } from '@/hooks/alerts/useMonitoringStatus';
 import { translate } from '@/locales/translate';
 import { isActiveStatus } from '@/services/zoneAlerts/monitoringStatus';
 
 export default function AlertSettingsScreen(): ReactNode {
   const status = useMonitoringStatus();
-  const updateSettings = useUpdateAlertSettings();
 
   return (
     <Screen title={translate('alerts.title')}>
@@ -24,13 +22,9 @@ export default function AlertSettingsScreen(): ReactNode {
       ) : (
         <>
           <ListGroup>
-            <SwitchRow
-              icon="shield-alert-outline"
-              tone="red"
+            <AlertSwitchRow
               title={translate('alerts.switchTitle')}
               subtitle={translate('alerts.switchHint')}
-              isOn={status !== 'disabled'}
-              onChange={(isEnabled) => updateSettings({ isEnabled, pause: null, walk: null })}
             />
           </ListGroup>
           <StatusCard status={status} />

@@ -10,7 +10,7 @@ import { PendingItemsNotice } from '@/components/account/PendingItemsNotice';
 import { ProfileHeader } from '@/components/account/ProfileHeader';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { VerificationNotice } from '@/components/account/VerificationNotice';
-import { AlertSettingsRow } from '@/components/alerts/AlertSettingsRow';
+import { AlertSwitchRow } from '@/components/alerts/AlertSwitchRow';
 import { MyDogsSection } from '@/components/dogs/MyDogsSection';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -37,7 +37,12 @@ export default function AccountScreen(): ReactNode {
         </ListGroup>
       )}
       <ListGroup>
-        <AlertSettingsRow />
+        <AlertSwitchRow title={translate('alerts.title')} />
+        <ListRow
+          icon="options-outline"
+          title={translate('alerts.settingsLink')}
+          onPress={() => router.navigate('/account/alerts')}
+        />
         {user !== null && (
           <ListRow
             icon="notifications-outline"

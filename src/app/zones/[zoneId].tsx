@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { MissingRecordScreen } from '@/components/app/MissingRecordScreen';
@@ -9,15 +9,21 @@ import { showZone } from '@/stores/map';
 /** The target of an alert. It hands the zone to the map, then closes. */
 export default function ZoneScreen(): ReactNode {
   const { zoneId } = useLocalSearchParams<{ zoneId: string }>();
+  const navigation = useNavigation();
   const zones = useRedZones();
   const zone = zones.records.find(({ id }) => id === zoneId);
 
   useEffect(() => {
     if (zone !== undefined) {
       showZone(zone);
+      // A form with unsaved changes blocks `dismissTo`, and can ask for confirmation only once it is visible.
+      const hasScreenAboveTabs = (navigation.getState()?.index ?? 0) > 1;
+      if (hasScreenAboveTabs) {
+        router.back();
+      }
       router.dismissTo('/');
     }
-  }, [zone]);
+  }, [navigation, zone]);
 
   return zone === undefined ? (
     <MissingRecordScreen

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
 import { buildSquareZone, getPoint } from '../../../testing/alerts/geometry';
@@ -58,8 +59,10 @@ describe('entering a zone', () => {
 });
 
 describe('the zone sheet', () => {
-  it('opens on a tap on the alert', async () => {
-    const { push } = await renderApp('/account/alerts', { content, location: INSIDE });
+  it.each(['/info', '/account/alerts'])('opens on a tap on the alert over %s', async (url) => {
+    const { push } = await renderApp('/', { content, location: INSIDE });
+    act(() => router.navigate(url));
+    await advanceTime();
 
     act(() => push.tapNotification(push.store.getState().delivered[0]));
     await advanceTime();
@@ -94,6 +97,37 @@ describe('the zone sheet', () => {
 
     expect(screen.getAllByRole('radio')[0]).toBeOnTheScreen();
   });
+
+  it('marks an offline report as pending', async () => {
+    const { setOnline } = await renderApp('/zones/zone-1', { content, user: TEST_USER });
+    await setOnline(false);
+    await press('Signaler');
+    fireEvent.press(screen.getAllByRole('radio')[0]);
+
+    await press('Envoyer');
+
+    expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+  });
+
+  it('replaces the layer chips, which would cover the polygon', async () => {
+    await renderApp('/zones/zone-1', { content });
+
+    expect(screen.queryByRole('checkbox', { name: 'Zones rouges', includeHiddenElements: true })).toBeNull();
+  });
+
+  it('opens after a confirmation when the alert is tapped over an unsaved form', async () => {
+    const { push } = await renderApp('/', { content, location: INSIDE });
+    act(() => router.push('/sign-up'));
+    await advanceTime();
+    fireEvent.changeText(screen.getByLabelText('Adresse e-mail'), 'camille@example.org');
+    await advanceTime();
+
+    act(() => push.tapNotification(push.store.getState().delivered[0]));
+    await advanceTime();
+    await press('Abandonner');
+
+    expect(screen.getByRole('heading', { name: 'Parc Gourgas' })).toBeOnTheScreen();
+  });
 });
 
 describe('the "alerts off" banner', () => {
@@ -114,6 +148,16 @@ describe('the "alerts off" banner', () => {
     await press(/Alertes désactivées/);
 
     expect(screen.queryByText('Alertes désactivées')).toBeNull();
+  });
+
+  it('appears when location services are turned off while the app stays in the foreground', async () => {
+    const { location } = await renderApp('/', { content });
+
+    location.setAccess({ areServicesEnabled: false });
+    await advanceTime(15_000);
+    await advanceTime();
+
+    expect(screen.getByText('Alertes désactivées')).toBeOnTheScreen();
   });
 
   it('disappears on return from the system settings', async () => {

@@ -14,7 +14,7 @@ import { useMapCamera } from '@/hooks/map/useMapCamera';
 import type { MapResults } from '@/hooks/map/useMapResults';
 import { usePlaceMarkers } from '@/hooks/map/usePlaceMarkers';
 import { translate } from '@/locales/translate';
-import { requestCamera, selectZone, useMapStore } from '@/stores/map';
+import { requestCamera, showZone, useMapStore } from '@/stores/map';
 import { usePositionStore } from '@/stores/position';
 
 function toAddressMarker({ label, lat, lon }: SearchResult): PinMarker {
@@ -51,6 +51,16 @@ export function PlacesMap({ places, zones }: Pick<MapResults, 'places' | 'zones'
     [expandMarker],
   );
 
+  const handlePolygonPress = useCallback(
+    (zoneId: string) => {
+      const zone = zones.find(({ id }) => id === zoneId);
+      if (zone !== undefined) {
+        showZone(zone);
+      }
+    },
+    [zones],
+  );
+
   return (
     <>
       <MapView
@@ -62,7 +72,7 @@ export function PlacesMap({ places, zones }: Pick<MapResults, 'places' | 'zones'
         bottomInset={bottomInset}
         onViewportChange={setViewport}
         onMarkerPress={handleMarkerPress}
-        onPolygonPress={selectZone}
+        onPolygonPress={handlePolygonPress}
       />
       {listedPlaceIds !== null && (
         <Sheet

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AlternativePlace } from '@domain/alerts/findAlternativePlace';
 
 import { CATEGORY_APPEARANCE } from '@/components/places/placeAppearance';
+import { PendingReportNotice } from '@/components/reports/PendingReportNotice';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -18,6 +19,7 @@ import { SourceLink } from '@/components/ui/SourceLink';
 import { Tag } from '@/components/ui/Tag';
 import { requireAccount } from '@/hooks/account/requireAccount';
 import { useAlternativePlace } from '@/hooks/alerts/useAlternativePlace';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { openDirections } from '@/hooks/map/directions';
 import type { DatedZone } from '@/hooks/zones/useRedZones';
 import { formatDistance } from '@/locales/formatNumbers';
@@ -39,6 +41,7 @@ function AlternativeRow({ place, distanceMeters }: AlternativePlace): ReactNode 
 
 export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => void }): ReactNode {
   const alternative = useAlternativePlace(zone);
+  const isShortScreen = useIsShortScreen();
   const [isReporting, setIsReporting] = useState(false);
 
   if (isReporting) {
@@ -52,7 +55,7 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
   return (
     <Sheet accessibilityLabel={zone.name} isBackdropDimmed={false} onClose={onClose}>
       <Row gap="md">
-        <IconTile icon="ban-outline" tone="red" size={56} />
+        <IconTile icon="ban-outline" tone="red" size={isShortScreen ? 44 : 56} />
         <View style={styles.fill}>
           <AppText role="heading" variant="heading">
             {zone.name}
@@ -61,7 +64,7 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
         </View>
       </Row>
       {!zone.isInSeason && <Tag label={translate('zones.outOfSeason')} icon="calendar-clear-outline" />}
-      <AppText>{zone.ruleText}</AppText>
+      <AppText variant={isShortScreen ? 'caption' : 'body'}>{zone.ruleText}</AppText>
       {zone.sourceUrl !== null && <SourceLink url={zone.sourceUrl} />}
       {alternative && (
         <>
@@ -71,8 +74,10 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
           </ListGroup>
         </>
       )}
+      <PendingReportNotice subjectId={zone.id} />
       <Row gap="md">
         <Button
+          isSmall={isShortScreen}
           variant="secondary"
           icon="flag-outline"
           label={translate('zones.report')}
@@ -81,6 +86,7 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
         />
         {alternative && (
           <Button
+            isSmall={isShortScreen}
             icon="navigate-outline"
             label={translate('zones.navigate')}
             style={styles.fill}
