@@ -58,7 +58,7 @@ export const emergencyArticles: ArticleDraft[] = [
 <li>des espèces, pour régler les frais.</li>
 </ul>
 <h2>Vous avez trouvé un chien</h2>
-<p>Vous n’avez pas le droit de le garder. Avertissez aussitôt la police, la police municipale ou le canton.</p>
+<p>Vous n’avez pas le droit de le garder. Avertissez aussitôt la police, la police municipale ou le canton. Signalez-le aussi à la SGPA ou sur Tierdatenbank.ch.</p>
 <p>La fourrière accueille les chiens tous les jours, de 9 h à 11 h 30 et de 13 h 30 à 16 h, au chemin de la Fourrière 11, 1239 Collex.</p>`,
   },
   {
@@ -106,7 +106,7 @@ export const emergencyArticles: ArticleDraft[] = [
     summary: 'De février à mai, sous les pins et les cèdres',
     sourceUrl: 'https://www.jussy.ch/animaux/15622',
     body: `
-<p>Leurs poils peuvent détruire les tissus de la gueule et des yeux. La chenille du pin descend de son nid <strong>entre février et mai</strong>, surtout en mars et en avril.</p>
+<p>Les poils de ces chenilles peuvent détruire les tissus de la gueule et des yeux. La chenille du pin descend de son nid <strong>entre février et mai</strong>, surtout en mars et en avril.</p>
 <h2>En cas de contact</h2>
 <ol>
 <li>Mettez des gants.</li>
@@ -146,11 +146,11 @@ export const emergencyArticles: ArticleDraft[] = [
     body: `
 <p>Si votre chien a pris un coup de chaleur, <strong>rafraîchissez-le à l’eau froide et appelez un vétérinaire</strong>. VetUrgences : <a href="tel:+41225122424">022 512 24 24</a>.</p>
 <h2>Jamais seul en voiture</h2>
-<p>Par 24 °C dehors, l’habitacle peut atteindre 40 °C en une demi-heure. Ni l’ombre ni une vitre entrouverte ne suffisent. Y laisser un chien peut être poursuivi comme un mauvais traitement.</p>
+<p>Par 24 °C dehors, l’habitacle peut atteindre 40 °C en une demi-heure. Ni l’ombre ni une vitre entrouverte ne suffisent. Y laisser un chien vous expose à des poursuites pour mauvais traitement.</p>
 <p>Vous voyez un chien enfermé en pleine chaleur ? Appelez la police au <a href="tel:117">117</a>.</p>
 <h2>En balade</h2>
 <ul>
-<li>Posez la main sur le bitume. Si vous ne tenez pas <strong>5 secondes</strong>, il est trop chaud pour ses coussinets.</li>
+<li>Posez la main sur le bitume. Si vous ne pouvez pas l’y laisser <strong>5 secondes</strong>, il est trop chaud pour les coussinets de votre chien.</li>
 <li>Pendant une canicule, sortez avant 10 h ou après 20 h.</li>
 <li>Emportez de l’eau.</li>
 </ul>`,

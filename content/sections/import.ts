@@ -17,7 +17,7 @@ export const importArticles: ArticleDraft[] = [
 </ol>
 <h2>Pour un chiot</h2>
 <ul>
-<li>Jusqu’à 56 jours, il ne peut entrer qu’avec sa mère ou une nourrice.</li>
+<li>Jusqu’à 56 jours, il ne peut entrer qu’avec sa mère ou une chienne nourrice.</li>
 <li>Jusqu’à 16 semaines, si sa vaccination est incomplète, il faut une déclaration du propriétaire.</li>
 </ul>
 <p>Avant de réserver un chiot, renseignez-vous auprès de l’Office fédéral de la sécurité alimentaire et des affaires vétérinaires (OSAV).</p>
@@ -54,7 +54,7 @@ export const importArticles: ArticleDraft[] = [
 <p><strong>Oui</strong>, si vous l’avez acquis à l’étranger ou s’il déménage avec vous. Présentez-vous à un poste de douane occupé : l’application QuickZoll ne convient pas. Lors d’un déménagement, inscrivez-le sur la liste de vos effets.</p>
 <p>Une balade, des vacances ou un simple transit ne demandent en principe aucune formalité douanière.</p>
 <h2>La TVA</h2>
-<p>Au-delà de CHF 150, elle est de <strong>8,1 %</strong>, calculés sur la valeur entière. Celle-ci comprend :</p>
+<p>Si la valeur du chien dépasse CHF 150, la TVA est de <strong>8,1 %</strong> de la valeur totale. Celle-ci comprend :</p>
 <ul>
 <li>le prix d’achat ou les frais d’adoption ;</li>
 <li>les frais de vétérinaire ;</li>

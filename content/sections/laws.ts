@@ -22,7 +22,8 @@ export const lawArticles: ArticleDraft[] = [
 <h2>À la campagne</h2>
 <ul>
 <li>Toutes les cultures.</li>
-<li>Les réserves forestières, les secteurs mis à ban et les réserves naturelles, sauf si leur plan de gestion admet les chiens.</li>
+<li>Les réserves forestières et les secteurs mis à ban.</li>
+<li>Les réserves naturelles, sauf si leur plan de gestion admet les chiens.</li>
 </ul>
 <h2>Les parcs entièrement fermés</h2>
 <p>En Ville de Genève : le Jardin botanique, le jardin de la Paix, l’île Rousseau, les parcs Baud-Bovy, Bourgogne, des Délices, Gourgas et Liotard (hors de son enclos), la promenade du Pin, le sentier des Saules, la terrasse Agrippa-d’Aubigné et la plage des Eaux-Vives.</p>
@@ -49,7 +50,8 @@ export const lawArticles: ArticleDraft[] = [
 <li><strong>De la fin de l’été à la fin des vendanges</strong> : les vignes sont fermées au public, à des dates fixées chaque année.</li>
 </ul>
 <h2>Sans laisse</h2>
-<p>Votre chien peut courir dans les espaces de liberté, et là où ne s’applique ni interdiction ni obligation de laisse, comme sur les chemins de campagne. Il doit toujours rester sous votre contrôle.</p>`,
+<p>Votre chien peut courir dans les espaces de liberté, et là où ne s’applique ni interdiction ni obligation de laisse, comme sur les chemins de campagne. Il doit toujours rester sous votre contrôle.</p>
+<p>Dans un espace de liberté boisé, lisez les panneaux : celui du Bois-des-Frères, à Vernier, impose la laisse du 1er avril au 15 juillet.</p>`,
   },
   {
     id: BEACH_ARTICLE_ID,
@@ -64,10 +66,10 @@ export const lawArticles: ArticleDraft[] = [
 <li>de La Bécassine, de Port-Choiseul et des Anciens Bains, à Versoix.</li>
 </ul>
 <h2>Où se baigner, alors ?</h2>
-<p>Un accès à l’eau n’est pas une plage publique, et ses règles dépendent de la commune. Il en va de même sur les rives vaudoises et françaises. Lisez les panneaux, et renseignez-vous auprès de la commune quand Cabot indique « Accès à confirmer ».</p>
+<p>Hors des plages publiques, ne tenez aucun accès à l’eau pour acquis, ni à Genève ni sur les rives vaudoises et françaises. Lisez les panneaux et renseignez-vous auprès de la commune, surtout quand Cabot indique « Accès à confirmer ».</p>
 <h2>Selon la saison</h2>
 <ul>
-<li><strong>D’octobre à mars</strong>, les rives et l’eau signalées de la réserve de la Rade et du Rhône sont interdites, comme les vallons de la Laire et de l’Allondon.</li>
+<li><strong>D’octobre à mars</strong>, les chiens sont interdits, selon les panneaux, sur les rives et dans l’eau de la réserve de la Rade et du Rhône, ainsi que dans les vallons de la Laire et de l’Allondon.</li>
 <li><strong>En été</strong>, méfiez-vous des algues bleues dans les eaux calmes.</li>
 </ul>`,
   },
@@ -86,7 +88,7 @@ export const lawArticles: ArticleDraft[] = [
 </ul>
 <p>Elle coûte au plus CHF 24, et CHF 20 si vous devez la remplacer.</p>
 <h2>L’impôt, en automne</h2>
-<p>Il est dû pour tout chien d’au moins 6 mois que vous détenez depuis 3 mois. La facture arrive en octobre ou en novembre. La part du canton est de :</p>
+<p>Il est dû pour tout chien d’au moins 6 mois que vous détenez pendant 3 mois ou plus. La facture arrive en octobre ou en novembre. La part du canton est de :</p>
 <ul>
 <li><strong>CHF 50</strong> pour le premier chien ;</li>
 <li><strong>CHF 70</strong> pour le deuxième ;</li>
@@ -106,7 +108,7 @@ export const lawArticles: ArticleDraft[] = [
 <li>Un <strong>vaccin contre la rage</strong> dès 5 mois, puis ses rappels.</li>
 <li>Votre <strong>numéro de téléphone</strong> sur son collier, avec la médaille de l’année.</li>
 </ul>
-<p>Les cours d’éducation sont facultatifs. Seuls les grands chiens doivent passer un test.</p>
+<p>Les cours d’éducation sont facultatifs. Un test est en revanche obligatoire pour les grands chiens, et pour ceux d’une race interdite admis par dérogation.</p>
 <h2>En balade</h2>
 <ul>
 <li><strong>Ramassez ses crottes</strong>, partout. La Ville met à disposition environ 600 distributeurs de sacs, les caninettes.</li>
@@ -143,7 +145,13 @@ export const lawArticles: ArticleDraft[] = [
 <h2>Vous êtes de passage, ou vous avez un doute</h2>
 <p>Avant de venir, appelez le service vétérinaire cantonal (SCAV), au <a href="tel:+41225465600">022 546 56 00</a>.</p>
 <h2>Vous vous installez à Genève</h2>
-<p>Vous pouvez demander une dérogation, par écrit et <strong>avant l’arrivée du chien</strong>. Il faut notamment le détenir depuis 2 ans, qu’il n’ait commis aucune agression, le faire stériliser dans les 6 mois et réussir le test de maîtrise et de comportement dans les 30 jours.</p>
+<p>Vous pouvez demander une dérogation, par écrit et <strong>avant l’arrivée du chien</strong>. Parmi les conditions :</p>
+<ul>
+<li>vous le détenez depuis au moins 2 ans ;</li>
+<li>il n’a commis aucune agression ;</li>
+<li>il est stérilisé dans les 6 mois ;</li>
+<li>il réussit le test de maîtrise et de comportement dans les 30 jours.</li>
+</ul>
 <p>Une fois autorisé, il porte laisse et muselière dès qu’il sort de chez vous, même dans un espace de liberté. Il repasse le test chaque année jusqu’à ses 8 ans.</p>`,
   },
   {

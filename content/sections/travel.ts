@@ -31,7 +31,7 @@ export const travelArticles: ArticleDraft[] = [
 </ul>
 <p>Les CFF vendent aussi une carte journalière et <a href="https://www.sbb.ch/de/billette-angebote/abos/hunde-pass.html">des abonnements pour chien</a>. Un abonnement est lié à une seule personne.</p>
 <h2>À Genève Aéroport</h2>
-<p>La laisse est obligatoire. Chaque compagnie fixe ses règles de caisse, de poids et de prix : annoncez votre chien le plus tôt possible.</p>
+<p>La laisse est obligatoire. Chaque compagnie fixe ses propres règles sur la caisse de transport, le poids et le prix : annoncez votre chien le plus tôt possible.</p>
 <p>Si votre destination exige des documents certifiés, prenez contact à l’avance avec le service vétérinaire cantonal (SCAV), au <a href="tel:+41225465600">022 546 56 00</a>.</p>`,
   },
   {
@@ -44,7 +44,7 @@ export const travelArticles: ArticleDraft[] = [
 <p>Votre chien doit être <strong>identifié, vacciné contre la rage et muni de son passeport</strong>. Un chiot trop jeune pour ce vaccin ne peut pas entrer : demandez à votre vétérinaire à partir de quand il pourra voyager.</p>
 <p>Les chiens de catégorie 1 (types pitbull, boerbull et tosa) ne sont pas admis en France.</p>
 <h2>En forêt</h2>
-<p><strong>Du 15 avril au 30 juin</strong>, la laisse est obligatoire hors des allées forestières. Ne laissez pas votre chien s’éloigner de plus de 100 m. L’amende peut atteindre 750 €.</p>
+<p><strong>Du 15 avril au 30 juin</strong>, <a href="https://www.info-chalon.com/articles/2023/04/20/79125/du-15-avril-au-30-juin-c-est-la-saison-des-naissances-en-forets-domaniales/">la laisse est obligatoire</a> hors des allées forestières. Ne laissez pas votre chien s’éloigner de plus de 100 m. L’amende peut atteindre 750 €.</p>
 <h2>Dans le Jura</h2>
 <ul>
 <li>La <a href="https://rnn-hautechainedujura.fr/fr/reglementation/interdits-en-rnn">réserve naturelle de la Haute Chaîne du Jura</a>, sur les crêtes du Pays de Gex, est <strong>interdite aux chiens toute l’année</strong>, même en laisse.</li>
