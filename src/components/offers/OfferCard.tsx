@@ -9,12 +9,11 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
-import { formatDayRange } from '@/locales/formatPeriods';
 import { translate } from '@/locales/translate';
 import { colors, spacing, tones } from '@/theme/theme';
 
 import { OFFER_APPEARANCE } from './offerAppearance';
-import { formatCountdown } from './offerTexts';
+import { formatCountdown, formatShortValidity } from './offerTexts';
 import { Perforation } from './Perforation';
 
 /** A longer discount does not fit the stub in the heading size. */
@@ -53,7 +52,7 @@ export function OfferCard({ promotion, now }: { promotion: Promotion; now: numbe
         <Row gap="xs">
           <Icon name="time-outline" size={15} color={colors.textSecondary} />
           <AppText variant="caption" color={colors.textSecondary} style={styles.fill}>
-            {formatDayRange(promotion, 'd MMM')}
+            {formatShortValidity(promotion, now)}
           </AppText>
         </Row>
         {countdown !== null && (

@@ -1,6 +1,7 @@
 import { countRemainingDays } from '@domain/promotions/currentPromotions';
-import type { Period } from '@domain/time/period';
+import { getLastInstant, type Period } from '@domain/time/period';
 
+import { formatCityDate } from '@/locales/formatDates';
 import { formatDayRange, formatTime, isMidnight } from '@/locales/formatPeriods';
 import { translate } from '@/locales/translate';
 
@@ -10,6 +11,12 @@ const MAX_COUNTDOWN_DAYS = 3;
 export function formatCountdown(period: Period, now: number): string | null {
   const count = countRemainingDays(period, now);
   return count <= MAX_COUNTDOWN_DAYS ? translate('offers.remainingDays', { count }) : null;
+}
+
+/** Omits the year when `period` ends in the year of `now`. */
+export function formatShortValidity(period: Period, now: number): string {
+  const isEndingThisYear = formatCityDate(getLastInstant(period), 'yyyy') === formatCityDate(now, 'yyyy');
+  return formatDayRange(period, isEndingThisYear ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** Adds the closing time when the offer ends during its last day. */

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { fetchPromotion, fetchPromotions } from '@/services/backend/promotions';
+import { queryClient } from '@/services/queryClient';
 
 import { advanceTime, press, renderApp } from '../../../testing/app/renderApp';
 import { buildPromotion } from '../../../testing/contentRecords';
@@ -35,6 +36,12 @@ it('shows the business, the discount, the dates and the badge on a card', async 
   expect(screen.getByRole('button', { name: /Premier toilettage/ })).toHaveTextContent(
     /−20 %.*Poil & Plume.*Exclusif.*Du 3 au 31 janv\./,
   );
+});
+
+it('shows the years of an offer that ends next year', async () => {
+  await openOffers([buildPromotion({ endsAt: Date.parse('2028-02-01T00:00:00+01:00') })]);
+
+  expect(screen.getByText('Du 3 janv. 2027 au 31 janv. 2028')).toBeOnTheScreen();
 });
 
 it('filters by category', async () => {
@@ -105,4 +112,16 @@ it('says that a withdrawn offer is unavailable', async () => {
   await openOffers([], '/offers/promotion-1');
 
   expect(screen.getByText('Offre indisponible')).toBeOnTheScreen();
+});
+
+it('hides the code when a refresh finds the offer withdrawn with its detail open', async () => {
+  await openOffers([buildPromotion()]);
+  await press(/Premier toilettage/);
+
+  fetchPromotions.mockResolvedValue([]);
+  void queryClient.invalidateQueries({ queryKey: ['promotions', 'list'] });
+  await advanceTime();
+  await advanceTime();
+
+  expect(screen.queryByText('CABOT20')).toBeNull();
 });
