@@ -155,6 +155,19 @@ describe('detail', () => {
     expect(screen.getByText('Début à 20 h, fin le dernier jour à 10 h')).toBeOnTheScreen();
   });
 
+  it('keeps a past event on screen after an offline unsave', async () => {
+    stubSavedEvents([PAST]);
+    const { setOnline } = await openAgenda([]);
+    await press('Enregistrés', 'radio');
+    await setOnline(false);
+    fetchEvent.mockRejectedValue(new FirebaseError('unknown', 'Network request failed'));
+    await press(/Passé/);
+
+    await press('Enregistré. Retirer de vos événements');
+
+    expect(screen.getByRole('heading', { name: 'Balade de Noël' })).toBeOnTheScreen();
+  });
+
   it('shares a calendar file', async () => {
     const { shareFile } = await openAgenda([WALK], '/events/event-1');
 

@@ -33,6 +33,8 @@ export function useLinkedRecord<Content extends { id: string }>({
     queryKey: [collectionName, 'byId', id],
     queryFn: () => (documentIdSchema.safeParse(id).success ? fetchById(backend, id) : null),
     enabled: listedRecord === undefined,
+    // Keeps the record on screen when it leaves `listedRecords`, until `fetchById` succeeds.
+    initialData: listedRecord,
     staleTime: 0,
   });
   const refresh = useCallback(() => refetch({ cancelRefetch: false }), [refetch]);
