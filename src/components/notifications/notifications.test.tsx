@@ -6,6 +6,7 @@ import { refreshContent } from '@/services/content/contentQueries';
 import { queryClient } from '@/services/queryClient';
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 import { useNotificationPreferences } from '@/stores/notificationPreferences';
+import * as savedEventsStore from '@/stores/savedEvents';
 import { setSessionUser } from '@/stores/session';
 
 import { stubSavedEvents } from '../../../testing/app/fakeSavedEvents';
@@ -84,6 +85,18 @@ describe('event reminder', () => {
     ]);
   });
 
+  it('says "demain" on the evening before an all-day event', async () => {
+    const startsAt = Date.parse('2027-01-16T00:00:00+01:00');
+    const endsAt = Date.parse('2027-01-17T00:00:00+01:00');
+    stubSavedEvents([buildEvent({ startsAt, endsAt, updatedAt: NOW })]);
+
+    const { getPushState } = await openApp();
+
+    expect(getPushState().scheduled).toMatchObject([
+      { body: 'C’est demain · Bois de la Bâtie', deliverAt: Date.parse('2027-01-15T22:00:00+01:00') },
+    ]);
+  });
+
   it('follows a change of time', async () => {
     const { getPushState } = await openApp();
     const startsAt = Date.parse('2027-01-16T11:00:00+01:00');
@@ -101,6 +114,18 @@ describe('event reminder', () => {
     const { getPushState } = await openApp();
 
     expect(getPushState().scheduled).toEqual([]);
+  });
+
+  it('stays scheduled while an offline launch reads the saved events from storage', async () => {
+    const storageSpy = jest
+      .spyOn(savedEventsStore, 'getStoredSavedEvents')
+      .mockReturnValue({ read: () => new Promise(() => undefined) });
+    const push = { permission: 'granted', scheduled: [{ id: 'eventReminder/event-1' }] };
+
+    const { getPushState } = await openApp(undefined, { push, isOnline: false });
+    storageSpy.mockRestore();
+
+    expect(getPushState().scheduled).toEqual([{ id: 'eventReminder/event-1' }]);
   });
 
   it('is cancelled on unsave', async () => {

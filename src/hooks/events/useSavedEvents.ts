@@ -31,7 +31,7 @@ export function useSavedEvents(): SavedEvents {
     ...getSavedEventsQuery(backend, userId),
     enabled: isSignedIn,
   });
-  const { data: storedEvents } = useQuery({
+  const { data: storedEvents, isPending: isReadingStorage } = useQuery({
     queryKey: getUserQueryKey(userId, 'savedEvents', 'device'),
     queryFn: () => getStoredSavedEvents(userId).read(),
     enabled: isSignedIn,
@@ -51,7 +51,12 @@ export function useSavedEvents(): SavedEvents {
 
   const refresh = (): Promise<unknown> => (isSignedIn ? refetch() : Promise.resolve());
   if (isSignedIn && events === null) {
-    return { ...currentState, status: error === null ? 'loading' : 'error', error, refresh };
+    return {
+      ...currentState,
+      status: error === null || isReadingStorage ? 'loading' : 'error',
+      error,
+      refresh,
+    };
   }
   return { ...currentState, status: 'ready', error, refresh };
 }

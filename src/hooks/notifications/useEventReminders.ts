@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { CityEvent } from '@domain/events/event';
 import { listReminders, type Reminder } from '@domain/reminders/reminders';
 
-import { formatTime } from '@/locales/formatPeriods';
+import { formatTime, isMidnight } from '@/locales/formatPeriods';
 import { translate } from '@/locales/translate';
 import type { ScheduledNotification } from '@/services/device/pushGateway';
 import { replaceReminders } from '@/services/notifications/replaceReminders';
@@ -13,10 +13,12 @@ import { useEvents } from '../events/useEvents';
 import { useIsNotificationEnabled } from './useIsNotificationEnabled';
 
 function toNotification({ subject: event, deliverAt }: Reminder<CityEvent>): ScheduledNotification {
+  // An all-day event starts at midnight, so its reminder is delivered on the previous day.
+  const bodyKey = isMidnight(event.startsAt) ? 'allDayEventReminder' : 'eventReminder';
   return {
     id: event.id,
     title: event.title,
-    body: translate('notifications.eventReminder', {
+    body: translate(`notifications.${bodyKey}`, {
       time: formatTime(event.startsAt),
       address: event.address,
     }),

@@ -16,6 +16,7 @@ export const notifications = {
   reminderOn: 'Reminder set for %{hours} h before the start.',
   reminderOff: 'Turn reminders on to get one %{hours} h before the start.',
   eventReminder: 'Starts at %{time} · %{address}',
+  allDayEventReminder: 'Tomorrow · %{address}',
   walkReminderTitle: 'Almost time for the walk',
   walkReminder: 'Meet at %{time} · %{place}',
   noticeTitles: {

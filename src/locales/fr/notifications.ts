@@ -16,6 +16,7 @@ export const notifications = {
   reminderOn: 'Rappel prévu %{hours} h avant le début.',
   reminderOff: 'Activez les rappels pour en recevoir un %{hours} h avant le début.',
   eventReminder: 'Début à %{time} · %{address}',
+  allDayEventReminder: 'C’est demain · %{address}',
   walkReminderTitle: 'Bientôt l’heure de la balade',
   walkReminder: 'Rendez-vous à %{time} · %{place}',
   noticeTitles: {

@@ -10,15 +10,18 @@ export function replaceReminders(
   notifications: readonly ScheduledNotification[],
 ): void {
   const idPrefix = `${kind}Reminder/`;
-  const expected = notifications.map((notification) => ({ ...notification, id: idPrefix + notification.id }));
+  const expectedNotifications = notifications.map((notification) => ({
+    ...notification,
+    id: idPrefix + notification.id,
+  }));
 
   runInOrder(async () => {
     for (const scheduledId of await push.getScheduledIds()) {
-      if (scheduledId.startsWith(idPrefix) && !expected.some(({ id }) => id === scheduledId)) {
+      if (scheduledId.startsWith(idPrefix) && !expectedNotifications.some(({ id }) => id === scheduledId)) {
         await push.cancel(scheduledId);
       }
     }
-    for (const notification of expected) {
+    for (const notification of expectedNotifications) {
       await push.schedule(notification);
     }
   });
