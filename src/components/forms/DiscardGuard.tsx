@@ -15,7 +15,8 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   }
   return (
     <DiscardSheet
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      // `source` defaults to this screen, which a parent stack cannot find: it would ignore the action.
+      onConfirm={() => navigation.dispatch({ source: undefined, ...blockedAction })}
       onCancel={() => setBlockedAction(null)}
     />
   );
