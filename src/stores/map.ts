@@ -1,7 +1,7 @@
 import { Dimensions } from 'react-native';
 import { create } from 'zustand';
 
-import { getBounds } from '@domain/geo/coordinates';
+import { getBounds, getBoundsCenter } from '@domain/geo/coordinates';
 import { type MapLayer, NO_FILTERS, type PlaceFilters } from '@domain/map/placeFilters';
 import { type Camera, getCameraAboveSheet } from '@domain/map/viewport';
 import type { SearchResult } from '@domain/search/searchAddressContract';
@@ -69,8 +69,15 @@ export function clearAddress(): void {
   useMapStore.setState({ searchedAddress: null });
 }
 
-export function closeZone(): void {
-  useMapStore.setState({ selectedZoneId: null });
+/** Closes the sheet and centres `zone`, which the search bar would otherwise cover. */
+export function closeZone(zone: RedZone): void {
+  useMapStore.setState(({ requestedCamera }) => ({
+    selectedZoneId: null,
+    requestedCamera: requestedCamera && {
+      ...requestedCamera,
+      center: getBoundsCenter(getBounds(zone.polygon)),
+    },
+  }));
 }
 
 /** Moves the map to `zone`, with its layer on and its sheet open. */

@@ -48,7 +48,9 @@ export default function MapScreen(): ReactNode {
         )}
       </View>
       <MapControls />
-      {selectedZone && <ZoneSheet key={selectedZone.id} zone={selectedZone} onClose={closeZone} />}
+      {selectedZone && (
+        <ZoneSheet key={selectedZone.id} zone={selectedZone} onClose={() => closeZone(selectedZone)} />
+      )}
     </View>
   );
 }

@@ -4,6 +4,8 @@ import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { useMapStore } from '@/stores/map';
+
 import { buildSquareZone, getPoint } from '../../../testing/alerts/geometry';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildPlace } from '../../../testing/records';
@@ -107,6 +109,14 @@ describe('the zone sheet', () => {
     await press('Envoyer');
 
     expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+  });
+
+  it('centres the map on the zone when it closes', async () => {
+    await renderApp('/zones/zone-1', { content });
+
+    await press('Fermer');
+
+    expect(useMapStore.getState().requestedCamera.center.lat).toBeCloseTo(getPoint(0).lat, 5);
   });
 
   it('replaces the layer chips, which would cover the polygon', async () => {
