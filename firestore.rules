@@ -212,31 +212,7 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
-      function isValidPolicy(policy) {
-        return hasExactKeys(policy, ['inside', 'terraceOnly', 'waterBowl', 'maxSize'])
-          && policy.inside is bool
-          && policy.terraceOnly is bool
-          && policy.waterBowl is bool
-          && policy.maxSize in ['s', 'm', 'l', null];
-      }
-
-      // The id allows one open report per user, subject and reason, which also makes a replay harmless.
-      function isValidReport(report) {
-        return hasExactKeys(report, ['reporterId', 'subjectType', 'subjectId', 'reason', 'message',
-            'proposedPolicy', 'createdAt'])
-          && isUser(report.reporterId)
-          && report.subjectType in ['place', 'zone', 'review', 'dog', 'user']
-          && isDocumentId(report.subjectId)
-          && report.reason in ['wrongInformation', 'wrongPosition', 'closed', 'policyProposal', 'dogsRefused',
-            'wrongBoundary', 'wrongRule', 'offensive', 'spam', 'fakeProfile', 'other']
-          && reportId == [report.reporterId, report.subjectType, report.subjectId, report.reason].join('_')
-          && isText(report.message, 0, 500)
-          && (report.reason == 'policyProposal' ? isValidPolicy(report.proposedPolicy) : report.proposedPolicy == null)
-          && report.createdAt == request.time;
-      }
-
       allow read: if isEditor();
-      allow create, update: if isValidReport(request.resource.data);
     }
   }
 }

@@ -6,5 +6,6 @@ export * from './import';
 export * from './matches';
 export * from './photos';
 export * from './ratings';
+export * from './reports';
 export * from './search';
 export * from './walks';

@@ -35,7 +35,9 @@ export async function consumeRateLimit({ name, maxCount, windowMs }: RateLimit, 
     } else if (Number(counter.get('count')) < maxCount) {
       transaction.update(reference, { count: FieldValue.increment(1) });
     } else {
-      throw new HttpsError('resource-exhausted', `${name} allows ${maxCount} requests in ${windowMs} ms`);
+      throw new HttpsError('resource-exhausted', `${name} allows ${maxCount} requests in ${windowMs} ms`, {
+        reason: 'rateLimited',
+      });
     }
   });
 }

@@ -28,7 +28,8 @@ export function isConnectionError(error: unknown): boolean {
 
 /** A refusal is a definitive answer: the same request would be rejected again. */
 export function isRefusal(error: unknown): boolean {
-  return REFUSAL_CODES.includes(getErrorCode(error) ?? '');
+  // Firebase's own quotas reject with the same code as a per-user limit, but without this reason.
+  return REFUSAL_CODES.includes(getErrorCode(error) ?? '') || getRefusalReason(error) === 'rateLimited';
 }
 
 /** Returns the `reason` that a function passed to `createRefusal`. */

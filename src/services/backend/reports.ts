@@ -1,12 +1,9 @@
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
+import type { ReportFields } from '@domain/reports/report';
+import { submitReportContract } from '@domain/reports/submitReportContract';
 
-import { getReportId, type ReportFields } from '@domain/reports/report';
-
-import { withTimeout } from '../withTimeout';
 import type { Backend } from './backend';
+import { callFunction } from './callFunction';
 
-/** Replaces the reporter's open report on the same subject for the same reason, if there is one. */
-export function sendReport(backend: Backend, reporterId: string, report: ReportFields): Promise<void> {
-  const reference = doc(backend.firestore, 'reports', getReportId(reporterId, report));
-  return withTimeout(setDoc(reference, { ...report, reporterId, createdAt: serverTimestamp() }));
+export async function sendReport(backend: Backend, reporterId: string, report: ReportFields): Promise<void> {
+  await callFunction(backend, submitReportContract, { ...report, reporterId });
 }

@@ -1,0 +1,1 @@
+export { submitReport } from './submitReport';
