@@ -141,7 +141,10 @@ it('keeps the form open with its text when storage fails', async () => {
   await press('Noter');
   await press('4 étoiles', 'radio');
   fireEvent.changeText(screen.getByLabelText('Commentaire (facultatif)'), 'Au calme.');
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  // The second write follows the eviction of the cached places.
+  AsyncStorage.setItem
+    .mockRejectedValueOnce(new Error('disk full'))
+    .mockRejectedValueOnce(new Error('disk full'));
 
   await press('Publier mon avis');
 

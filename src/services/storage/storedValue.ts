@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
+import { writeItem } from './writeItem';
+
 export interface StoredValue<Value> {
   /** Resolves to null when the value is absent, unreadable or invalid. */
   read(): Promise<Value | null>;
@@ -25,7 +27,7 @@ export function defineStoredValue<Value>(
         return null;
       }
     },
-    write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    write: (value) => writeItem(key, JSON.stringify(value)),
     remove: () => AsyncStorage.removeItem(key),
   };
 }

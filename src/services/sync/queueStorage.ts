@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { writeItem } from '../storage/writeItem';
+
 // One key per item, so that an unreadable item affects no other and no write replaces the whole queue.
 const KEY_PREFIX = 'cabot/syncQueue/v1/';
 
@@ -33,7 +35,7 @@ export async function readStoredItems(): Promise<StoredItem[]> {
 }
 
 export function writeStoredItem(item: StoredItem): Promise<void> {
-  return AsyncStorage.setItem(getKey(item), item.json);
+  return writeItem(getKey(item), item.json);
 }
 
 export function removeStoredItem(item: ItemKey): Promise<void> {
