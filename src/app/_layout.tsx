@@ -4,16 +4,21 @@ import type { ReactNode } from 'react';
 
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { AlertEffects } from '@/components/alerts/AlertEffects';
+import { CrashScreen } from '@/components/app/CrashScreen';
 import { UiProviders } from '@/components/app/UiProviders';
 import { useProfileAlertsSync } from '@/hooks/account/useProfileAlertsSync';
 import { useIsAppReady } from '@/hooks/app/useIsAppReady';
 import { useSyncQueueRunner } from '@/hooks/sync/useSyncQueueRunner';
 import { colors } from '@/theme/theme';
 
-export { CrashScreen as ErrorBoundary } from '@/components/app/CrashScreen';
+export const ErrorBoundary = CrashScreen;
 
-/** Puts the tabs under a screen that a deep link opens, so that going back leads to the map. */
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = {
+  /** Puts the tabs under a screen that a deep link opens, so that going back leads to the map. */
+  anchor: '(tabs)',
+  /** Replaces only the screen that throws, so that navigation, alerts and the sync queue keep running. */
+  screenErrorBoundary: CrashScreen,
+};
 
 const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.surface } };
 

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { exportAccountDataContract } from '@domain/accounts/accountContracts';
 
 import { ListRow } from '@/components/ui/ListRow';
+import { useSinglePress } from '@/components/ui/useSinglePress';
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
 import { callFunction } from '@/services/backend/callFunction';
@@ -23,13 +24,14 @@ export function ExportDataRow(): ReactNode {
     },
     onError: toastError,
   });
+  const exportOnce = useSinglePress(exportData);
 
   return (
     <ListRow
       icon="download-outline"
       title={translate('account.export.title')}
       trailing={isPending ? <ActivityIndicator aria-label={translate('common.loading')} size={18} /> : null}
-      onPress={isPending ? undefined : () => exportData()}
+      onPress={isPending ? undefined : exportOnce}
     />
   );
 }

@@ -1,27 +1,39 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import errorIllustration from '@assets/illustrations/state-error.webp';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { translate } from '@/locales/translate';
 import { colors, spacing } from '@/theme/theme';
 
-/** Replaces the whole app when a screen throws while rendering. */
+/** Replaces a screen that throws while rendering, or the whole app when a layout does. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  function returnToMap(): void {
+    if (router.canDismiss()) {
+      router.dismissAll();
+    }
+    router.navigate('/');
+    void retry();
+  }
+
   return (
     <View style={styles.screen}>
-      <EmptyState
-        illustration={errorIllustration}
-        title={translate('common.errorTitle')}
-        message={translate('common.crashMessage')}
-        action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: () => void retry() }}
-      />
+      <View>
+        <EmptyState
+          illustration={errorIllustration}
+          title={translate('common.errorTitle')}
+          message={translate('common.crashMessage')}
+          action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: () => void retry() }}
+        />
+        <Button label={translate('common.backToMap')} variant="plain" onPress={returnToMap} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, padding: spacing.screen, backgroundColor: colors.surface },
+  screen: { flex: 1, justifyContent: 'center', padding: spacing.screen, backgroundColor: colors.surface },
 });

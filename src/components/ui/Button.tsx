@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useSinglePress } from './useSinglePress';
 
 export interface ButtonProps {
   label: string;
@@ -16,7 +17,7 @@ export interface ButtonProps {
   icon?: IconName;
   trailingIcon?: IconName;
   isSmall?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner and ignores presses. Set it on every submit button: when false, it ignores a double tap. */
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -30,16 +31,17 @@ export function Button({
   icon,
   trailingIcon,
   isSmall = false,
-  isLoading = false,
+  isLoading,
   isDisabled = false,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactNode {
   const { background, foreground } = CONTROL_COLORS[variant];
+  const pressOnce = useSinglePress(onPress);
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-busy={isLoading}
+      aria-busy={isLoading ?? false}
       isDisabled={isDisabled || isLoading}
       style={[
         styles.button,
@@ -48,7 +50,7 @@ export function Button({
         { backgroundColor: background },
         style,
       ]}
-      onPress={onPress}
+      onPress={isLoading === undefined ? onPress : pressOnce}
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={foreground} />}
       {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
