@@ -41,9 +41,17 @@ const nodeConfig = {
   ...sharedConfig,
   testEnvironment: 'node',
   transform: {
-    '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'babel-jest', platform: 'web', isServer: true } }],
+    '\\.m?[jt]s$': [
+      'babel-jest',
+      {
+        caller: { name: 'babel-jest', platform: 'web', isServer: true },
+        plugins: [require.resolve('./testing/emulator/dynamicImportPlugin')],
+      },
+    ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!supercluster|kdbush|flatbush|flatqueue|@exodus/bytes|marked|polylabel|tinyqueue)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!supercluster|kdbush|flatbush|flatqueue|@exodus/bytes|marked|polylabel|tinyqueue)',
+  ],
 };
 
 function createPlatformProject(platform) {
@@ -51,7 +59,11 @@ function createPlatformProject(platform) {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/index.test.ts'],
+    testMatch: [
+      '<rootDir>/src/**/*.test.{ts,tsx}',
+      '<rootDir>/testing/**/*.test.tsx',
+      '<rootDir>/index.test.ts',
+    ],
     testPathIgnorePatterns: [EMULATOR_TESTS],
     setupFilesAfterEnv: ['<rootDir>/testing/app/setup.ts'],
   };
@@ -65,7 +77,7 @@ module.exports = {
     {
       ...nodeConfig,
       displayName: 'node',
-      testMatch: ['<rootDir>/{domain,functions,scripts,content,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{domain,functions,scripts,content,dev,testing}/**/*.test.ts'],
       testPathIgnorePatterns: [EMULATOR_TESTS],
     },
     {

@@ -1,3 +1,6 @@
+import { HttpsError } from 'firebase-functions/https';
+import { error as logError } from 'firebase-functions/logger';
+
 import { requestMagicLinkContract } from '../../../domain/accounts/accountContracts';
 import { defineCallable } from '../runtime/defineCallable';
 import { consumeRateLimit, type RateLimit } from '../runtime/rateLimit';
@@ -11,11 +14,14 @@ const EMAIL_LIMIT: RateLimit = { name: 'magicLinkByEmail', maxCount: 5, windowMs
 /** High, because a mobile carrier puts many phones behind one address. */
 const IP_ADDRESS_LIMIT: RateLimit = { name: 'magicLinkByIpAddress', maxCount: 100, windowMs: 15 * 60_000 };
 
+/** Nodemailer's defaults of up to 10 minutes outlast both the app's request and the function. */
+const SMTP_TIMEOUTS_MS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 12_000 };
+
 async function sendMagicLink(email: string, token: string): Promise<void> {
   const { createTransport } = await import('nodemailer');
   const { subject, actionLabel, ...content } = texts.magicLinkEmail;
   const url = `${publicFunctionsUrl.value()}/openMagicLink?token=${token}`;
-  await createTransport(smtpUrl.value()).sendMail({
+  await createTransport({ url: smtpUrl.value(), ...SMTP_TIMEOUTS_MS }).sendMail({
     from: mailFrom.value(),
     to: email,
     subject,
@@ -31,7 +37,10 @@ export const requestMagicLink = defineCallable({
   options: { secrets: [smtpUrl] },
   async handle({ email }) {
     await consumeRateLimit(EMAIL_LIMIT, email);
-    await sendMagicLink(email, await createMagicLinkToken(email));
+    await sendMagicLink(email, await createMagicLinkToken(email)).catch((error: unknown) => {
+      logError('Failed to send a magic link', error);
+      throw new HttpsError('unavailable', 'The SMTP server did not accept the message');
+    });
     return {};
   },
 });

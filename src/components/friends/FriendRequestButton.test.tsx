@@ -101,6 +101,12 @@ it('is disabled until the end of a cooldown', async () => {
   expect(screen.getByText('Possible dès le 12 mars')).toBeOnTheScreen();
 });
 
+it('stays disabled during a cooldown that has ended by the phone’s clock only', async () => {
+  await openMatches({ cooldowns: [{ userId: 'leo', endsAt: Date.now() - 12 * 60 * 60 * 1000 }] });
+
+  expect(screen.getByRole('button', { name: 'Inviter Léo' })).toBeDisabled();
+});
+
 it('shows the cooldown that caused a refusal', async () => {
   await openMatches();
   network = buildNetwork({ cooldowns: COOLDOWNS });
