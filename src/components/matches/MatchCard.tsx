@@ -49,7 +49,7 @@ export function MatchCard({ match }: { match: Match }): ReactNode {
       <View style={styles.body}>
         <Row style={styles.passThrough}>
           <View aria-hidden style={[styles.titles, styles.inert]}>
-            <AppText variant="heading" numberOfLines={1}>
+            <AppText variant="heading" numberOfLines={2}>
               {name}
             </AppText>
             <AppText color={colors.textSecondary}>{details}</AppText>

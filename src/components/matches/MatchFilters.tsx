@@ -14,6 +14,9 @@ import { spacing } from '@/theme/theme';
 
 import { RadiusSheet } from './RadiusSheet';
 
+/** Leaves part of the next dog's chip visible on the narrowest phone. */
+const MAX_DOG_CHIP_WIDTH = 144;
+
 export function MatchFilters({ dogs, selectedDog }: { dogs: Dog[]; selectedDog: Dog }): ReactNode {
   const [isRadiusSheetOpen, setIsRadiusSheetOpen] = useState(false);
   return (
@@ -25,6 +28,7 @@ export function MatchFilters({ dogs, selectedDog }: { dogs: Dog[]; selectedDog: 
               key={dog.id}
               role="radio"
               label={dog.name}
+              maxWidth={MAX_DOG_CHIP_WIDTH}
               leading={<DogAvatar dog={dog} size={28} />}
               isSelected={dog.id === selectedDog.id}
               onPress={() => selectDog(dog.id)}

@@ -34,6 +34,7 @@ export function InviteePicker({ friends, selectedIds, error, onChange }: Invitee
             <Chip
               key={userId}
               label={displayName}
+              maxWidth="100%"
               leading={<DogAvatar dog={dogs[0]} size={28} />}
               isSelected={selectedIds.includes(userId)}
               onPress={() => toggleFriend(userId)}
