@@ -6,22 +6,17 @@ import { CONTACT_EMAIL, getFunctionsUrl, LOOPBACK_HOST, PORTS, PROJECT_ID } from
 import { type Command, createScriptCommand, ROOT_DIRECTORY, runCommand, startServer } from './childProcesses';
 import { assertExecutableRuns, assertPortsAreFree } from './prerequisites';
 
-interface EmulatorOptions {
-  /** The host in the links of e-mails. */
-  publicHost?: string;
-  /**
-   * Runs all functions in one process, one call at a time. Otherwise each function and each concurrent
-   * call starts its own process, as in production.
-   */
-  hasSingleWorker?: boolean;
-}
+/** The emulator starts one process of about 150 MB for each function, and another for each concurrent call. */
+const MAX_CONCURRENT_CALL_COUNT = 4;
+
+/** The functions behind the first screens. Any other takes a few seconds on its first call. */
+const WARMED_FUNCTION_NAMES = ['listReviews', 'listNetwork', 'computeMatches'];
 
 /** Progress lines, the table of ports and start-up notices. Errors and the functions' own logs remain. */
 const EMULATOR_NOISE_PATTERN = new RegExp(
   [
     '^(i |✔ |[┌│├└ ]|Serving at port|Issues\\?)',
     'callable-request-verification',
-    'Debugger listening|nodejs\\.org|in debug mode',
     'not currently authenticated|MOTD|Emulator UI|Env variable override|are not running, calls to these',
     'requested "node" version|drop support for Java',
   ].join('|'),
@@ -60,29 +55,24 @@ function startInbox(): Promise<void> {
   );
 }
 
-function startFirebaseEmulators(hasSingleWorker: boolean): Promise<void> {
+function startFirebaseEmulators(): Promise<void> {
   return startServer(
     {
       name: 'firebase',
       executable: 'firebase',
-      args: [
-        'emulators:start',
-        '--only=auth,firestore,functions',
-        `--project=${PROJECT_ID}`,
-        ...(hasSingleWorker ? ['--inspect-functions'] : []),
-      ],
-      // The default of 10 seconds is too short while Metro bundles on the same cores.
-      environment: { FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+      args: ['emulators:start', '--only=auth,firestore,functions', `--project=${PROJECT_ID}`],
+      environment: {
+        // The default of 10 seconds is too short while Metro bundles on the same cores.
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        FUNCTIONS_EMULATOR_PARALLEL: String(MAX_CONCURRENT_CALL_COUNT),
+      },
     },
     { readyPattern: /All emulators ready/, ignoredPattern: EMULATOR_NOISE_PATTERN },
   );
 }
 
-/** Starts the Auth, Firestore and Functions emulators, with an empty database, and the mail inbox. */
-export async function startEmulators({
-  publicHost = LOOPBACK_HOST,
-  hasSingleWorker = false,
-}: EmulatorOptions = {}): Promise<void> {
+/** Starts the Auth, Firestore and Functions emulators, with an empty database, and the mail inbox. E-mails link to `publicHost`. */
+export async function startEmulators(publicHost: string = LOOPBACK_HOST): Promise<void> {
   await assertPortsAreFree(['auth', 'firestore', 'functions', 'smtp', 'inbox']);
   await assertExecutableRuns(
     'java',
@@ -95,7 +85,7 @@ export async function startEmulators({
     'install it with "npm install -g firebase-tools@14".',
   );
   await Promise.all([writeFunctionParameters(publicHost), runCommand(createBuildCommand([]))]);
-  await Promise.all([startFirebaseEmulators(hasSingleWorker), startInbox()]);
+  await Promise.all([startFirebaseEmulators(), startInbox()]);
 }
 
 /** Rebuilds the functions on each change. The emulator then reloads them. */
@@ -105,19 +95,23 @@ export function watchFunctions(): Promise<void> {
   });
 }
 
-/** Starts the functions' worker and builds the search index, so that the first search does neither. */
+/** The query builds the search index. The other functions reject it, but their process has started. */
 async function warmUpFunctions(): Promise<void> {
-  await fetch(`${getFunctionsUrl(LOOPBACK_HOST)}/${searchAddressContract.name}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ data: { query: 'parc' } }),
-  });
+  await Promise.all(
+    [searchAddressContract.name, ...WARMED_FUNCTION_NAMES].map((name) =>
+      fetch(`${getFunctionsUrl(LOOPBACK_HOST)}/${name}`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({ data: { query: 'parc' } }),
+      }),
+    ),
+  );
 }
 
 /** Starts all that the app talks to: the emulators with the demo city, the inbox and the tile server. */
 export async function startDemoBackend(publicHost: string): Promise<void> {
   await assertPortsAreFree(['tiles']);
-  await startEmulators({ publicHost, hasSingleWorker: true });
+  await startEmulators(publicHost);
   await Promise.all([
     startServer(createScriptCommand('tiles', 'dev/tiles/run.ts'), { readyPattern: /^Serving tiles/ }),
     runCommand(createScriptCommand('seed', 'dev/seed/run.ts')),
