@@ -32,7 +32,7 @@ export function arePinsEqual(left: PinnedPlace, right: PinnedPlace): boolean {
   );
 }
 
-export function toPinMarker({ id, name, category, lat, lon }: PinnedPlace): PinMarker {
+function toPinMarker({ id, name, category, lat, lon }: PinnedPlace): PinMarker {
   return { type: 'pin', id, label: name, image: category, lat, lon };
 }
 

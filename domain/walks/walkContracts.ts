@@ -36,6 +36,5 @@ export const cancelWalkContract = {
   output: z.null(),
 };
 
-export type WalkProposal = z.infer<typeof walkProposalSchema>;
 export type WalkRefusal = z.infer<typeof walkRefusalSchema>;
 export type WalkResponse = z.infer<typeof respondWalkContract.input>['response'];
