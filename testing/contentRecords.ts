@@ -1,4 +1,4 @@
-const METADATA = { active: true, updatedAt: Date.UTC(2027, 0, 1), editVersion: 1 };
+import { METADATA } from './records';
 
 export function buildArticle(overrides = {}) {
   return {

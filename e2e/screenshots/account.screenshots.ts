@@ -3,33 +3,25 @@ import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { adminAuth, createId } from '../../testing/emulator/admin';
 import { readEmails, readMagicLink } from '../../testing/emulator/inbox';
 import { createUser, openAppAs, submitSignInForm } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
+import { pressLastButton } from '../support/pressLastButton';
 
 test('password sign-in', async ({ page, device }) => {
   await device.openApp('/account');
   await captureWithText(page, 'Rejoignez la meute', 'account-guest');
-  await pressButton(page, 'Se connecter');
+  await pressLastButton(page, 'Se connecter');
   await captureWithText(page, 'Me connecter', 'sign-in');
   await submitSignInForm(page, { email: TEST_LOGINS.camille.email, password: 'wrong-password' });
   await captureWithText(page, 'Adresse ou mot de passe incorrect.', 'sign-in-refused');
   await page.getByRole('link', { name: /Mot de passe oublié/ }).click();
   await captureWithText(page, 'Envoyer le lien', 'sign-in-reset');
-  await pressButton(page, 'Envoyer le lien');
+  await pressLastButton(page, 'Envoyer le lien');
   await captureWithText(page, 'Ouvrez vos e-mails', 'sign-in-reset-sent');
-  await pressButton(page, 'Revenir à la connexion');
-  await pressButton(page, 'Créer un compte');
+  await pressLastButton(page, 'Revenir à la connexion');
+  await pressLastButton(page, 'Créer un compte');
   await captureWithText(page, 'Créer mon compte', 'sign-up');
-  await pressButton(page, 'Créer mon compte');
+  await pressLastButton(page, 'Créer mon compte');
   await captureWithText(page, 'Acceptez les conditions', 'sign-up-invalid');
 });
 
@@ -37,14 +29,14 @@ test('magic link', async ({ page, device }) => {
   const email = `noa.${createId().slice(0, 4)}@example.org`;
   await device.openApp(`/request-link?email=${email}`);
   await captureWithText(page, 'Sans mot de passe', 'magic-link-request');
-  await pressButton(page, 'Envoyer le lien');
+  await pressLastButton(page, 'Envoyer le lien');
   await captureWithText(page, 'Ouvrez vos e-mails', 'magic-link-sent');
   const link = await readMagicLink(email);
-  await pressButton(page, 'Coller le lien reçu');
+  await pressLastButton(page, 'Coller le lien reçu');
   // Filling a field while its sheet slides in makes the browser scroll the sheet out of position.
   await captureWithText(page, 'Lien de connexion', 'magic-link-paste');
   await page.getByRole('textbox', { name: 'Lien de connexion' }).fill(link.href);
-  await pressButton(page, 'Continuer');
+  await pressLastButton(page, 'Continuer');
   await captureWithText(page, 'Faisons connaissance', 'complete-profile');
   await device.openApp(`/magic-link${link.search}`);
   await captureWithText(page, 'Ce lien n’est plus valable', 'magic-link-used');
@@ -65,7 +57,7 @@ test('account', async ({ page, device }) => {
     ['Se déconnecter', 'account-sign-out'],
     ['Supprimer mon compte', 'account-deletion'],
   ]) {
-    await pressButton(page, label);
+    await pressLastButton(page, label);
     await expect(page.getByRole('dialog')).toBeVisible();
     await captureScreen(page, name);
     await page.getByRole('button', { name: 'Fermer' }).click({ position: { x: 10, y: 10 } });
@@ -76,9 +68,9 @@ test('account', async ({ page, device }) => {
     ['Conditions d’utilisation', 'legal-terms'],
     ['Sources et crédits', 'legal-credits'],
   ]) {
-    await pressButton(page, label);
+    await pressLastButton(page, label);
     await captureScreen(page, name);
-    await pressButton(page, 'Retour');
+    await pressLastButton(page, 'Retour');
   }
 });
 

@@ -5,52 +5,52 @@ import { expect, test } from '../support/fixtures';
 
 const CAMILLE = { ...TEST_LOGINS.camille, password: TEST_PASSWORD };
 
-async function captureWithText(page, text, name) {
+async function captureWithVisibleText(page, text, name) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, name);
 }
 
-function pressButton(page, name) {
+function pressFirstButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
 
 test('info', async ({ page, device }) => {
   await device.openApp('/info');
-  await captureWithText(page, 'Vétérinaire d’urgence', 'info');
+  await captureWithVisibleText(page, 'Vétérinaire d’urgence', 'info');
   await page.getByRole('searchbox').fill('rage');
-  await captureWithText(page, /^\d+ articles$/, 'info-search');
+  await captureWithVisibleText(page, /^\d+ articles$/, 'info-search');
   await page.getByRole('searchbox').fill('xylophone');
-  await captureWithText(page, 'Aucun article trouvé', 'info-search-empty');
-  await pressButton(page, 'Effacer');
-  await pressButton(page, /^Lois et règlements/);
-  await captureWithText(page, 'Les lieux interdits', 'info-section');
+  await captureWithVisibleText(page, 'Aucun article trouvé', 'info-search-empty');
+  await pressFirstButton(page, 'Effacer');
+  await pressFirstButton(page, /^Lois et règlements/);
+  await captureWithVisibleText(page, 'Les lieux interdits', 'info-section');
   await page.goto('/articles/chien-perdu-ou-trouve');
-  await captureWithText(page, 'Vous avez perdu votre chien', 'info-article');
+  await captureWithVisibleText(page, 'Vous avez perdu votre chien', 'info-article');
   await page.getByText(/^Ces conseils/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'info-article-end');
 });
 
 test('beaches', async ({ page, device }) => {
   await device.openApp();
-  await pressButton(page, 'Liste');
+  await pressFirstButton(page, 'Liste');
   await page.getByRole('checkbox', { name: 'Plages' }).click();
-  await captureWithText(page, 'Plages publiques interdites', 'map-list-beaches');
+  await captureWithVisibleText(page, 'Plages publiques interdites', 'map-list-beaches');
 });
 
 test('offers', async ({ page, device }) => {
   await device.openApp('/offers');
-  await captureWithText(page, 'Premier toilettage complet', 'offers');
-  await pressButton(page, /Premier toilettage complet/);
-  await captureWithText(page, 'CABOT20', 'offer');
+  await captureWithVisibleText(page, 'Premier toilettage complet', 'offers');
+  await pressFirstButton(page, /Premier toilettage complet/);
+  await captureWithVisibleText(page, 'CABOT20', 'offer');
   await page.goto('/offers/friandises-sechees');
-  await captureWithText(page, 'Pas besoin de code', 'offer-without-code');
+  await captureWithVisibleText(page, 'Pas besoin de code', 'offer-without-code');
   await page.goto('/offers/medaille-gravee');
-  await captureWithText(page, 'Cette offre a expiré', 'offer-expired');
+  await captureWithVisibleText(page, 'Cette offre a expiré', 'offer-expired');
 });
 
 test('offers without a network', async ({ page, device }) => {
   await device.openApp('/offers', { device: { isOffline: true } });
-  await captureWithText(page, 'Connexion nécessaire', 'offers-offline');
+  await captureWithVisibleText(page, 'Connexion nécessaire', 'offers-offline');
 });
 
 test('events', async ({ page, device }) => {
@@ -58,28 +58,28 @@ test('events', async ({ page, device }) => {
   await expect(page.getByRole('button', { name: /^Retirer/ })).toBeVisible();
   await captureScreen(page, 'events');
   await device.setOffline(true);
-  await pressButton(page, /^Enregistrer.*parcours/);
+  await pressFirstButton(page, /^Enregistrer.*parcours/);
   await page.getByRole('radio', { name: 'Enregistrés' }).click();
-  await captureWithText(page, 'Sera synchronisé', 'events-saved');
+  await captureWithVisibleText(page, 'Sera synchronisé', 'events-saved');
 });
 
 test('event', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/events/comprendre-son-chien');
-  await captureWithText(page, /^Rappel prévu/, 'event');
+  await captureWithVisibleText(page, /^Rappel prévu/, 'event');
   await page.goto('/events/salon-du-chien-en-ville');
   await page.getByRole('button', { name: 'Itinéraire' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'event-multi-day');
   await page.goto('/events/nuit-du-flair');
-  await captureWithText(page, 'Annulé', 'event-cancelled');
+  await captureWithVisibleText(page, 'Annulé', 'event-cancelled');
 });
 
 test('saved events of a guest', async ({ page, device }) => {
   await device.openApp('/events');
   await page.getByRole('radio', { name: 'Enregistrés' }).click();
-  await captureWithText(page, 'Me connecter', 'events-saved-guest');
+  await captureWithVisibleText(page, 'Me connecter', 'events-saved-guest');
 });
 
 test('notifications', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/account/notifications', { push: { permission: 'denied' } });
-  await captureWithText(page, 'Notifications coupées', 'notifications');
+  await captureWithVisibleText(page, 'Notifications coupées', 'notifications');
 });

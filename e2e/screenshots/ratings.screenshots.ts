@@ -1,10 +1,7 @@
 import { createUser, openAppAs } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
+import { pressLastButton } from '../support/pressLastButton';
 
 test('reviews and an offline rating', async ({ page, device }) => {
   await openAppAs(device, await createUser(), '/places/le-comptoir-des-tilleuls');
@@ -12,16 +9,16 @@ test('reviews and an offline rating', async ({ page, device }) => {
   await page.getByRole('button', { name: 'Signaler un problème' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'ratings-section');
   await device.setOffline(true);
-  await pressButton(page, 'Noter');
-  await pressButton(page, 'Publier mon avis');
+  await pressLastButton(page, 'Noter');
+  await pressLastButton(page, 'Publier mon avis');
   await captureScreen(page, 'ratings-form-error');
   await page.getByRole('radio', { name: '4 étoiles' }).click();
   await page.getByRole('textbox', { name: /^Commentaire/ }).fill('Une place au calme pour Nala.');
   await captureScreen(page, 'ratings-form');
-  await pressButton(page, 'Publier mon avis');
-  await pressButton(page, 'Tout voir');
+  await pressLastButton(page, 'Publier mon avis');
+  await pressLastButton(page, 'Tout voir');
   await captureScreen(page, 'ratings-list');
-  await pressButton(page, 'Modifier');
+  await pressLastButton(page, 'Modifier');
   await captureScreen(page, 'ratings-edit');
   await page.goto('/account/pending');
   await expect(page.getByText('Sera synchronisé')).toBeVisible();
@@ -30,8 +27,8 @@ test('reviews and an offline rating', async ({ page, device }) => {
   await device.setOffline(false);
   await expect(page.getByRole('button', { name: 'Réessayer' })).toBeVisible({ timeout: 20_000 });
   await captureScreen(page, 'sync-stalled');
-  await pressButton(page, /^Abandonner/);
-  await pressButton(page, 'Abandonner l’envoi');
+  await pressLastButton(page, /^Abandonner/);
+  await pressLastButton(page, 'Abandonner l’envoi');
   await captureScreen(page, 'sync-empty');
 });
 
@@ -39,9 +36,9 @@ test('reports', async ({ page, device }) => {
   await device.openApp('/places/chez-marguerite');
   await page.getByRole('button', { name: 'Signaler un problème' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'reports-invitation');
-  await pressButton(page, /Vous connaissez cette adresse/);
+  await pressLastButton(page, /Vous connaissez cette adresse/);
   await captureScreen(page, 'reports-policy');
   await device.restartApp();
-  await pressButton(page, 'Signaler un problème');
+  await pressLastButton(page, 'Signaler un problème');
   await captureScreen(page, 'reports-form');
 });

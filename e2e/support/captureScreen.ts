@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
+
 import { ROOT_DIRECTORY } from '../../dev/processes/childProcesses';
 
 /** Saves `screenshots/<width>x<height>/<name>.png` once fonts and images have loaded and transitions have ended. */
@@ -23,4 +25,10 @@ export async function captureScreen(page, name) {
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, 'screenshots', `${width}x${height}`, `${name}.png`),
   });
+}
+
+/** Captures the screen once the last element with `text` is visible. */
+export async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
 }

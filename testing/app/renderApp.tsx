@@ -98,3 +98,9 @@ export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {}, stopPropagation: () => undefined });
   await advanceTime();
 }
+
+/** Replaces the text of the field with `label`, then lets the result render. */
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime();
+}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { deleteAccountContract, exportAccountDataContract } from '@domain/accounts/accountContracts';
 import { DEFAULT_ALERT_SETTINGS } from '@domain/alerts/alertSettings';
@@ -11,7 +11,7 @@ import { enqueueAction, useSyncQueueStore } from '@/stores/syncQueue';
 
 import { NETWORK_ERROR, stubAccount } from '../../../testing/app/fakeAccounts';
 import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
 
 jest.mock('@/services/backend/authentication');
 jest.mock('@/services/backend/userProfiles');
@@ -40,8 +40,7 @@ async function renderWithPendingItem() {
 
 async function submitName(displayName) {
   await press('Modifier');
-  fireEvent.changeText(screen.getByLabelText('Prénom ou pseudo'), displayName);
-  await advanceTime();
+  await typeText('Prénom ou pseudo', displayName);
   await press('Enregistrer');
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { FirebaseError } from 'firebase/app';
 import { FunctionsError } from 'firebase/functions';
 
@@ -16,7 +16,7 @@ import { useSessionStore } from '@/stores/session';
 
 import { NETWORK_ERROR, stubAccount } from '../../../testing/app/fakeAccounts';
 import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
 
 jest.mock('@/services/backend/authentication');
 jest.mock('@/services/backend/userProfiles');
@@ -25,14 +25,9 @@ jest.mock('@/services/dogs/dogRecords', () => ({ fetchDogs: async () => [] }));
 const TOKEN = 'a'.repeat(64);
 const LINK_PATH = `/magic-link?token=${TOKEN}`;
 
-async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
-
 async function submitCredentials(email = 'camille@example.org') {
-  await fillField('Adresse e-mail', email);
-  await fillField('Mot de passe', 'long-password');
+  await typeText('Adresse e-mail', email);
+  await typeText('Mot de passe', 'long-password');
   await press('Me connecter');
 }
 
@@ -45,7 +40,7 @@ async function startAccountAction() {
 }
 
 async function submitProfile() {
-  await fillField('Prénom ou pseudo', 'Noa');
+  await typeText('Prénom ou pseudo', 'Noa');
   await press(/J’accepte/, 'checkbox');
   await press('Terminer');
 }
@@ -128,7 +123,7 @@ describe('password sign-in', () => {
 
   it('carries the typed address to the password reset', async () => {
     await renderApp('/sign-in');
-    await fillField('Adresse e-mail', 'camille@example.org');
+    await typeText('Adresse e-mail', 'camille@example.org');
     await press(/Mot de passe oublié/, 'link');
 
     await press('Envoyer le lien');
@@ -142,9 +137,9 @@ describe('sign-up', () => {
     stubAccount({ hasProfile: false, isEmailVerified: false });
     await renderApp('/account');
     await press('Créer un compte');
-    await fillField('Prénom ou pseudo', 'Noa');
-    await fillField('Adresse e-mail', 'noa@example.org');
-    await fillField('Mot de passe', 'long-password');
+    await typeText('Prénom ou pseudo', 'Noa');
+    await typeText('Adresse e-mail', 'noa@example.org');
+    await typeText('Mot de passe', 'long-password');
   });
 
   it('requires the terms', async () => {
@@ -224,11 +219,11 @@ describe('magic link', () => {
     stubCallable(requestMagicLinkContract, () => ({}));
     stubRedemption();
     const action = await startAccountAction();
-    await fillField('Adresse e-mail', 'camille@example.org');
+    await typeText('Adresse e-mail', 'camille@example.org');
     await press('Recevoir un lien par e-mail');
     await press('Envoyer le lien');
     await press('Coller le lien reçu');
-    await fillField('Lien de connexion', `https://example.org/openMagicLink?token=${TOKEN}`);
+    await typeText('Lien de connexion', `https://example.org/openMagicLink?token=${TOKEN}`);
 
     await press('Continuer');
     await advanceTime();

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { useMapStore } from '@/stores/map';
 
 import { buildSquareZone, getPoint } from '../../../testing/alerts/geometry';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('expo-linking', () => ({
@@ -129,8 +129,7 @@ describe('the zone sheet', () => {
     const { push } = await renderApp('/', { content, location: INSIDE });
     act(() => router.push('/sign-up'));
     await advanceTime();
-    fireEvent.changeText(screen.getByLabelText('Adresse e-mail'), 'camille@example.org');
-    await advanceTime();
+    await typeText('Adresse e-mail', 'camille@example.org');
 
     act(() => push.tapNotification(push.store.getState().delivered[0]));
     await advanceTime();
