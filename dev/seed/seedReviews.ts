@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { DogPolicy, Place } from '../../domain/places/place';
 import { getRatingId, type Rating, type Stars } from '../../domain/ratings/rating';
 import { generatePlaces } from '../demoCity/generatePlaces';
@@ -8,7 +10,6 @@ import { generateComment, REVIEWER_NAMES } from './seedReviewsTexts';
 import { writeRecords } from './writeRecords';
 
 const RANDOM_SEED = 3;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const REVIEW_COUNTS = [0, 0, 1, 1, 1, 1, 2, 2, 2, 3, 4, 6];
 const FEATURED_REVIEW_COUNTS: Record<string, number> = {
@@ -33,7 +34,8 @@ function generateRatings(
     const userId = `reviewer${((firstReviewerIndex + index) % REVIEWER_NAMES.length) + 1}`;
     const stars = random.pickItem(distribution);
     const comment = generateComment(random, stars, policy, firstReviewerIndex + index);
-    const createdAt = now - Math.round((firstAgeDays + 6 * index + random.getNumber(0, 5)) * DAY_MS);
+    const createdAt =
+      now - Math.round((firstAgeDays + 6 * index + random.getNumber(0, 5)) * millisecondsInDay);
     return {
       id: getRatingId(place.id, userId),
       placeId: place.id,
@@ -69,7 +71,7 @@ export async function seedReviews(context: SeedContext): Promise<string> {
     locale: 'fr',
     alertsEnabled: true,
     approxLocation: null,
-    createdAt: now - 365 * DAY_MS,
+    createdAt: now - 365 * millisecondsInDay,
   }));
   const reports = generateReports(now);
 

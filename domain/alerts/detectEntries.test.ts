@@ -1,15 +1,15 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { buildPosition, buildSquareRing, buildSquareZone, getPoint } from '../../testing/alerts/geometry';
 import { createZoneIndex } from '../zones/zoneIndex';
 import { detectEntries, INITIAL_ENTRY_STATE } from './detectEntries';
-
-const MINUTE_MS = 60_000;
 
 /** Returns a function that handles a position at `minute`, and returns the ids of the alerted zones. */
 function createDetector(zones = [buildSquareZone()]) {
   const index = createZoneIndex(zones);
   let state = INITIAL_ENTRY_STATE;
   return (eastMeters, minute = 0, overrides = {}) => {
-    const now = minute * MINUTE_MS;
+    const now = minute * millisecondsInMinute;
     const result = detectEntries(
       buildPosition(eastMeters, { measuredAt: now, ...overrides }),
       index,

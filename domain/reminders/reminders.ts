@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { millisecondsInHour } from 'date-fns/constants';
 
 /** How long before the start each kind of reminder is delivered. */
 export const REMINDER_LEAD_HOURS = { event: 2, walk: 1 } as const;
@@ -20,7 +20,10 @@ export function listReminders<Subject extends { startsAt: number }>(
   now: number,
 ): Reminder<Subject>[] {
   return subjects
-    .map((subject) => ({ subject, deliverAt: subject.startsAt - REMINDER_LEAD_HOURS[kind] * HOUR_MS }))
+    .map((subject) => ({
+      subject,
+      deliverAt: subject.startsAt - REMINDER_LEAD_HOURS[kind] * millisecondsInHour,
+    }))
     .filter(({ deliverAt }) => deliverAt > now)
     .sort((left, right) => left.deliverAt - right.deliverAt)
     .slice(0, MAX_REMINDERS_PER_KIND);

@@ -1,21 +1,21 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { buildEvent } from '../../testing/contentRecords';
 import { createId, insertContent } from '../../testing/emulator/admin';
 import { createUser, openAppAs } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('check 10: an event saved offline is marked, then reaches another device', async ({
   page,
   device,
   secondDevice,
 }) => {
-  const startsAt = Date.now() + 90 * DAY_MS;
+  const startsAt = Date.now() + 90 * millisecondsInDay;
   const event = buildEvent({
     id: createId(),
     title: 'Balade du printemps',
     startsAt,
-    endsAt: startsAt + DAY_MS,
+    endsAt: startsAt + millisecondsInDay,
   });
   await insertContent('events', event);
   const user = await createUser();

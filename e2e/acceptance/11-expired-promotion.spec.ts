@@ -1,20 +1,20 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { buildPromotion } from '../../testing/contentRecords';
 import { createId, insertContent } from '../../testing/emulator/admin';
 import { expect, test } from '../support/fixtures';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 function insertPromotion(title, endsAt) {
   return insertContent(
     'promotions',
-    buildPromotion({ id: createId(), title, startsAt: endsAt - 7 * DAY_MS, endsAt }),
+    buildPromotion({ id: createId(), title, startsAt: endsAt - 7 * millisecondsInDay, endsAt }),
   );
 }
 
 test('check 11: a promotion that ended yesterday is not listed', async ({ page, device }) => {
   const currentTitle = `Offre en cours ${createId()}`;
-  await insertPromotion(currentTitle, Date.now() + DAY_MS);
-  const expiredId = await insertPromotion('Offre finie hier', Date.now() - DAY_MS);
+  await insertPromotion(currentTitle, Date.now() + millisecondsInDay);
+  const expiredId = await insertPromotion('Offre finie hier', Date.now() - millisecondsInDay);
 
   await device.openApp('/offers');
 

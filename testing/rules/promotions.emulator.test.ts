@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { collection, getDocs } from 'firebase/firestore/lite';
 
 import { fetchPromotion, fetchPromotions } from '@/services/backend/promotions';
@@ -6,10 +7,11 @@ import { buildPromotion } from '../contentRecords';
 import { createId, insertContent } from '../emulator/admin';
 import { createGuestClient, createSignedInClient } from '../emulator/clients';
 
-const HOUR_MS = 3_600_000;
-
 function insertPromotion({ startHours = -1, endHours = 1, active = true } = {}) {
-  const period = { startsAt: Date.now() + startHours * HOUR_MS, endsAt: Date.now() + endHours * HOUR_MS };
+  const period = {
+    startsAt: Date.now() + startHours * millisecondsInHour,
+    endsAt: Date.now() + endHours * millisecondsInHour,
+  };
   return insertContent('promotions', buildPromotion({ id: createId(), active, ...period }));
 }
 
