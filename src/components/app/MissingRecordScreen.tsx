@@ -1,14 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import notFoundIllustration from '@assets/illustrations/state-not-found.webp';
-
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { goBack } from '@/hooks/app/goBack';
 import type { ContentState } from '@/hooks/content/useContent';
-import { translate } from '@/locales/translate';
 
 interface MissingRecordScreenProps {
   content: Pick<ContentState<unknown>, 'status' | 'error' | 'refresh'>;
@@ -16,7 +12,7 @@ interface MissingRecordScreenProps {
   message: string;
 }
 
-/** Stands in for a detail screen whose record is not on the device. It refreshes before saying so. */
+/** The fallback of a detail screen whose record is not on the device. It refreshes `content` first. */
 export function MissingRecordScreen({
   content: { status, error, refresh },
   title,
@@ -35,14 +31,7 @@ export function MissingRecordScreen({
     if (status === 'loading' || !isRefreshed) {
       return <Skeleton cardHeight={160} count={3} />;
     }
-    return (
-      <EmptyState
-        illustration={notFoundIllustration}
-        title={title}
-        message={message}
-        action={{ label: translate('common.back'), variant: 'secondary', onPress: goBack }}
-      />
-    );
+    return <NotFoundState title={title} message={message} />;
   }
 
   return <Screen>{renderState()}</Screen>;
