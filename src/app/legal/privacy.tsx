@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ContactRow } from '@/components/account/ContactRow';
 import { LegalSection } from '@/components/account/LegalSection';
+import { SupportRow } from '@/components/account/SupportRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { translate } from '@/locales/translate';
@@ -18,7 +18,7 @@ export default function PrivacyScreen(): ReactNode {
       <LegalSection section="privacy.providers" icon="server-outline" />
       <LegalSection section="privacy.rights" icon="shield-checkmark-outline" tone="green" />
       <ListGroup>
-        <ContactRow />
+        <SupportRow />
       </ListGroup>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ContactRow } from '@/components/account/ContactRow';
 import { LegalSection } from '@/components/account/LegalSection';
+import { SupportRow } from '@/components/account/SupportRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Screen } from '@/components/ui/Screen';
 import { translate } from '@/locales/translate';
@@ -17,7 +17,7 @@ export default function TermsScreen(): ReactNode {
       <LegalSection section="terms.offers" icon="pricetag-outline" tone="orange" />
       <LegalSection section="terms.changes" icon="document-text-outline" />
       <ListGroup>
-        <ContactRow />
+        <SupportRow />
       </ListGroup>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { translate } from '@/locales/translate';
 
-import { ContactRow } from './ContactRow';
+import { SupportRow } from './SupportRow';
 
 export function AboutGroup(): ReactNode {
   return (
@@ -25,7 +25,7 @@ export function AboutGroup(): ReactNode {
         title={translate('legal.credits.title')}
         onPress={() => router.navigate('/legal/credits')}
       />
-      <ContactRow />
+      <SupportRow />
     </ListGroup>
   );
 }

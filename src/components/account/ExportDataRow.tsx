@@ -5,8 +5,8 @@ import { ActivityIndicator } from 'react-native-paper';
 import { exportAccountDataContract } from '@domain/accounts/accountContracts';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useSinglePress } from '@/components/ui/useSinglePress';
 import { useServices } from '@/hooks/app/useServices';
+import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import { callFunction } from '@/services/backend/callFunction';
 import { toastError } from '@/stores/toast';

@@ -13,7 +13,7 @@ import { translate } from '@/locales/translate';
 import { colors, spacing, tones } from '@/theme/theme';
 
 import { OFFER_APPEARANCE } from './offerAppearance';
-import { formatCountdown, formatShortValidity } from './offerTexts';
+import { formatRemainingDays, formatShortValidity } from './offerTexts';
 import { Perforation } from './Perforation';
 
 /** A longer discount does not fit the stub in the heading size. */
@@ -23,7 +23,7 @@ export function OfferCard({ promotion, now }: { promotion: Promotion; now: numbe
   const { id, category, discountText, businessName, isExclusive, title } = promotion;
   const { icon, tone } = OFFER_APPEARANCE[category];
   const { strong, tint } = tones[tone];
-  const countdown = formatCountdown(promotion, now);
+  const countdown = formatRemainingDays(promotion, now);
 
   return (
     <Card hasPadding={false} style={styles.card} onPress={() => router.navigate(`/offers/${id}`)}>

@@ -19,7 +19,7 @@ import { spacing, tones } from '@/theme/theme';
 
 import { OFFER_APPEARANCE } from './offerAppearance';
 import { OfferCode } from './OfferCode';
-import { formatCountdown, formatValidity } from './offerTexts';
+import { formatRemainingDays, formatValidity } from './offerTexts';
 import { UnavailableOffer } from './UnavailableOffer';
 
 export function OfferDetail({ promotion }: { promotion: Promotion }): ReactNode {
@@ -31,7 +31,7 @@ export function OfferDetail({ promotion }: { promotion: Promotion }): ReactNode 
   if (status !== 'current') {
     return <UnavailableOffer promotion={promotion} status={status} />;
   }
-  const countdown = formatCountdown(promotion, now);
+  const countdown = formatRemainingDays(promotion, now);
   return (
     <Screen title={businessName}>
       <Card tone={tone} style={styles.banner}>

@@ -8,7 +8,7 @@ import { translate } from '@/locales/translate';
 const MAX_COUNTDOWN_DAYS = 3;
 
 /** Returns null unless the offer ends within `MAX_COUNTDOWN_DAYS`. */
-export function formatCountdown(period: Period, now: number): string | null {
+export function formatRemainingDays(period: Period, now: number): string | null {
   const count = countRemainingDays(period, now);
   return count <= MAX_COUNTDOWN_DAYS ? translate('offers.remainingDays', { count }) : null;
 }

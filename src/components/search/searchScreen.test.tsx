@@ -16,7 +16,7 @@ const street = {
 };
 const content = { places: [buildPlace()], redZones: [buildRedZone()] };
 
-async function search(text) {
+async function typeQuery(text) {
   fireEvent.changeText(screen.getByLabelText('Un lieu, une adresse…'), text);
   await advanceTime(300);
   await advanceTime();
@@ -27,7 +27,7 @@ it('pins the selected street on the map', async () => {
   await renderApp('/', { content });
   await press('Un lieu, une adresse…');
 
-  await search('carouge');
+  await typeQuery('carouge');
   await press(/Rue de Carouge/);
 
   expect(screen.getByLabelText('Rue de Carouge')).toBeOnTheScreen();
@@ -38,7 +38,7 @@ it('sends one request for a burst of keystrokes', async () => {
   await renderApp('/search', { content });
 
   fireEvent.changeText(screen.getByLabelText('Un lieu, une adresse…'), 'car');
-  await search('carouge');
+  await typeQuery('carouge');
 
   expect(searchAddress.mock.calls).toEqual([[{ query: 'carouge' }]]);
 });
@@ -47,7 +47,7 @@ it('finds stored places while offline', async () => {
   const { setOnline } = await renderApp('/search', { content });
   await setOnline(false);
 
-  await search('bastion');
+  await typeQuery('bastion');
 
   expect(screen.getByRole('button', { name: /Parc des Bastions/ })).toBeOnTheScreen();
 });
@@ -57,7 +57,7 @@ it('marks a result inside a red zone as forbidden', async () => {
   stubCallable(searchAddressContract, () => ({ results: [result] }));
   await renderApp('/search', { content });
 
-  await search('gourgas');
+  await typeQuery('gourgas');
 
   expect(screen.getByText('Zone rouge · interdit aux chiens')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ it('says when nothing matches', async () => {
   stubCallable(searchAddressContract, () => ({ results: [] }));
   await renderApp('/search', { content });
 
-  await search('zzzz');
+  await typeQuery('zzzz');
 
   expect(screen.getByRole('heading', { name: 'Aucun résultat' })).toBeOnTheScreen();
 });

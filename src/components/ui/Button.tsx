@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { radii, sizes, spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { useSinglePress } from './useSinglePress';
 
 export interface ButtonProps {
   label: string;

@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-function subscribe(listener: () => void): () => void {
+function subscribeToFocus(listener: () => void): () => void {
   return focusManager.subscribe(listener);
 }
 
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
 }

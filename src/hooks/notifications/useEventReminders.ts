@@ -12,7 +12,7 @@ import { useServices } from '../app/useServices';
 import { useEvents } from '../events/useEvents';
 import { useIsNotificationEnabled } from './useIsNotificationEnabled';
 
-function toNotification({ subject: event, deliverAt }: Reminder<CityEvent>): ScheduledNotification {
+function toEventNotification({ subject: event, deliverAt }: Reminder<CityEvent>): ScheduledNotification {
   // An all-day event starts at midnight, so its reminder is delivered on the previous day.
   const bodyKey = isMidnight(event.startsAt) ? 'allDayEventReminder' : 'eventReminder';
   return {
@@ -39,7 +39,7 @@ export function useEventReminders(): void {
       replaceReminders(push, 'event', []);
     } else if (isEnabled && status !== 'loading') {
       const events = records.filter(({ id, active }) => active && eventsById.has(id));
-      replaceReminders(push, 'event', listReminders('event', events, Date.now()).map(toNotification));
+      replaceReminders(push, 'event', listReminders('event', events, Date.now()).map(toEventNotification));
     }
   }, [push, isEnabled, status, records, eventsById]);
 }

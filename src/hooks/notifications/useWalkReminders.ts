@@ -12,7 +12,7 @@ import { useServices } from '../app/useServices';
 import { useWalks } from '../walks/useWalks';
 import { useIsNotificationEnabled } from './useIsNotificationEnabled';
 
-function toNotification({ subject: walk, deliverAt }: Reminder<Walk>): ScheduledNotification {
+function toWalkNotification({ subject: walk, deliverAt }: Reminder<Walk>): ScheduledNotification {
   return {
     id: walk.id,
     title: translate('notifications.walkReminderTitle'),
@@ -36,7 +36,11 @@ export function useWalkReminders(): void {
       replaceReminders(push, 'walk', []);
     } else if (isEnabled && walks !== undefined) {
       const acceptedWalks = walks.filter(({ status }) => status === 'accepted');
-      replaceReminders(push, 'walk', listReminders('walk', acceptedWalks, Date.now()).map(toNotification));
+      replaceReminders(
+        push,
+        'walk',
+        listReminders('walk', acceptedWalks, Date.now()).map(toWalkNotification),
+      );
     }
   }, [push, isEnabled, walks]);
 }

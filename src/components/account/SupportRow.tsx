@@ -5,7 +5,7 @@ import { openUrl } from '@/hooks/app/openUrl';
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
 
-export function ContactRow(): ReactNode {
+export function SupportRow(): ReactNode {
   const { contactEmail: email } = useServices();
   return (
     <ListRow
