@@ -1,4 +1,4 @@
-/** Renders every image under assets/. Run `npx tsx dev/assets/renderImages.ts` from the root. */
+/** Renders every image under assets/. Run it with `npm run render-images`. */
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 

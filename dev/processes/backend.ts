@@ -108,7 +108,7 @@ async function warmUpFunctions(): Promise<void> {
   );
 }
 
-/** Starts all that the app talks to: the emulators with the demo city, the inbox and the tile server. */
+/** Starts the app's servers: the emulators with the demo city, the inbox and the tile server. */
 export async function startDemoBackend(publicHost: string): Promise<void> {
   await assertPortsAreFree(['tiles']);
   await startEmulators(publicHost);

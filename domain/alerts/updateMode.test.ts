@@ -26,6 +26,6 @@ it('is coarse after five stationary minutes', () => {
   expect(chooseModeAt(buildPosition(160), FIVE_MINUTES_MS)).toBe('coarse');
 });
 
-it('does not take the error of a coarse position for movement', () => {
+it('does not count the error of a coarse position as movement', () => {
   expect(chooseModeAt(buildPosition(230, { accuracyMeters: 65 }), FIVE_MINUTES_MS)).toBe('coarse');
 });

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { listReminders } from './reminders';
 
-it('omits a reminder whose time has come', () => {
+it('omits a reminder that is already due', () => {
   expect(listReminders('event', [{ startsAt: 2 * millisecondsInHour }], 0)).toEqual([]);
 });
 

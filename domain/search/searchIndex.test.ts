@@ -108,7 +108,7 @@ it.each(['xylophone', '?!', ''])('finds nothing for "%s"', (query) => {
   expect(buildIndex().search(query)).toEqual([]);
 });
 
-it('forgets the former label of a replaced entry', () => {
+it('does not match the previous label of a replaced entry', () => {
   const index = buildIndex();
 
   index.setEntry('Rue du Stand', buildResult('Rue des Tireuses'));

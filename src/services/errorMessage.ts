@@ -4,7 +4,7 @@ import { translate } from '@/locales/translate';
 
 import { getErrorCode, isConnectionError } from './backend/backendErrors';
 
-/** Returns the user's sentence for a failure that the calling feature has no specific message for. */
+/** Returns the translated message for a failure that the calling feature has no specific message for. */
 export function getErrorMessage(error: unknown): string {
   if (isConnectionError(error)) {
     return translate(onlineManager.isOnline() ? 'common.errors.unreachable' : 'common.errors.offline');

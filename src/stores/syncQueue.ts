@@ -29,7 +29,7 @@ interface SyncQueueState {
   nextId: number;
   /** The item being sent. */
   activeItemId: number | null;
-  /** The item whose attempts keep failing, and that holds back those after it. */
+  /** The item whose attempts keep failing, which blocks the later items. */
   stalledItemId: number | null;
   /** Incremented to make the runner try now instead of waiting for its backoff. */
   retryRequestCount: number;

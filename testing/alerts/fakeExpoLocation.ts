@@ -4,7 +4,7 @@ import { getDistanceMeters } from '@domain/geo/coordinates';
 
 import { getPoint } from './geometry';
 
-// Stands in for expo-location and expo-task-manager, with the behaviour of their native code.
+// A fake of expo-location and expo-task-manager, with the behaviour of their native code.
 
 const { Accuracy, ActivityType, GeofencingEventType, PermissionStatus } = jest.requireActual('expo-location');
 

@@ -12,7 +12,7 @@ export const CALLABLE_NAMES = Object.keys(functions)
   .filter((name) => functions[name].__endpoint.callableTrigger)
   .sort();
 
-/** Runs a callable in this process as `user`, which spares the emulator a worker for each function. */
+/** Runs a callable in this process as `user`, so that the emulator starts no worker for it. */
 export function runCallable(name, user, data) {
   const auth = user && { uid: user.userId, token: { auth_time: Math.floor(Date.now() / 1000) } };
   return functions[name].run({ auth, data, rawRequest: { ip: createId() } });

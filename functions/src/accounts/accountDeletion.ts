@@ -18,7 +18,7 @@ export async function findDeletedUserId({ auth: caller }: CallableRequest<unknow
   return caller !== undefined && (await tombstones.doc(caller.uid).get()).exists ? caller.uid : null;
 }
 
-/** Idempotent. The auth user goes last, so that after a failure its owner can still sign in and resume. */
+/** Idempotent. The auth user is deleted last, so that after a failure its owner can still sign in and resume. */
 export async function deleteUserAccount(userId: string): Promise<void> {
   // The tombstone comes first, so that no write can follow the module that would have removed it.
   await tombstones.doc(userId).set({}, { merge: true });

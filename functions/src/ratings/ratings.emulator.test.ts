@@ -30,7 +30,7 @@ describe('submitRating', () => {
     expect(await readCounters(placeId)).toEqual({ ratingSum: 2, ratingCount: 1 });
   });
 
-  it('advances updatedAt and leaves editVersion alone', async () => {
+  it('advances updatedAt and leaves editVersion unchanged', async () => {
     const { updatedAt } = await readRecord(`places/${placeId}`);
 
     await ratePlace(client, placeId, 4);
@@ -103,7 +103,7 @@ describe('deleteRating', () => {
     expect(await readCounters(placeId)).toEqual({ ratingSum: 0, ratingCount: 0 });
   });
 
-  it('spares a newer rating when it arrives late', async () => {
+  it('keeps a newer rating when it arrives late', async () => {
     const { reviewId } = await ratePlace(client, placeId, 4);
     await deleteRating(client, client.userId, placeId);
     await ratePlace(client, placeId, 2);

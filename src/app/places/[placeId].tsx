@@ -13,7 +13,7 @@ export default function PlaceScreen(): ReactNode {
   const zones = useRedZones();
   const place = places.records.find(({ id }) => id === placeId);
 
-  // Without the zones, a forbidden place could be shown as welcoming dogs.
+  // Without the zones, a place inside one could be shown as allowing dogs.
   if (place === undefined || zones.status !== 'ready') {
     return (
       <MissingRecordScreen

@@ -6,7 +6,7 @@ import { useRedZones } from '@/hooks/zones/useRedZones';
 import { translate } from '@/locales/translate';
 import { showZone } from '@/stores/map';
 
-/** The target of an alert. It hands the zone to the map, then closes. */
+/** The target of an alert. It selects the zone on the map, then closes. */
 export default function ZoneScreen(): ReactNode {
   const { zoneId } = useLocalSearchParams<{ zoneId: string }>();
   const navigation = useNavigation();

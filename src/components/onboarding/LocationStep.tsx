@@ -27,7 +27,7 @@ export function LocationStep(props: OnboardingStepProps): ReactNode {
       message={translate(
         permission === 'denied' ? 'onboarding.location.deniedMessage' : 'onboarding.location.message',
       )}
-      // The explainer leads to the system prompt, where the user can refuse: Apple rejects a way around it.
+      // The explainer leads to the system prompt, where the user can refuse: Apple rejects a button that skips it.
       action={permission === 'undetermined' ? { onPress: () => request('whileUsing') } : undefined}
     >
       <ListGroup>

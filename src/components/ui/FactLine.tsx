@@ -38,7 +38,7 @@ export function FactLine({ icon, text, onPress }: FactLineProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.sm },
-  // The negative margin keeps the rhythm of plain lines while the target stays 44 points high.
+  // The negative margin keeps the spacing of plain lines while the target stays 44 points high.
   link: { minHeight: sizes.touchTarget, paddingVertical: spacing.md, marginVertical: -spacing.md },
   text: { flex: 1 },
   linkText: { textDecorationLine: 'underline' },

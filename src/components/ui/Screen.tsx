@@ -8,7 +8,7 @@ import { colors, sizes, spacing } from '@/theme/theme';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-/** Keeps the focused field and its error above a footer that rides on the keyboard. */
+/** Keeps the focused field and its error above a footer that moves with the keyboard. */
 const KEYBOARD_CLEARANCE = sizes.button + 2 * spacing.xxl;
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'isFloating'> {

@@ -13,7 +13,7 @@ import { useZoneMonitor } from './useZoneMonitor';
 
 export type RemediableStatus = Exclude<MonitoringStatus, 'always'>;
 
-/** Returns the one action that leads out of each status. */
+/** Returns the action that resolves each status. */
 export function useStatusRemedy(): { applyRemedy: (status: RemediableStatus) => void; isPending: boolean } {
   const { location, openSystemSettings } = useServices();
   const zoneMonitor = useZoneMonitor();

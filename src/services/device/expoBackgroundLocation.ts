@@ -49,7 +49,7 @@ export const expoBackgroundLocation: BackgroundLocation = {
     );
     for (const taskName of [UPDATE_TASK, WALK_TASK]) {
       TaskManager.defineTask<{ locations: Location.LocationObject[] }>(taskName, async ({ data, error }) => {
-        // The earlier positions of a batch are places that the user has already left.
+        // Only the last position of a batch is current.
         const location = error ? undefined : data.locations.at(-1);
         if (location !== undefined) {
           await listener.onPosition(toPosition(location));

@@ -156,7 +156,7 @@ describe('walk mode', () => {
     expect(getNotificationTitles()).toEqual(['Zone rouge\u00a0: Parc Gourgas']);
   });
 
-  it('stops after 2 hours and says so', async () => {
+  it('stops after 2 hours with a notification', async () => {
     await startWalk();
 
     advanceMinutes(120);
