@@ -38,15 +38,18 @@ function findRingProblem(ring: Ring): RingProblem | null {
   return isRingSelfCrossing(ring) ? 'selfCrossing' : null;
 }
 
-/** An exclusion may extend past the outline, as those of a simplified import do. */
+/** True if no point of `ring` is within `outline`. An exclusion may extend past its outline. */
+export function isRingOutside(ring: Ring, outline: Ring): boolean {
+  return !ring.some((point) => isPointInZone(point, toShape([outline])));
+}
+
 export function findShapeProblem(shape: ZoneShape): ShapeProblem | null {
-  const outline = toShape([shape.polygon]);
   for (const [ringIndex, ring] of toRings(shape).entries()) {
     const type = findRingProblem(ring);
     if (type !== null) {
       return { type, ringIndex };
     }
-    if (ringIndex > 0 && !ring.some((point) => isPointInZone(point, outline))) {
+    if (ringIndex > 0 && isRingOutside(ring, shape.polygon)) {
       return { type: 'outsideZone', ringIndex };
     }
   }

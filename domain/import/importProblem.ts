@@ -10,6 +10,7 @@ const FILE_CAUSES = [
   'tooManyRows',
   'emptyFile',
   'unreadableFile',
+  'incompleteFile',
   'unclosedQuote',
   'noHeader',
   'unknownColumn',

@@ -6,6 +6,7 @@ const MESSAGES: Record<ImportCause, string> = {
   tooManyRows: `the file has more than ${MAX_IMPORT_ROW_COUNT} rows; split it`,
   emptyFile: 'the file has no data row',
   unreadableFile: 'the file is not valid CSV, TSV, .xlsx, GeoJSON or Overpass JSON',
+  incompleteFile: 'the Overpass query failed before its end, so the file is incomplete; run it again',
   unclosedQuote: 'a quoted cell is not closed, or has an undoubled quote inside',
   noHeader: 'the file has no header row; name its columns by letter, as in --map name=A --map position=B',
   unknownColumn: 'the file has no column with this name',

@@ -156,6 +156,7 @@ export const editorImport = {
     tooManyRows: 'The file has more than %{maxRows} rows. Split it into several files.',
     emptyFile: 'The file has no data row. Check that it was saved, with rows under the header.',
     unreadableFile: 'The format is not recognised, or the file is damaged. Save it as CSV, .xlsx or GeoJSON.',
+    incompleteFile: 'The Overpass query stopped early, so this file is incomplete. Run it again.',
     unclosedQuote: 'A quotation mark is not closed. Fix the cell, or save the file again from a spreadsheet.',
     noHeader: 'No header row was recognised. Enter its number below, or say what each column holds.',
     unknownColumn: 'The file has no column with this name. Choose another one below.',

@@ -162,6 +162,7 @@ export const editorImport = {
       'Le fichier ne contient aucune ligne de données. Vérifiez qu’il a bien été enregistré, avec des lignes sous l’en-tête.',
     unreadableFile:
       'Le format n’est pas reconnu, ou le fichier est abîmé. Enregistrez-le en CSV, .xlsx ou GeoJSON.',
+    incompleteFile: 'La requête Overpass s’est arrêtée en route : ce fichier est incomplet. Relancez-la.',
     unclosedQuote:
       'Un guillemet n’est pas refermé. Corrigez la cellule, ou réenregistrez le fichier depuis un tableur.',
     noHeader:

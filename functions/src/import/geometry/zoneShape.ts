@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 
+import { isRingOutside } from '../../../../domain/editor/zoneShape';
 import {
   type Coordinates,
   getBounds,
@@ -100,10 +101,16 @@ export function toZoneShape(
     throw new ImportError('notPolygon', { field: 'geometry' });
   }
   assertWithinBounds(roundCoordinates(getBoundsCenter(getBounds(outerRing))), row.bounds);
-  return {
-    polygon: toValidRing(outerRing),
-    exclusions: holes
-      .filter((hole) => !isRingDegenerate(hole))
-      .map((hole) => ({ polygon: toValidRing(hole) })),
-  };
+  const polygon = toValidRing(outerRing);
+  const exclusions: RedZoneFields['exclusions'] = [];
+  for (const hole of holes.filter((ring) => !isRingDegenerate(ring)).map(toValidRing)) {
+    // A hole that is only outside the simplified outline excludes nothing, and is dropped.
+    if (!isRingOutside(hole, polygon)) {
+      exclusions.push({ polygon: hole });
+    } else if (isRingOutside(hole, outerRing)) {
+      // Some exporters write the second part of an area as a hole, which would leave it without a ban.
+      throw new ImportError('invalidGeometry', { field: 'geometry' });
+    }
+  }
+  return { polygon, exclusions };
 }

@@ -41,6 +41,12 @@ it('turns a hole into an exclusion', async () => {
   expect(fields[0].exclusions.map(({ polygon }) => polygon[0])).toEqual([{ lat: 46.2005, lon: 6.1405 }]);
 });
 
+it('refuses a polygon whose hole is outside its outline', async () => {
+  const { refusals } = await parseZone({}, 'Polygon', [buildRing(), buildRing(6.15)]);
+
+  expect(refusals).toMatchObject([{ row: 1, cause: 'invalidGeometry' }]);
+});
+
 it('simplifies a ring of 2,000 points to between 100 and 200', async () => {
   const angles = Array.from({ length: 2000 }, (_, index) => (index * Math.PI) / 1000);
   const ring = angles.map((angle) => [6.14 + 0.02 * Math.cos(angle), 46.2 + 0.02 * Math.sin(angle)]);

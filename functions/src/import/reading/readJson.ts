@@ -53,7 +53,7 @@ function getObjects(json: unknown): JsonObject[] {
   }
   const overpass = overpassSchema.safeParse(json).data;
   if (overpass !== undefined) {
-    return readOverpassElements(overpass.elements);
+    return readOverpassElements(overpass);
   }
   const feature = featureSchema.extend({ type: z.literal('Feature') }).safeParse(json).data;
   if (feature !== undefined) {
