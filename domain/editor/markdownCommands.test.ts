@@ -9,6 +9,7 @@ describe('toggleLinePrefix', () => {
     ['prefixes the line of the cursor', selectRange('un\ndeux', 4), 'un\n- deux'],
     ['prefixes an empty first line', selectRange('\nun', 0), '- \nun'],
     ['prefixes every selected line', selectRange('un\ndeux\ntrois', 1, 5), '- un\n- deux\ntrois'],
+    ['skips the blank line between paragraphs', selectRange('un\n\ndeux', 0, 8), '- un\n\n- deux'],
     ['replaces another prefix', selectRange('## un', 4), '- un'],
     ['removes the prefix that the line has', selectRange('- un', 3), 'un'],
   ])('%s', (_behaviour, input, expectedText) => {

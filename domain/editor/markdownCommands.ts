@@ -15,8 +15,11 @@ export function toggleLinePrefix({ text, selection }: SelectedText, prefix: stri
   const start = text.slice(0, selection.start).lastIndexOf('\n') + 1;
   const end = `${text}\n`.indexOf('\n', selection.end);
   const lines = text.slice(start, end).split('\n');
-  const nextPrefix = lines.every((line) => line.startsWith(prefix)) ? '' : prefix;
-  const block = lines.map((line) => nextPrefix + line.replace(LINE_PREFIX_PATTERN, '')).join('\n');
+  const isSeparator = (line: string): boolean => lines.length > 1 && line.trim() === '';
+  const nextPrefix = lines.every((line) => isSeparator(line) || line.startsWith(prefix)) ? '' : prefix;
+  const block = lines
+    .map((line) => (isSeparator(line) ? line : nextPrefix + line.replace(LINE_PREFIX_PATTERN, '')))
+    .join('\n');
   const cursor = start + block.length;
   return { text: text.slice(0, start) + block + text.slice(end), selection: { start: cursor, end: cursor } };
 }
