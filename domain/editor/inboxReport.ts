@@ -20,7 +20,8 @@ const subjectSummarySchema = z.object({
   isHidden: z.boolean(),
   stars: starsSchema.nullable().default(null),
   reviewedPlaceId: documentIdSchema.nullable().default(null),
-  photoPath: photoPathSchema.nullable().default(null),
+  /** The photo of a dog, or those of a user's dogs. */
+  photoPaths: z.array(photoPathSchema).default([]),
 });
 
 export const inboxReportSchema = storedReportSchema.extend({

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { userProfileSchema } from '../../../domain/accounts/userProfile';
-import { dogSchema } from '../../../domain/dogs/dog';
+import { type Dog, dogSchema } from '../../../domain/dogs/dog';
 import type { SubjectSummary } from '../../../domain/editor/inboxReport';
 import { placeSchema } from '../../../domain/places/place';
 import { parseDocuments } from '../../../domain/records/parseDocuments';
@@ -14,6 +14,10 @@ import { firestore } from '../runtime/firebaseAdmin';
 async function readRecord<Output>(path: string, schema: z.ZodType<Output>): Promise<Output | null> {
   const snapshot = await firestore.doc(path).get();
   return parseDocuments(schema, snapshot.exists ? [snapshot] : [])[0] ?? null;
+}
+
+function getPhotoPaths(dogs: readonly Dog[]): string[] {
+  return dogs.flatMap(({ photoUrl }) => photoUrl ?? []);
 }
 
 const SUMMARY_READERS: Record<ReportSubjectType, (id: string) => Promise<SubjectSummary | null>> = {
@@ -42,7 +46,14 @@ const SUMMARY_READERS: Record<ReportSubjectType, (id: string) => Promise<Subject
   },
   async dog(id) {
     const dog = await readRecord(`dogs/${id}`, dogSchema);
-    return dog && { name: dog.name, detail: dog.breed, isHidden: dog.isModerated, photoPath: dog.photoUrl };
+    return (
+      dog && {
+        name: dog.name,
+        detail: dog.breed,
+        isHidden: dog.isModerated,
+        photoPaths: getPhotoPaths([dog]),
+      }
+    );
   },
   async user(id) {
     const profile = await readRecord(`users/${id}`, userProfileSchema.pick({ displayName: true }));
@@ -52,6 +63,7 @@ const SUMMARY_READERS: Record<ReportSubjectType, (id: string) => Promise<Subject
         name: profile.displayName,
         detail: dogs.map(({ name }) => name).join(', '),
         isHidden: false,
+        photoPaths: getPhotoPaths(dogs),
       }
     );
   },

@@ -90,6 +90,16 @@ describe('listReports', () => {
     expect(report.subject).toMatchObject({ name: 'Léo', detail: 'Pixel' });
   });
 
+  it('includes the photos of a reported user’s dogs', async () => {
+    const { userId, dogId } = await insertDog();
+    const photoUrl = `servePhoto/${'a'.repeat(20)}`;
+    await adminFirestore.doc(`dogs/${dogId}`).update({ photoUrl });
+
+    const report = await findListedReport(await insertReport('user', userId, 'fakeProfile'));
+
+    expect(report.subject.photoPaths).toEqual([photoUrl]);
+  });
+
   it('lists a report whose subject was deleted', async () => {
     const report = await findListedReport(await insertReport('dog', createId(), 'spam'));
 

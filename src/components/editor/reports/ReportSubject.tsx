@@ -40,7 +40,7 @@ export function ReportSubject({ report }: { report: InboxReport }): ReactNode {
     );
   }
 
-  const { name, detail, stars, photoPath } = subject;
+  const { name, detail, stars, photoPaths } = subject;
   const href = getSubjectHref(report);
   const starsText = stars === null ? '' : translate('ratings.stars', { count: stars });
   return (
@@ -51,9 +51,14 @@ export function ReportSubject({ report }: { report: InboxReport }): ReactNode {
         subtitle={[typeLabel, starsText, detail].filter(Boolean).join(' · ')}
         onPress={href === null ? undefined : () => router.navigate(href)}
       />
-      {photoPath !== null && (
-        <Image source={getPhotoUrl(backend, photoPath)} accessibilityLabel={name} style={styles.photo} />
-      )}
+      {photoPaths.map((photoPath) => (
+        <Image
+          key={photoPath}
+          source={getPhotoUrl(backend, photoPath)}
+          accessibilityLabel={name}
+          style={styles.photo}
+        />
+      ))}
     </>
   );
 }

@@ -59,3 +59,11 @@ it('offers no action when the subject was deleted', async () => {
 
   expect(screen.queryByRole('button', { name: 'Appliquer cet accueil' })).not.toBeOnTheScreen();
 });
+
+it('counts the reports that are not listed yet', async () => {
+  stubCallable(listReportsContract, () => ({ reports: [REPORT], totalCount: 13 }));
+
+  await renderApp('/editor/reports', { user: { ...TEST_USER, isEditor: true } });
+
+  expect(screen.getByText('12 signalements plus récents suivront.')).toBeOnTheScreen();
+});
