@@ -50,15 +50,19 @@ export function RecordForm({ kind, initialRecord }: RecordFormProps): ReactNode 
 
   function loadRecord(record: ContentMetadata): void {
     dismissConflict();
-    form.resetForm({ values: record });
+    form.resetForm({ values: record, submitCount: form.submitCount });
     setExpectedVersion(record.editVersion);
   }
 
   function overwriteRecord(record: ContentMetadata): void {
     const values = { ...record, ...getEditedValues(form.values, form.initialValues) };
-    const isMergeValid = EDITABLE_FIELD_SCHEMAS[kind].safeParse(values).success;
-    // Two valid edits can merge into an invalid record, such as an end before the start.
-    save({ values: isMergeValid ? values : form.values, expectedVersion: record.editVersion });
+    if (EDITABLE_FIELD_SCHEMAS[kind].safeParse(values).success) {
+      save({ values, expectedVersion: record.editVersion });
+    } else {
+      // Two valid edits can merge into an invalid record, such as an end before the start.
+      loadRecord(record);
+      void form.setValues(values);
+    }
   }
 
   return (

@@ -7,6 +7,7 @@ import { fetchEditableRecord, fetchUnpublishedRecords } from '@/services/editor/
 
 import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { buildArticle } from '../../../testing/contentRecords';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn(jest.requireActual('node:crypto').randomUUID) }));
@@ -21,21 +22,9 @@ const PARK = buildPlace({ verifiedAt: Date.now() });
 const BAR = buildPlace({ id: 'bar', category: 'bar', name: 'Le Zinc' });
 const CLOSED_BAR = buildPlace({ id: 'closed', category: 'bar', name: 'Chez Gaston', active: false });
 
-const ARTICLE = {
-  id: 'leash',
-  active: true,
-  updatedAt: 0,
-  editVersion: 1,
-  section: 'laws',
-  title: 'La laisse',
-  summary: '',
-  body: '<p>En ville</p>',
-  phone: null,
-  order: 10,
-  locale: 'fr',
-  sourceUrl: null,
-  verifiedAt: null,
-};
+const CONFLICT_ERROR = new FunctionsError('failed-precondition', '', { reason: 'versionConflict' });
+
+const ARTICLE = buildArticle({ title: 'La laisse', body: '<p>En ville</p>' });
 
 let saveContent;
 
@@ -125,6 +114,16 @@ describe('the form', () => {
     expect(saveContent).not.toHaveBeenCalled();
   });
 
+  it('explains that a place far from the city cannot be published', async () => {
+    fetchEditableRecord.mockResolvedValue({ ...PARK, lat: 48.85, lon: 2.35 });
+    await renderEditor('/editor/places/place-1');
+
+    await press('Enregistrer');
+
+    expect(screen.getByText('Cet endroit est trop loin de Genève pour être publié.')).toBeOnTheScreen();
+    expect(saveContent).not.toHaveBeenCalled();
+  });
+
   it('unpublishes a record', async () => {
     await renderEditor('/editor/places/place-1');
 
@@ -160,9 +159,7 @@ describe('a conflict', () => {
       phone: '022 123 45 67',
       editVersion: 2,
     });
-    saveContent.mockRejectedValueOnce(
-      new FunctionsError('failed-precondition', '', { reason: 'versionConflict' }),
-    );
+    saveContent.mockRejectedValueOnce(CONFLICT_ERROR);
     await press('Enregistrer');
   }
 
@@ -192,6 +189,28 @@ describe('a conflict', () => {
       expectedVersion: 2,
       fields: { name: 'Mon nom', phone: '022 123 45 67' },
     });
+  });
+
+  it('shows both edits instead of saving when they are invalid together', async () => {
+    fetchEditableRecord.mockResolvedValue({ ...PARK, active: false });
+    await renderEditor('/editor/places/place-1');
+    await press(/Publié/, 'switch');
+    fetchEditableRecord.mockResolvedValue({
+      ...PARK,
+      name: 'Son nom',
+      lat: 48.85,
+      active: false,
+      editVersion: 2,
+    });
+    saveContent.mockRejectedValueOnce(CONFLICT_ERROR);
+    await press('Enregistrer');
+
+    await press(/Enregistrer quand même/);
+
+    expect(saveContent).toHaveBeenCalledTimes(1);
+    expect(screen.getByLabelText('Nom')).toHaveDisplayValue('Son nom');
+    expect(screen.getByRole('switch', { name: /Publié/ })).toBeChecked();
+    expect(screen.getByText('Corrigez les champs signalés en rouge.')).toBeOnTheScreen();
   });
 });
 

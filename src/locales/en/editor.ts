@@ -140,6 +140,7 @@ export const editor = {
   errors: {
     incomplete: 'Correct the fields marked in red.',
     position: 'Place the pin on the map.',
+    outOfBounds: 'This is too far from %{city} to be published.',
     phone: 'Enter digits, such as 022 123 45 67.',
     order: 'Enter a whole number from 0 to 9999.',
     period: 'The end must come after the start.',

@@ -140,6 +140,7 @@ export const editor = {
   errors: {
     incomplete: 'Corrigez les champs signalés en rouge.',
     position: 'Placez le repère sur la carte.',
+    outOfBounds: 'Cet endroit est trop loin de %{city} pour être publié.',
     phone: 'Saisissez des chiffres, par exemple 022 123 45 67.',
     order: 'Saisissez un nombre entier entre 0 et 9999.',
     period: 'La fin doit venir après le début.',

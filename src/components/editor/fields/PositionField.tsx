@@ -1,6 +1,8 @@
 import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
 
+import { cityConfig } from '@domain/cityConfig';
+import { isPositionPublishable } from '@domain/editor/contentKinds';
 import { type Coordinates, coordinatesSchema } from '@domain/geo/coordinates';
 import type { PinMarker } from '@domain/map/mapFeatures';
 import type { SearchResult } from '@domain/search/searchAddressContract';
@@ -19,6 +21,7 @@ interface PositionValues {
   lat: number | null;
   lon: number | null;
   address: string;
+  active: boolean;
 }
 
 function formatAddress({ kind, label, detail }: SearchResult): string {
@@ -27,10 +30,12 @@ function formatAddress({ kind, label, detail }: SearchResult): string {
 
 export function PositionField({ pinImage }: { pinImage: PinMarker['image'] }): ReactNode {
   const { values, setValues } = useFormikContext<PositionValues>();
-  const error = useFieldError('lat');
+  const fieldError = useFieldError('lat');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [suggestedAddress, setSuggestedAddress] = useState('');
   const position = coordinatesSchema.safeParse(values).data;
+  const isOutOfBounds =
+    position !== undefined && !isPositionPublishable({ ...position, active: values.active });
   const points = position ? [position] : [];
   const markers = points.map((point): PinMarker => ({
     ...point,
@@ -58,7 +63,7 @@ export function PositionField({ pinImage }: { pinImage: PinMarker['image'] }): R
         points={isDialogOpen ? [] : points}
         markers={markers}
         actionLabel={translate(position ? 'editor.position.change' : 'editor.position.set')}
-        error={error}
+        error={isOutOfBounds ? translate('editor.errors.outOfBounds', { city: cityConfig.name }) : fieldError}
         onPress={() => setIsDialogOpen(true)}
       />
       <FormTextField name="address" label={translate('editor.fields.address')} />

@@ -1,6 +1,8 @@
 import { useFormikContext } from 'formik';
 import { type ReactNode, useMemo, useState } from 'react';
 
+import { cityConfig } from '@domain/cityConfig';
+import { isZonePublishable } from '@domain/editor/contentKinds';
 import { findShapeProblem, type ZoneShape } from '@domain/editor/zoneShape';
 
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -11,12 +13,21 @@ import { ShapeDialog } from '../map/ShapeDialog';
 import { formatShapeProblem, toMapPolygons } from '../map/shapeDisplay';
 
 export function ShapeField(): ReactNode {
-  const { values, submitCount, setValues } = useFormikContext<ZoneShape>();
+  const { values, submitCount, setValues } = useFormikContext<ZoneShape & { active: boolean }>();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { polygon, exclusions } = values;
   const problem = useMemo(() => findShapeProblem({ polygon, exclusions }), [polygon, exclusions]);
   const isStarted = polygon.length > 0;
-  const isProblemShown = problem !== null && !isDialogOpen && (isStarted || submitCount > 0);
+  const isErrorShown = !isDialogOpen && (isStarted || submitCount > 0);
+
+  function getError(): string | undefined {
+    if (problem !== null) {
+      return formatShapeProblem(problem);
+    }
+    return isZonePublishable(values)
+      ? undefined
+      : translate('editor.errors.outOfBounds', { city: cityConfig.name });
+  }
 
   return (
     <>
@@ -29,7 +40,7 @@ export function ShapeField(): ReactNode {
         markers={[]}
         polygons={toMapPolygons(values)}
         actionLabel={translate(isStarted ? 'editor.shape.change' : 'editor.shape.draw')}
-        error={isProblemShown ? formatShapeProblem(problem) : undefined}
+        error={isErrorShown ? getError() : undefined}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (
