@@ -1,10 +1,10 @@
 import { type Query, Timestamp } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { ratingSchema, starsSchema } from '../../../domain/ratings/rating';
 import { listReviewsContract, type ReviewCursor } from '../../../domain/ratings/ratingContracts';
 import { documentIdSchema, instantSchema } from '../../../domain/records/fields';
 import { parseDocuments } from '../../../domain/records/parseDocuments';
+import { readDisplayNames } from '../accounts/readDisplayNames';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
 
@@ -28,15 +28,6 @@ function getPageQuery(placeId: string, cursor: ReviewCursor | null | undefined):
   return cursor ? query.startAfter(Timestamp.fromMillis(cursor.publishedAt), cursor.reviewId) : query;
 }
 
-async function readDisplayNames(userIds: string[]): Promise<(string | null)[]> {
-  if (userIds.length === 0) {
-    return [];
-  }
-  const references = userIds.map((userId) => firestore.collection('users').doc(userId));
-  const profiles = await firestore.getAll(...references, { fieldMask: ['displayName'] });
-  return profiles.map((profile) => z.string().safeParse(profile.get('displayName')).data ?? null);
-}
-
 export const listReviews = defineCallable({
   contract: listReviewsContract,
   // Anyone may call. The id only marks the caller's own review.
@@ -45,9 +36,9 @@ export const listReviews = defineCallable({
     const { docs } = await getPageQuery(placeId, cursor).get();
     const ratings = parseDocuments(publishedRatingSchema, docs.slice(0, PAGE_SIZE));
     const displayNames = await readDisplayNames(ratings.map(({ userId }) => userId));
-    const reviews = ratings.map((rating, index) => ({
+    const reviews = ratings.map((rating) => ({
       reviewId: rating.reviewId,
-      authorName: displayNames[index] ?? null,
+      authorName: displayNames.get(rating.userId) ?? null,
       stars: rating.countedStars,
       comment: rating.publishedComment,
       publishedAt: rating.publishedAt,

@@ -2,8 +2,8 @@ import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestor
 
 import { getStartProblem, type Participant } from '../../../domain/walks/walk';
 import { proposeWalkContract, type WalkRefusal } from '../../../domain/walks/walkContracts';
+import { readDisplayNames } from '../accounts/readDisplayNames';
 import { getFriendshipReference } from '../friends/friendshipStore';
-import { readDisplayNames } from '../friends/readContacts';
 import { requireUserId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
