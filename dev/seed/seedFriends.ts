@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getBlockId } from '../../domain/friends/block';
 import { type Friendship, getFriendshipId } from '../../domain/friends/friendship';
 import { placeSchema } from '../../domain/places/place';
@@ -6,8 +8,6 @@ import { getDefaultStart, type Participant, walkSchema } from '../../domain/walk
 import type { SeedContext } from './context';
 import { TEST_LOGINS } from './testLogins';
 import { writeRecords } from './writeRecords';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 const CAMILLE_ID = TEST_LOGINS.camille.userId;
 const LEO_ID = TEST_LOGINS.leo.userId;
@@ -62,10 +62,10 @@ async function seedWalk(context: SeedContext): Promise<void> {
     hostId: LEO_ID,
     participants,
     place: parseDocuments(placeSchema, docs)[0],
-    startsAt: getDefaultStart(context.now + 3 * HOUR_MS),
+    startsAt: getDefaultStart(context.now + 3 * millisecondsInHour),
     note: 'Rendez-vous à l’entrée de l’enclos. J’apporte les balles !',
     isCancelled: false,
-    createdAt: context.now - HOUR_MS,
+    createdAt: context.now - millisecondsInHour,
   });
   const storedWalk = { ...walk, participantIds: Object.keys(WALK_RESPONSES) };
   await writeRecords(context, 'walks', [storedWalk]);
@@ -73,14 +73,14 @@ async function seedWalk(context: SeedContext): Promise<void> {
 
 /** Gives Camille friends, requests, a block and an invitation. Needs the places and the owners' profiles. */
 export async function seedFriends(context: SeedContext): Promise<string> {
-  const createdAt = context.now - 48 * HOUR_MS;
+  const createdAt = context.now - 48 * millisecondsInHour;
   const friendships = FRIENDSHIPS.map(([fromUserId, toUserId, status]) => ({
     id: getFriendshipId(fromUserId, toUserId),
     fromUserId,
     toUserId,
     status,
     createdAt,
-    respondedAt: status === 'pending' ? null : createdAt + HOUR_MS,
+    respondedAt: status === 'pending' ? null : createdAt + millisecondsInHour,
   }));
   const block = {
     id: getBlockId(CAMILLE_ID, BLOCKED_ID),

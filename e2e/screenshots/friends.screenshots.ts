@@ -1,7 +1,7 @@
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins';
 import { insertFriendship, insertWalk } from '../../testing/emulator/friends';
 import { createUser, openAppAs } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { createDogOwner, createIsolatedPosition } from '../support/dogs';
 import { FAKE_CAMERA_OPTIONS, pointCameraAtQrCode } from '../support/fakeCamera';
 import { expect, test } from '../support/fixtures';
@@ -11,11 +11,6 @@ const NETWORK_PATH = '/friends?section=network';
 const LONG_NAME = 'Marie-Hélène de la Tour-Saint-Gervais';
 
 test.use(FAKE_CAMERA_OPTIONS);
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('network, friend and blocked list', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, NETWORK_PATH);

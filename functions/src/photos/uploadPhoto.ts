@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { CallableRequest } from 'firebase-functions/https';
 import { z } from 'zod';
 
@@ -8,11 +9,9 @@ import { consumeRateLimit } from '../runtime/rateLimit';
 import { insertPhoto } from './photoStore';
 import { reencodeJpeg } from './reencodeJpeg';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 const RATE_LIMITS = {
-  dog: { name: 'dogPhoto', maxCount: 20, windowMs: DAY_MS },
-  place: { name: 'placePhoto', maxCount: 500, windowMs: DAY_MS },
+  dog: { name: 'dogPhoto', maxCount: 20, windowMs: millisecondsInDay },
+  place: { name: 'placePhoto', maxCount: 500, windowMs: millisecondsInDay },
 };
 
 const placeUploadSchema = z.object({ subject: z.literal('place') });

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { getStartProblem, type Participant } from '../../../domain/walks/walk';
@@ -11,11 +12,10 @@ import { consumeRateLimit } from '../runtime/rateLimit';
 import { createRefusal } from '../runtime/refusal';
 import { getWalkReference, readWalk, toParticipantFields } from './walkStore';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const RATE_LIMIT = { name: 'proposeWalk', maxCount: 10, windowMs: DAY_MS };
+const RATE_LIMIT = { name: 'proposeWalk', maxCount: 10, windowMs: millisecondsInDay };
 
 /** How long after its start the TTL policy deletes a walk. */
-const RETENTION_MS = 7 * DAY_MS;
+const RETENTION_MS = 7 * millisecondsInDay;
 
 /** Reads in `transaction`, so that a concurrent removal or block cannot leave an invitation behind. */
 async function assertFriends(transaction: Transaction, hostId: string, inviteeIds: string[]): Promise<void> {

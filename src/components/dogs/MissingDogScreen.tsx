@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 
-import notFoundIllustration from '@assets/illustrations/state-not-found.webp';
-
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { goBack } from '@/hooks/app/goBack';
 import { translate } from '@/locales/translate';
 
 interface MissingDogScreenProps {
@@ -14,7 +11,7 @@ interface MissingDogScreenProps {
   message: string;
 }
 
-/** Stands in for the screen of a dog that `query` has not returned. */
+/** The fallback screen of a dog that `query` has not returned. */
 export function MissingDogScreen({ query, message }: MissingDogScreenProps): ReactNode {
   function renderState(): ReactNode {
     if (query.isLoading) {
@@ -23,14 +20,7 @@ export function MissingDogScreen({ query, message }: MissingDogScreenProps): Rea
     if (query.error !== null) {
       return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
-    return (
-      <EmptyState
-        illustration={notFoundIllustration}
-        title={translate('dogs.missingTitle')}
-        message={message}
-        action={{ label: translate('common.back'), variant: 'secondary', onPress: goBack }}
-      />
-    );
+    return <NotFoundState title={translate('dogs.missingTitle')} message={message} />;
   }
 
   return <Screen>{renderState()}</Screen>;
