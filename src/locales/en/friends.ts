@@ -28,7 +28,6 @@ export const friends = {
     friends: 'Friends',
     accept: 'Accept',
     acceptLabel: 'Accept the request: %{name}',
-    decline: 'Decline',
     declineLabel: 'Decline the request: %{name}',
     cancelLabel: 'Cancel the request to %{name}',
     cancelled: 'Request cancelled',

@@ -28,7 +28,6 @@ export const friends = {
     friends: 'Amis',
     accept: 'Accepter',
     acceptLabel: 'Accepter la demande : %{name}',
-    decline: 'Refuser',
     declineLabel: 'Refuser la demande : %{name}',
     cancelLabel: 'Annuler la demande à %{name}',
     cancelled: 'Demande annulée',
