@@ -1,4 +1,4 @@
-import { formatStart } from './formatWalks';
+import { formatWalkStart } from './formatWalks';
 
 const NOW = Date.parse('2027-03-27T22:30:00Z');
 
@@ -8,5 +8,5 @@ it.each([
   ['2027-03-28T08:00:00Z', 'Demain à 10\u00a0h'],
   ['2027-04-01T16:30:00Z', 'Jeudi 1er avril à 18\u00a0h\u00a030'],
 ])('formats %s on the clocks of the city as "%s"', (isoTime, expectedText) => {
-  expect(formatStart(Date.parse(isoTime), NOW)).toBe(expectedText);
+  expect(formatWalkStart(Date.parse(isoTime), NOW)).toBe(expectedText);
 });

@@ -13,7 +13,7 @@ import { spacing, tones } from '@/theme/theme';
 
 import { DogAvatar } from './DogAvatar';
 
-/** Says for each of the user's dogs whether the venue takes it. Silent for an unknown policy or in a red zone. */
+/** Shows whether the venue accepts each of the user's dogs. Empty for an unknown policy or in a red zone. */
 export function DogWelcomeLine({ place }: { place: Place }): ReactNode {
   const { data: dogs = [] } = useMyDogs();
   const zones = useRedZones();

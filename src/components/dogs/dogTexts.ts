@@ -4,13 +4,13 @@ import { translate } from '@/locales/translate';
 
 const ENERGY_KEYS = { 1: 'low', 2: 'medium', 3: 'high' } as const;
 
-export function formatAge(ageYears: number): string {
+export function formatDogAge(ageYears: number): string {
   return ageYears === 0 ? translate('dogs.puppyAge') : translate('dogs.age', { count: ageYears });
 }
 
 /** "Bouvier bernois · 3 ans" */
 export function formatBreedAndAge({ breed, ageYears }: Pick<PublicDog, 'breed' | 'ageYears'>): string {
-  return `${breed} · ${formatAge(ageYears)}`;
+  return `${breed} · ${formatDogAge(ageYears)}`;
 }
 
 export function formatEnergy(energy: PublicDog['energy']): string {

@@ -128,7 +128,7 @@ it('cancels a sent request', async () => {
   expect(screen.queryByText('Inès')).toBeNull();
 });
 
-it('keeps the friends and says so when the connection is lost', async () => {
+it('keeps the friends and shows a notice when the connection is lost', async () => {
   const { setOnline } = await openNetwork({ friends: [LEO] });
 
   await setOnline(false);

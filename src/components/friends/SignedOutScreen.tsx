@@ -4,7 +4,7 @@ import { Screen } from '@/components/ui/Screen';
 
 import { SignInPrompt } from './SignInPrompt';
 
-/** Stands in for a screen of the network that a guest opened by a link. */
+/** The fallback of a screen of the network that a guest opened by a link. */
 export function SignedOutScreen(): ReactNode {
   return (
     <Screen>

@@ -6,7 +6,7 @@ import type { Match } from '@domain/matches/matchContracts';
 import { MAX_SCORE_PARTS, type ScoreParts } from '@domain/matches/score';
 
 import { DogAvatar } from '@/components/dogs/DogAvatar';
-import { formatAge, formatEnergy } from '@/components/dogs/dogTexts';
+import { formatDogAge, formatEnergy } from '@/components/dogs/dogTexts';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -65,7 +65,7 @@ export function ScoreCard({ dog, match }: { dog: Dog; match: Match }): ReactNode
       />
       <ScorePart part="energy" scoreParts={scoreParts} detail={formatEnergy(match.energy)} />
       <ScorePart part="size" scoreParts={scoreParts} detail={translate(`common.dogSizes.${match.size}`)} />
-      <ScorePart part="age" scoreParts={scoreParts} detail={formatAge(match.ageYears)} />
+      <ScorePart part="age" scoreParts={scoreParts} detail={formatDogAge(match.ageYears)} />
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { useNow } from '@/hooks/app/useNow';
 import { openDirections } from '@/hooks/map/directions';
 import type { UserWalk } from '@/hooks/walks/useWalks';
 import { useRespondWalk } from '@/hooks/walks/walkMutations';
-import { formatStart } from '@/locales/formatWalks';
+import { formatWalkStart } from '@/locales/formatWalks';
 import { translate } from '@/locales/translate';
 import { radii, spacing, tones } from '@/theme/theme';
 
@@ -24,7 +24,7 @@ export function WalkCard({ walk }: { walk: UserWalk }): ReactNode {
   const { status } = walk;
   const isActive = status === 'unanswered' || status === 'accepted';
   const tone = isActive ? 'green' : 'neutral';
-  const start = formatStart(walk.startsAt, now);
+  const start = formatWalkStart(walk.startsAt, now);
 
   return (
     <Card tone={tone} hasPadding={false}>

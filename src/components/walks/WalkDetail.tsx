@@ -15,7 +15,7 @@ import { shareText } from '@/hooks/app/shareText';
 import { useNow } from '@/hooks/app/useNow';
 import { getShareableMapUrl } from '@/hooks/map/directions';
 import type { UserWalk } from '@/hooks/walks/useWalks';
-import { formatAbsoluteStart, formatStart } from '@/locales/formatWalks';
+import { formatAbsoluteWalkStart, formatWalkStart } from '@/locales/formatWalks';
 import { translate } from '@/locales/translate';
 import { useUser } from '@/stores/session';
 import { colors, spacing, tones } from '@/theme/theme';
@@ -28,7 +28,7 @@ function shareWalk({ place, startsAt, note, isCancelled }: Walk): void {
     place: place.name,
   });
   const details = isCancelled ? [] : [note, getShareableMapUrl(place)];
-  shareText([title, formatAbsoluteStart(startsAt), ...details].filter(Boolean).join('\n'));
+  shareText([title, formatAbsoluteWalkStart(startsAt), ...details].filter(Boolean).join('\n'));
 }
 
 export function WalkDetail({ walk }: { walk: UserWalk }): ReactNode {
@@ -62,7 +62,7 @@ export function WalkDetail({ walk }: { walk: UserWalk }): ReactNode {
     >
       <View style={styles.heading}>
         <AppText variant="bodyStrong" color={isCancelled ? colors.textSecondary : tones.green.strong}>
-          {formatStart(walk.startsAt, now)}
+          {formatWalkStart(walk.startsAt, now)}
         </AppText>
         <AppText role="heading" variant="title">
           {place.name}

@@ -36,7 +36,7 @@ export function useDogMutations(ownerId: string): DogMutations {
       queryKey: getUserQueryKey(ownerId, 'matches'),
       refetchType: 'none',
     });
-    // The position is stored for matching only, so it goes with the last visible dog.
+    // The position is stored for matching only, so it is erased with the last visible dog.
     if (previousDogs.some(isVisibleForMatching) && !dogs.some(isVisibleForMatching)) {
       saveApproxLocation(backend, ownerId, null).catch(console.warn);
     }

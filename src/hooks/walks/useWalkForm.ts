@@ -83,7 +83,7 @@ export function useWalkForm(
   return useFormik<WalkFormValues>({
     initialValues,
     validate: (values) => getErrors(dropFormerFriends(values), zoneIndex),
-    // Formik keeps `isSubmitting` true after a success, so the discard guard lets the screen go.
+    // Formik keeps `isSubmitting` true after a success, so the discard guard does not block the navigation.
     onSubmit: (values, { setSubmitting }) => {
       proposeWalk(dropFormerFriends(values)).catch((error: unknown) => {
         reportFailure(error);
