@@ -16,7 +16,7 @@ const SCREENS = [
   ['/friends?section=network', 'camille', 'Mes amis'],
   ['/info', 'camille', 'Urgences'],
   ['/account', 'camille', 'Nala'],
-  ['/account/alerts', 'camille', 'Mode balade'],
+  ['/account/alerts', 'camille', 'Autorisations'],
   ['/dogs/camille_0', 'camille', 'Caractère'],
   ['/editor', 'editor', 'Contenu'],
 ];

@@ -1,6 +1,6 @@
 import { buildPlace } from './records';
 
-function buildContact(userId, displayName, dogNames = []) {
+export function buildContact(userId, displayName, dogNames = []) {
   const dogs = dogNames.map((name, index) => ({
     id: `${userId}_${index}`,
     name,
