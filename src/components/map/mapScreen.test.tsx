@@ -3,7 +3,7 @@ import MapView, { Polygon, UrlTile } from 'react-native-maps';
 
 import { queryClient } from '@/services/queryClient';
 
-import { advanceTime, press, renderApp } from '../../../testing/app/renderApp';
+import { press, renderApp } from '../../../testing/app/renderApp';
 import { buildPlace, buildRedZone, ZONE_CENTER } from '../../../testing/records';
 
 const park = buildPlace();
