@@ -12,7 +12,7 @@ function compareDistances(left: { distanceMeters: number }, right: { distanceMet
   return left.distanceMeters - right.distanceMeters;
 }
 
-/** Among places only the nearest zones are listed, since hundreds of schools and playgrounds would bury them. */
+/** Among places only the nearest zones are listed, since schools and playgrounds would outnumber the places. */
 export function sortByDistance<Zone extends RedZone>(
   places: readonly Place[],
   zones: readonly Zone[],

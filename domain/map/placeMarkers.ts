@@ -36,7 +36,7 @@ function moveAway(
   };
 }
 
-/** A cluster stands for an area, so a venue cluster gives way to an outdoor marker. Pins never move. */
+/** A cluster stands for an area, so a venue cluster is moved off any outdoor marker. Pins never move. */
 export function getPlaceMarkers(
   outdoorIndex: ClusterIndex,
   venueIndex: ClusterIndex,

@@ -44,6 +44,20 @@ export type PlaceFields = z.infer<typeof placeFieldsSchema>;
 export type Place = z.infer<typeof placeSchema>;
 export type PlaceCategory = Place['category'];
 
+/** The value of each optional field of a new place. */
+export const PLACE_DEFAULTS: Omit<PlaceFields, 'category' | 'name' | 'lat' | 'lon'> = {
+  address: '',
+  description: '',
+  openingNotes: '',
+  phone: null,
+  photos: [],
+  policy: null,
+  isFenced: null,
+  hasWaterPoint: null,
+  sourceUrl: null,
+  verifiedAt: null,
+};
+
 /** A venue is a restaurant or a bar: it has a dog policy and can be rated. */
 export function isVenue({ category }: Pick<Place, 'category'>): boolean {
   return category === 'restaurant' || category === 'bar';

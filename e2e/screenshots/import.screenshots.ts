@@ -1,7 +1,7 @@
 import { applyImportContract } from '../../domain/import/importContracts';
 import { createUser, openAppAs } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
+import { captureScreen, captureWithText } from '../support/captureScreen';
+import { test } from '../support/fixtures';
 import { selectImportFile } from '../support/importFiles';
 
 const CSV = `nom;catégorie;adresse;latitude;longitude;gamelle
@@ -10,11 +10,6 @@ Bar du Modèle;bar;Rue de Berne 20;46,2109;6,1462;
 Buvette à l’Envers;bar;Quai Wilson 3;6,1512;46,2141;
 Chez Personne;fleuriste;Rue Verte 2;46,1951;6,1441;
 Bar du Modèle;bar;Rue de Berne 20;46,2109;6,1462;`;
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test.beforeEach(async ({ device }) => {
   await openAppAs(device, await createUser({ isEditor: true }), '/editor/import');

@@ -62,7 +62,7 @@ function reportSubject(reporter, subjectType, subjectId) {
   return runCallable('submitReport', reporter, { ...report, reporterId: reporter.userId });
 }
 
-async function useFriendsAndWalks(friend) {
+async function createFriendAndWalkData(friend) {
   const [requested, blocked, blocker] = await Promise.all([insertUser(), insertUser(), insertUser()]);
   const { payload } = await runCallable('createQrPayload', user, null);
   await runCallable('acceptQr', friend, { payload });
@@ -89,7 +89,7 @@ async function publishReportedReview(reporter) {
   return readRecord(`reports/${reporter.userId}_review_${reviewId}_other`);
 }
 
-async function useEditorMode(reporter) {
+async function createEditorData(reporter) {
   const { id, createdAt } = await publishReportedReview(reporter);
   await runCallable('closeReport', user, { id, createdAt, shouldApplyAction: true });
   const file = buildCsv('nom;catégorie;lat;lon', `${createId()};parc;46.2;6.14`);
@@ -111,8 +111,8 @@ beforeAll(async () => {
   const dogId = await insertDog(user.userId, { position: createIsolatedPosition(), photoUrl: photoPaths[0] });
   const eventId = await insertContent('events', buildEvent({ id: createId() }));
   await sendSaveChange(user, user.userId, { event: { id: eventId }, isSaved: true });
-  await useFriendsAndWalks(friend);
-  await useEditorMode(friend);
+  await createFriendAndWalkData(friend);
+  await createEditorData(friend);
   const { subjectId: reviewId } = await publishReportedReview(friend);
   await reportSubject(user, 'user', friend.userId);
   await reportSubject(friend, 'user', user.userId);

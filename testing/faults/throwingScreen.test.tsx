@@ -26,7 +26,7 @@ describe.each([
   ['a tab', '/offers'],
   ['a stacked screen', '/offers/promotion-1'],
 ])('when %s throws', (_kind, url) => {
-  it('says so', async () => {
+  it('shows an error message', async () => {
     await renderApp(url);
 
     expect(screen.getByText(CRASH_MESSAGE)).toBeOnTheScreen();

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import {
   deleteAccountContract,
   exportAccountDataContract,
@@ -26,14 +24,9 @@ import { updateProfile } from '@/services/backend/userProfiles';
 import { deleteDog, updateDog } from '@/services/dogs/dogRecords';
 
 import { stubCallable } from '../app/fakeServer';
-import { advanceTime, press, TEST_USER } from '../app/renderApp';
+import { press, TEST_USER, typeText } from '../app/renderApp';
 
 const EDITOR = { ...TEST_USER, isEditor: true };
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
 
 function typeEmail() {
   return typeText('Adresse e-mail', 'camille@example.org');

@@ -5,8 +5,12 @@ import {
   saveContentContract,
 } from '../../../domain/editor/editorContracts';
 import { callFunction } from '../../../src/services/backend/callFunction';
-import { adminAuth, createId, insertContent } from '../../../testing/emulator/admin';
-import { createGuestClient, createSignedInClient } from '../../../testing/emulator/clients';
+import { createId, insertContent } from '../../../testing/emulator/admin';
+import {
+  createGuestClient,
+  createRevokedEditorClient,
+  createSignedInClient,
+} from '../../../testing/emulator/clients';
 import { buildPlace } from '../../../testing/records';
 
 const REPORT = {
@@ -16,12 +20,6 @@ const REPORT = {
   message: '',
   proposedPolicy: null,
 };
-
-async function createRevokedEditorClient() {
-  const client = await createSignedInClient({ isEditor: true });
-  await adminAuth.setCustomUserClaims(client.userId, null);
-  return client;
-}
 
 async function createCloseInput() {
   const id = await insertContent('reports', { ...REPORT, id: createId(), createdAt: 1000 });

@@ -7,14 +7,12 @@ import {
   previewImportContract,
 } from '../../../domain/import/importContracts';
 import { callFunction } from '../../../src/services/backend/callFunction';
+import { adminFirestore, createId, insertPlace, readRecord } from '../../../testing/emulator/admin';
 import {
-  adminAuth,
-  adminFirestore,
-  createId,
-  insertPlace,
-  readRecord,
-} from '../../../testing/emulator/admin';
-import { createGuestClient, createSignedInClient } from '../../../testing/emulator/clients';
+  createGuestClient,
+  createRevokedEditorClient,
+  createSignedInClient,
+} from '../../../testing/emulator/clients';
 import { buildCsv, buildFeature, buildGeoJson, buildRing } from '../../../testing/importFiles';
 
 const HEADER = 'nom;catégorie;lat;lon;description';
@@ -39,12 +37,6 @@ async function importFile(bytes, kind) {
 
 async function findDocuments(name, collectionName = 'places', key = 'name') {
   return (await adminFirestore.collection(collectionName).where(key, '==', name).get()).docs;
-}
-
-async function createRevokedEditorClient() {
-  const client = await createSignedInClient({ isEditor: true });
-  await adminAuth.setCustomUserClaims(client.userId, null);
-  return client;
 }
 
 describe.each([

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { FunctionsError } from 'firebase/functions';
 
 import { convertArticleBodyContract, saveContentContract } from '@domain/editor/editorContracts';
@@ -6,7 +6,7 @@ import { convertArticleBodyContract, saveContentContract } from '@domain/editor/
 import { fetchEditableRecord, fetchUnpublishedRecords } from '@/services/editor/editorRecords';
 
 import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
 import { buildArticle } from '../../../testing/contentRecords';
 import { buildPlace } from '../../../testing/records';
 
@@ -36,11 +36,6 @@ beforeEach(() => {
 
 function renderEditor(url, options = {}) {
   return renderApp(url, { user: EDITOR, content: { places: [PARK, BAR] }, ...options });
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
 }
 
 function getLastSave() {

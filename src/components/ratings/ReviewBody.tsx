@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { useNow } from '@/hooks/app/useNow';
-import { formatAge } from '@/locales/formatAge';
+import { formatRelativeDate } from '@/locales/formatRelativeDate';
 import { translate } from '@/locales/translate';
 import { colors, spacing } from '@/theme/theme';
 
@@ -47,7 +47,7 @@ export function ReviewBody({ title, review, action, children }: ReviewBodyProps)
               ))}
             </View>
             <AppText variant="caption" color={colors.textSecondary}>
-              {formatAge(review.publishedAt, now)}
+              {formatRelativeDate(review.publishedAt, now)}
             </AppText>
           </Row>
         </View>

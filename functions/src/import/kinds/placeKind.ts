@@ -1,5 +1,6 @@
 import type { DogSize } from '../../../../domain/dogs/dogSize';
 import {
+  PLACE_DEFAULTS,
   type DogPolicy,
   isVenue,
   type PlaceCategory,
@@ -96,18 +97,7 @@ function readPlace(row: MappedRow): Partial<PlaceFields> {
 export const placeKind = defineContentKind<PlaceFields>({
   collectionName: 'places',
   schema: placeFieldsSchema,
-  defaults: {
-    address: '',
-    description: '',
-    openingNotes: '',
-    phone: null,
-    photos: [],
-    policy: null,
-    isFenced: null,
-    hasWaterPoint: null,
-    sourceUrl: null,
-    verifiedAt: null,
-  },
+  defaults: PLACE_DEFAULTS,
   parseRow: (row) => [() => readPlace(row)],
   summarize: ({ name, address, category, lat, lon }) => ({
     label: name,

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
 
 import { getVerificationNeed } from '@domain/editor/placeVerification';
-import { isVenue, type Place, PLACE_CATEGORIES } from '@domain/places/place';
+import { PLACE_DEFAULTS, isVenue, type Place, PLACE_CATEGORIES } from '@domain/places/place';
 
 import { FormTextField } from '@/components/forms/FormTextField';
 import { CATEGORY_APPEARANCE } from '@/components/places/placeAppearance';
@@ -70,16 +70,7 @@ export const placeDefinition: KindDefinition<Place> = {
     name: '',
     lat: null,
     lon: null,
-    address: '',
-    description: '',
-    openingNotes: '',
-    phone: null,
-    photos: [],
-    policy: null,
-    isFenced: null,
-    hasWaterPoint: null,
-    sourceUrl: null,
-    verifiedAt: null,
+    ...PLACE_DEFAULTS,
   }),
   getErrorMessages: () => ({
     lat: translate('editor.errors.position'),

@@ -12,7 +12,7 @@ import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { TagList } from '@/components/ui/TagList';
 import { type ReportOutcome, useCloseReport } from '@/hooks/editor/useReportInbox';
-import { formatAge } from '@/locales/formatAge';
+import { formatRelativeDate } from '@/locales/formatRelativeDate';
 import { translate } from '@/locales/translate';
 import { colors, spacing } from '@/theme/theme';
 
@@ -53,7 +53,7 @@ export function ReportCard({ report, now }: { report: InboxReport; now: number }
             <Tag label={translate('editor.reports.alreadyHidden')} icon="eye-off-outline" />
           )}
           <AppText variant="caption" color={colors.textSecondary}>
-            {formatAge(createdAt, now)}
+            {formatRelativeDate(createdAt, now)}
           </AppText>
         </Row>
         {message !== '' && <AppText color={colors.textSecondary}>{message}</AppText>}

@@ -8,7 +8,7 @@ import { translate } from './translate';
 const MAX_RELATIVE_DAY_COUNT = 30;
 
 /** "aujourd’hui", "hier", "il y a 3 jours", then "mars 2026". */
-export function formatAge(instant: number, now: number): string {
+export function formatRelativeDate(instant: number, now: number): string {
   const dayCount = differenceInCalendarDays(toCityTime(now), toCityTime(instant));
   if (dayCount > MAX_RELATIVE_DAY_COUNT) {
     return formatCityDate(instant, 'MMMM yyyy');

@@ -1,4 +1,4 @@
-import { formatAge } from './formatAge';
+import { formatRelativeDate } from './formatRelativeDate';
 
 const NOW = Date.parse('2027-01-10T12:00:00+01:00');
 
@@ -9,5 +9,5 @@ it.each([
   ['2027-01-07T18:00:00+01:00', 'il y a 3 jours'],
   ['2026-03-01T12:00:00+01:00', 'mars 2026'],
 ])('formats %s as "%s"', (date, expected) => {
-  expect(formatAge(Date.parse(date), NOW)).toBe(expected);
+  expect(formatRelativeDate(Date.parse(date), NOW)).toBe(expected);
 });
