@@ -5,7 +5,7 @@ import { expect, test } from '../support/fixtures';
 test('inside a zone', async ({ page, device }) => {
   await device.openApp('/', { device: { position: POSITIONS.insideRedZone } });
   await expect.poll(device.readNotifications).toHaveLength(1);
-  await captureScreen(page, 'alerts-notification');
+  await captureScreen(page, 'alerts-notification', { showsNotifications: true });
   await device.restartApp();
   await expect(page.getByText('Vous êtes en zone rouge')).toBeVisible();
   await captureScreen(page, 'alerts-inside');

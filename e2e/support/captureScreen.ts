@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/processes/childProcesses';
 
 /** Saves `screenshots/<width>x<height>/<name>.png` once fonts and images have loaded and transitions have ended. */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, { showsNotifications = false } = {}) {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForFunction(() =>
     [...document.images].every(
@@ -23,6 +23,7 @@ export async function captureScreen(page, name) {
 
   const { width, height } = page.viewportSize();
   await page.screenshot({
+    style: showsNotifications ? '' : '[aria-label^="Notification :"] { visibility: hidden; }',
     path: path.join(ROOT_DIRECTORY, 'screenshots', `${width}x${height}`, `${name}.png`),
   });
 }
