@@ -51,7 +51,7 @@ function startInbox(): Promise<void> {
   const args = [`--smtp=${PORTS.smtp}`, `--ip=${LOOPBACK_HOST}`, `--web=${PORTS.inbox}`];
   return startServer(
     { name: 'inbox', executable: 'maildev', args },
-    { readyPattern: /Press Ctrl\+C/, ignoredPattern: /^(MailDev| |Received SIGTERM|Shutdown)/ },
+    { readyPattern: /Press Ctrl\+C/, ignoredPattern: /^(MailDev| |Received SIGTERM|Shutdown)| Received: / },
   );
 }
 

@@ -133,6 +133,7 @@ it('starts from a user who has data in every collection that can hold some', () 
     'friendships',
     'hiddenRatings',
     'magicLinks',
+    'matchExclusions',
     'matchIndex',
     'matchIndexOwners',
     'photos',

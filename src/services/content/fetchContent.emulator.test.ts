@@ -14,6 +14,7 @@ function listNames({ records }) {
 }
 
 beforeEach(clearFirestore);
+afterAll(clearFirestore);
 
 it('loads the active places of every category', async () => {
   await insertPlace({ name: 'A', category: 'park' });
