@@ -7,12 +7,13 @@ import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermiss
 import { useStatusRemedy } from '@/hooks/alerts/useStatusRemedy';
 import { useLocationAccess } from '@/hooks/location/useLocationAccess';
 import { translate } from '@/locales/translate';
+import { hasForegroundPermission } from '@/services/device/locationGateway';
 
 export function AlertPermissions(): ReactNode {
   const { access } = useLocationAccess();
   const { permission: notificationPermission = 'undetermined' } = useNotificationPermission('zoneAlerts');
   const { applyRemedy } = useStatusRemedy();
-  const hasLocationPermission = access?.permission === 'whileUsing' || access?.permission === 'always';
+  const hasLocationPermission = hasForegroundPermission(access?.permission);
 
   return (
     <>

@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { PermissionRow } from '@/components/ui/PermissionRow';
 import { useLocationAccess } from '@/hooks/location/useLocationAccess';
 import { translate } from '@/locales/translate';
+import { hasForegroundPermission } from '@/services/device/locationGateway';
 import { toastError } from '@/stores/toast';
 
 import { OnboardingPage, type OnboardingStepProps } from './OnboardingPage';
@@ -13,7 +14,7 @@ import { OnboardingPage, type OnboardingStepProps } from './OnboardingPage';
 export function LocationStep(props: OnboardingStepProps): ReactNode {
   const { access, requestAccess } = useLocationAccess();
   const permission = access?.permission ?? 'undetermined';
-  const hasForegroundPermission = permission === 'whileUsing' || permission === 'always';
+  const isGranted = hasForegroundPermission(permission);
 
   function request(level: 'whileUsing' | 'always'): void {
     requestAccess(level).catch(toastError);
@@ -36,7 +37,7 @@ export function LocationStep(props: OnboardingStepProps): ReactNode {
           tone="blue"
           title={translate('onboarding.location.whileUsingTitle')}
           subtitle={translate('onboarding.location.whileUsingMessage')}
-          status={hasForegroundPermission ? 'granted' : permission}
+          status={isGranted ? 'granted' : permission}
         />
         <PermissionRow
           icon="shield-checkmark-outline"
@@ -44,7 +45,7 @@ export function LocationStep(props: OnboardingStepProps): ReactNode {
           title={translate('onboarding.location.alwaysTitle')}
           subtitle={translate('onboarding.location.alwaysMessage')}
           status={permission === 'always' ? 'granted' : 'undetermined'}
-          onRequest={hasForegroundPermission ? () => request('always') : undefined}
+          onRequest={isGranted ? () => request('always') : undefined}
         />
       </ListGroup>
     </OnboardingPage>

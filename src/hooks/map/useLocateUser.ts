@@ -5,7 +5,7 @@ import { isWithinBounds } from '@domain/geo/coordinates';
 import { NEIGHBOURHOOD_ZOOM, STREET_ZOOM } from '@domain/map/viewport';
 
 import { translate } from '@/locales/translate';
-import { canReadPosition } from '@/services/device/locationGateway';
+import { canReadPosition, hasForegroundPermission } from '@/services/device/locationGateway';
 import { clearAddress, requestCamera } from '@/stores/map';
 import { setPosition, usePositionStore } from '@/stores/position';
 import { showErrorToast, showToast } from '@/stores/toast';
@@ -19,7 +19,7 @@ export function useLocateUser(): () => void {
   const { access, requestAccess } = useLocationAccess();
 
   async function locateUser(): Promise<void> {
-    const hasPermission = access?.permission === 'whileUsing' || access?.permission === 'always';
+    const hasPermission = hasForegroundPermission(access?.permission);
     const currentAccess = hasPermission ? await location.getAccess() : await requestAccess('whileUsing');
     if (currentAccess === undefined || !canReadPosition(currentAccess)) {
       showErrorToast(translate('map.locate.disabled'));

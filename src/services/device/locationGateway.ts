@@ -48,6 +48,12 @@ export interface LocationGateway {
   watchPosition(listener: (position: Position) => void): Promise<() => void>;
 }
 
+export function hasForegroundPermission(
+  permission: LocationAccess['permission'] | undefined,
+): permission is 'whileUsing' | 'always' {
+  return permission === 'whileUsing' || permission === 'always';
+}
+
 export function canReadPosition({ permission, areServicesEnabled }: LocationAccess): boolean {
-  return areServicesEnabled && (permission === 'whileUsing' || permission === 'always');
+  return areServicesEnabled && hasForegroundPermission(permission);
 }
