@@ -52,6 +52,8 @@ export const typography = {
   label: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16, letterSpacing: -0.1 },
 } as const satisfies Record<string, TextStyle>;
 
+export const MAX_FONT_SCALE = 2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 } as const;
 
 export const radii = { tile: 14, field: 16, card: 24, sheet: 28, round: 999 } as const;

@@ -1,6 +1,7 @@
 import { type ErrorBoundaryProps, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import errorIllustration from '@assets/illustrations/state-error.webp';
 
@@ -20,20 +21,27 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   }
 
   return (
-    <View style={styles.screen}>
-      <View>
-        <EmptyState
-          illustration={errorIllustration}
-          title={translate('common.errorTitle')}
-          message={translate('common.crashMessage')}
-          action={{ label: translate('common.retry'), icon: 'refresh-outline', onPress: () => void retry() }}
-        />
-        <Button label={translate('common.backToMap')} variant="plain" onPress={returnToMap} />
-      </View>
-    </View>
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View>
+          <EmptyState
+            illustration={errorIllustration}
+            title={translate('common.errorTitle')}
+            message={translate('common.crashMessage')}
+            action={{
+              label: translate('common.retry'),
+              icon: 'refresh-outline',
+              onPress: () => void retry(),
+            }}
+          />
+          <Button label={translate('common.backToMap')} variant="plain" onPress={returnToMap} />
+        </View>
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'center', padding: spacing.screen, backgroundColor: colors.surface },
+  screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.screen },
 });

@@ -2,7 +2,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -11,7 +10,7 @@ import { useTabBarInset } from '@/hooks/app/useTabBarInset';
 import { translate } from '@/locales/translate';
 import { playSelectionHaptic } from '@/services/device/haptics';
 import { useMapStore } from '@/stores/map';
-import { colors, fonts, radii, shadows, sizes, spacing } from '@/theme/theme';
+import { colors, radii, shadows, sizes, spacing } from '@/theme/theme';
 
 const TABS = [
   { name: 'index', icon: 'map-outline' },
@@ -55,9 +54,17 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
               <View style={[styles.iconPill, isSelected && styles.selectedIconPill]}>
                 <Icon name={icon} size={22} color={color} />
                 {badge ? (
-                  <Badge size={16} style={styles.badge}>
-                    {badge}
-                  </Badge>
+                  <View style={styles.badge}>
+                    <AppText
+                      variant="label"
+                      color={colors.textInverse}
+                      allowFontScaling={false}
+                      isCentered
+                      style={styles.label}
+                    >
+                      {badge}
+                    </AppText>
+                  </View>
                 ) : null}
               </View>
               <AppText variant="label" color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
@@ -92,6 +99,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   selectedIconPill: { backgroundColor: colors.surfaceMuted },
-  badge: { position: 'absolute', top: -2, right: spacing.xs, fontFamily: fonts.semibold, fontSize: 10 },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: spacing.xs,
+    minWidth: 16,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.danger,
+  },
   label: { fontSize: 11 },
 });

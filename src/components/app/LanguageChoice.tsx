@@ -12,7 +12,7 @@ import { colors, radii, spacing } from '@/theme/theme';
 /** Shows the current language and those that are announced. Only one is selectable so far. */
 export function LanguageChoice(): ReactNode {
   return (
-    <Row role="radiogroup" aria-label={translate('common.language')} gap="md" style={styles.options}>
+    <Row role="radiogroup" aria-label={translate('common.language')} isWrapping style={styles.options}>
       {localeSchema.options.map((locale) => {
         const isSelected = locale === currentLocale;
         const isSelectable = SELECTABLE_LOCALES.includes(locale);
@@ -46,9 +46,12 @@ export function LanguageChoice(): ReactNode {
 const styles = StyleSheet.create({
   options: { alignItems: 'stretch' },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    minWidth: '47%',
+    maxWidth: '100%',
     minHeight: 60,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.field,
     borderWidth: 2,
@@ -56,5 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   selectedOption: { borderColor: colors.primary, backgroundColor: colors.surface },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1 },
 });

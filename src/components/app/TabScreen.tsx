@@ -13,7 +13,7 @@ export function TabScreen({ title, children }: { title: string; children: ReactN
   return (
     <View style={[styles.screen, { paddingTop: top + spacing.sm }]}>
       <Row style={styles.header}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="display">
           {title}
         </AppText>
         <AccountButton />

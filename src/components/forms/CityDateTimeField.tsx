@@ -32,15 +32,15 @@ export function CityDateTimeField({
   const cityTime = toCityTime(instant);
   return (
     <View>
-      <Row gap="md">
-        <View style={styles.date}>
+      <Row isWrapping>
+        <View style={styles.field}>
           <DateField
             label={dateLabel}
             value={cityTime}
             onChange={(date) => onChange(combineCityTime(date, cityTime))}
           />
         </View>
-        <View style={styles.time}>
+        <View style={styles.field}>
           <DateField
             mode="time"
             label={timeLabel}
@@ -55,6 +55,5 @@ export function CityDateTimeField({
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 6 },
-  time: { flex: 5 },
+  field: { flexGrow: 1 },
 });

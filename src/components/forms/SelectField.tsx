@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/FieldError';
@@ -33,10 +33,11 @@ export function SelectField({
     <View>
       <Touchable
         aria-label={`${label}, ${text}`}
+        accessibilityHint={error}
         style={[fieldStyles.box, error !== undefined && fieldStyles.invalidBox]}
         onPress={onPress}
       >
-        <View style={fieldStyles.content}>
+        <View style={styles.content}>
           <AppText variant="caption" color={colors.textSecondary}>
             {label}
           </AppText>
@@ -50,3 +51,7 @@ export function SelectField({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexShrink: 1 },
+});

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useSinglePress } from '@/hooks/app/useSinglePress';
-import { radii, sizes, spacing } from '@/theme/theme';
+import { sizes, spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { CONTROL_COLORS, type ControlVariant } from './controlColors';
@@ -73,10 +73,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
     minHeight: sizes.button,
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.round,
+    paddingVertical: spacing.sm,
+    borderRadius: sizes.button / 2,
   },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   disabled: { opacity: 0.4 },

@@ -49,7 +49,7 @@ export function Chip({
       hitSlop={HIT_SLOP}
       style={[
         styles.chip,
-        { maxWidth },
+        { maxWidth: maxWidth ?? '100%' },
         leading !== undefined && styles.withLeading,
         isSelected && { backgroundColor: color, borderColor: color },
         isDisabled && styles.disabled,
@@ -61,7 +61,7 @@ export function Chip({
       <AppText
         variant="captionStrong"
         color={isSelected ? colors.textInverse : colors.text}
-        numberOfLines={1}
+        numberOfLines={maxWidth === undefined ? undefined : 1}
         style={styles.label}
       >
         {label}
@@ -77,12 +77,12 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: sizes.chip,
     paddingHorizontal: 14,
-    borderRadius: radii.round,
+    borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacing.xs },
   withLeading: { paddingLeft: spacing.xs },
   disabled: { opacity: 0.4 },
 });

@@ -6,6 +6,7 @@ import { colors, spacing, type Tone } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
@@ -38,18 +39,20 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'red' : tone} />}
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? colors.danger : colors.text}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color={colors.textSecondary}>
-            {subtitle}
+      <Row isWrapping style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="bodyStrong" color={isDestructive ? colors.danger : colors.text}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      {value ? <AppText color={colors.textSecondary}>{value}</AppText> : null}
-      {trailing}
+          {subtitle ? (
+            <AppText variant="caption" color={colors.textSecondary}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? <AppText color={colors.textSecondary}>{value}</AppText> : null}
+        {trailing}
+      </Row>
       {trailing === undefined && onPress && (
         <Icon name="chevron-forward" size={18} color={colors.textInactive} />
       )}
@@ -74,5 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  body: { flex: 1 },
+  // A value or a trailing element that needs more than the rest of the width wraps under the texts.
+  texts: { flexGrow: 1, flexBasis: '52%' },
 });

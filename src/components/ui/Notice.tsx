@@ -5,6 +5,7 @@ import { colors, radii, spacing, type Tone, tones } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 interface NoticeProps {
@@ -31,15 +32,17 @@ export function Notice({
   const content = (
     <>
       <Icon name={icon} color={strong} />
-      <View style={styles.texts}>
-        {title !== undefined && (
-          <AppText variant="bodyStrong" color={tone === 'neutral' ? colors.text : strong}>
-            {title}
-          </AppText>
-        )}
-        <AppText variant="caption">{message}</AppText>
-      </View>
-      {actionLabel !== undefined && <AppText variant="captionStrong">{actionLabel}</AppText>}
+      <Row isWrapping style={styles.body}>
+        <View style={styles.texts}>
+          {title !== undefined && (
+            <AppText variant="bodyStrong" color={tone === 'neutral' ? colors.text : strong}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="caption">{message}</AppText>
+        </View>
+        {actionLabel !== undefined && <AppText variant="captionStrong">{actionLabel}</AppText>}
+      </Row>
       {onPress && actionLabel === undefined && <Icon name="chevron-forward" size={18} color={strong} />}
     </>
   );
@@ -61,5 +64,7 @@ const styles = StyleSheet.create({
     padding: 14,
     borderRadius: radii.field,
   },
-  texts: { flex: 1, gap: 2 },
+  body: { flex: 1 },
+  // An action label that needs more than the rest of the width wraps under the texts.
+  texts: { flexGrow: 1, flexBasis: '64%', gap: 2 },
 });

@@ -32,7 +32,7 @@ export function PermissionRow({ status, onRequest, ...rowProps }: PermissionRowP
     ) : (
       <Row gap="xs">
         <View style={[styles.dot, { backgroundColor: strong }]} />
-        <AppText variant="label" color={strong}>
+        <AppText variant="label" color={strong} maxFontSizeMultiplier={1.3}>
           {translate(`common.permission.${status}`)}
         </AppText>
       </Row>

@@ -30,7 +30,7 @@ export function ScreenHeader({ title, headerAction, isFloating = false }: Screen
       />
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="headline" isCentered numberOfLines={1}>
+          <AppText role="heading" variant="headline" isCentered numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
         )}

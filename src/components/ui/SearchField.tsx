@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { translate } from '@/locales/translate';
-import { colors, radii, sizes, spacing, typography } from '@/theme/theme';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/theme/theme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -24,6 +24,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         aria-label={props.placeholder}
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.textInactive}
         style={styles.input}

@@ -17,7 +17,7 @@ interface SectionTitleProps {
 
 export function SectionTitle({ title, isLarge = false, detail, action }: SectionTitleProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row isWrapping style={styles.row}>
       <AppText role="heading" variant={isLarge ? 'heading' : 'bodyStrong'} style={styles.title}>
         {title}
       </AppText>
@@ -37,6 +37,6 @@ export function SectionTitle({ title, isLarge = false, detail, action }: Section
 
 const styles = StyleSheet.create({
   row: { marginTop: spacing.xs },
-  title: { flex: 1 },
-  action: { justifyContent: 'center', minHeight: sizes.touchTarget, marginVertical: -spacing.md },
+  title: { flexGrow: 1, flexBasis: '60%' },
+  action: { minHeight: sizes.touchTarget, paddingVertical: spacing.md, marginVertical: -spacing.md },
 });

@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { playSelectionHaptic } from '@/services/device/haptics';
-import { colors, radii, shadows, sizes, spacing } from '@/theme/theme';
+import { colors, shadows, sizes, spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+const EQUALLY_SHARED_PERCENT = 96;
+const SEGMENT_HEIGHT = sizes.touchTarget - 2 * spacing.xs;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -21,6 +24,9 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  // Segments share the width equally, and wrap when a label exceeds its share by more than the remainder.
+  const minWidth = `${EQUALLY_SHARED_PERCENT / options.length}%` as const;
+
   function handleSelect(nextValue: Value): void {
     playSelectionHaptic();
     onChange(nextValue);
@@ -36,7 +42,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             hitSlop={spacing.xs}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
             onPress={() => handleSelect(option.value)}
           >
             <AppText
@@ -56,11 +62,18 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
-    minHeight: sizes.touchTarget,
+    flexWrap: 'wrap',
     padding: spacing.xs,
-    borderRadius: radii.round,
+    borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.surfaceMuted,
   },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.round },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    minHeight: SEGMENT_HEIGHT,
+    padding: spacing.xs,
+    borderRadius: SEGMENT_HEIGHT / 2,
+  },
   selected: { backgroundColor: colors.surface, boxShadow: shadows.floating },
 });

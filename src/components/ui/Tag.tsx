@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.round,
+    borderRadius: radii.tile,
   },
   label: { flexShrink: 1 },
 });

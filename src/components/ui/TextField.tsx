@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { colors, spacing, typography } from '@/theme/theme';
+import { colors, MAX_FONT_SCALE, spacing, typography } from '@/theme/theme';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -41,7 +41,7 @@ export function TextField({
         ]}
         onPress={() => inputRef.current?.focus()}
       >
-        <View style={fieldStyles.content}>
+        <View style={styles.content}>
           <AppText aria-hidden variant="caption" color={colors.textSecondary}>
             {label}
           </AppText>
@@ -49,6 +49,8 @@ export function TextField({
             {...inputProps}
             ref={inputRef}
             aria-label={label}
+            accessibilityHint={error}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.textInactive}
             cursorColor={colors.text}
             style={[styles.input, multiline && styles.multilineInput]}
@@ -75,6 +77,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   input: {
     minHeight: typography.bodyLarge.lineHeight,
     padding: 0,

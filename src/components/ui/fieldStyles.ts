@@ -6,6 +6,7 @@ export const fieldStyles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.sm,
     minHeight: 56,
     paddingHorizontal: 14,
@@ -17,5 +18,4 @@ export const fieldStyles = StyleSheet.create({
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
-  content: { flex: 1 },
 });
