@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/theme';
 
 /** Scrolls horizontally from edge to edge, so its parent must have no horizontal padding. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }): ReactNode {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

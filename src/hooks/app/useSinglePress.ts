@@ -4,13 +4,15 @@ import { useRef } from 'react';
 const REPEAT_DELAY_MS = 50;
 
 /** Returns `onPress`, ignoring the repeats that arrive before the control can render its busy state. */
-export function useSinglePress(onPress: () => void): () => void {
+export function useSinglePress<Args extends unknown[]>(
+  onPress: (...args: Args) => void,
+): (...args: Args) => void {
   const isLockedRef = useRef(false);
-  return () => {
+  return (...args) => {
     if (!isLockedRef.current) {
       isLockedRef.current = true;
       setTimeout(() => (isLockedRef.current = false), REPEAT_DELAY_MS);
-      onPress();
+      onPress(...args);
     }
   };
 }
