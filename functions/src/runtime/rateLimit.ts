@@ -1,4 +1,4 @@
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { type DocumentReference, FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { deleteQueryResults } from './deleteQueryResults';
@@ -14,13 +14,17 @@ export interface RateLimit {
 
 const counters = firestore.collection('rateLimits');
 
+function getCounterReference(name: string, keyHash: string): DocumentReference {
+  return counters.doc(`${name}_${keyHash}`);
+}
+
 /**
  * Counts one request for `key`, and rejects with "resource-exhausted" beyond `maxCount` in a window.
  * Only the key's hash is stored. Account deletion removes the counters keyed by the user's id or e-mail.
  */
 export async function consumeRateLimit({ name, maxCount, windowMs }: RateLimit, key: string): Promise<void> {
   const keyHash = hashText(key);
-  const reference = counters.doc(`${name}_${keyHash}`);
+  const reference = getCounterReference(name, keyHash);
   await firestore.runTransaction(async (transaction) => {
     const counter = await transaction.get(reference);
     const expiresAt: unknown = counter.get('expiresAt');
@@ -40,6 +44,11 @@ export async function consumeRateLimit({ name, maxCount, windowMs }: RateLimit, 
       });
     }
   });
+}
+
+/** Subtracts the request that `consumeRateLimit` counted, after a failure that is not the caller's. */
+export async function refundRateLimit({ name }: RateLimit, key: string): Promise<void> {
+  await getCounterReference(name, hashText(key)).update({ count: FieldValue.increment(-1) });
 }
 
 export function deleteRateLimitCounters(key: string): Promise<void> {
