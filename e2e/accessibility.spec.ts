@@ -1,7 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/seed/testLogins';
 import { openAppAs } from './support/accounts';
+import { findAccessibilityViolations } from './support/findAccessibilityViolations';
 import { expect, test } from './support/fixtures';
 
 /** Each route with its user, and a text that shows once its content has loaded. */
@@ -31,11 +30,6 @@ for (const [path, loginName, loadedText] of SCREENS) {
     }
     await expect(page.getByText(loadedText).filter({ visible: true }).first()).toBeVisible();
 
-    const { violations } = await new AxeBuilder({ page }).analyze();
-
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-    expect(seriousViolations).toEqual([]);
+    expect(await findAccessibilityViolations(page)).toEqual([]);
   });
 }

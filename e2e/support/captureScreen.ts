@@ -1,31 +1,51 @@
 import path from 'node:path';
 
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/processes/childProcesses';
+import { enlargeText } from './enlargeText';
+import { findAccessibilityViolations } from './findAccessibilityViolations';
 
-/** Saves `screenshots/<width>x<height>/<name>.png` once fonts and images have loaded and transitions have ended. */
-export async function captureScreen(page, name, { showsNotifications = false } = {}) {
+const MAX_FRAME_COUNT = 10;
+const HIDDEN_NOTIFICATIONS_STYLE = '[aria-label^="Notification :"] { visibility: hidden; }';
+
+async function waitForAssets(page) {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForFunction(() =>
     [...document.images].every(
       (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
     ),
   );
+}
 
-  // Animations driven from JavaScript expose no end event, so frames are compared until two are equal.
+/** Animations driven from JavaScript expose no end event, so frames are captured until two are equal. */
+async function saveStableFrame(page, directoryName, name, style) {
+  const options = { style, path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`) };
   let previousFrame;
-  let frame = await page.screenshot();
-  for (let attempt = 0; attempt < 10 && !previousFrame?.equals(frame); attempt += 1) {
+  let frame = await page.screenshot(options);
+  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT && !previousFrame?.equals(frame); frameCount += 1) {
     previousFrame = frame;
-    frame = await page.screenshot();
+    frame = await page.screenshot(options);
   }
+}
 
+/**
+ * Saves `screenshots/<width>x<height>/<name>.png`. At the regular size it also checks accessibility, and
+ * saves the screen with its text at 200 % in `screenshots/<width>x<height>-large-text`.
+ */
+export async function captureScreen(page, name, { showsNotifications = false } = {}) {
   const { width, height } = page.viewportSize();
-  await page.screenshot({
-    style: showsNotifications ? '' : '[aria-label^="Notification :"] { visibility: hidden; }',
-    path: path.join(ROOT_DIRECTORY, 'screenshots', `${width}x${height}`, `${name}.png`),
-  });
+  const style = showsNotifications ? '' : HIDDEN_NOTIFICATIONS_STYLE;
+
+  await waitForAssets(page);
+  await saveStableFrame(page, `${width}x${height}`, name, style);
+
+  if (test.info().project.name === 'screenshots-390') {
+    expect.soft(await findAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
+    const restoreText = await enlargeText(page);
+    await saveStableFrame(page, `${width}x${height}-large-text`, name, style);
+    await restoreText();
+  }
 }
 
 /** Captures the screen once the last element with `text` is visible. */
