@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Place } from '../../domain/places/place';
+import { type Place, PLACE_DEFAULTS } from '../../domain/places/place';
 import { FICTIONAL_PARKS } from './fictionalParks';
 import { generateVenues } from './generateVenues';
 import { LEASH_PARKS } from './leashParks';
@@ -25,13 +25,7 @@ function createPlace({ isVerified, ...fields }: PlaceDraft, random: Random, now:
   const ageDays = Math.floor(random.getNumber(2, MAX_VERIFICATION_AGE_DAYS));
   return {
     id: createSlug(fields.name),
-    openingNotes: '',
-    phone: null,
-    photos: [],
-    policy: null,
-    isFenced: null,
-    hasWaterPoint: null,
-    sourceUrl: null,
+    ...PLACE_DEFAULTS,
     ...fields,
     verifiedAt: isVerified ? now - ageDays * millisecondsInDay : null,
     ratingSum: 0,
