@@ -38,7 +38,10 @@ function getPhraseKeys(text: string, keywords: string[]): PhraseKeys {
 }
 
 export function getEntryKeys({ label, detail }: SearchResult): Omit<RankedEntry, 'result'> {
-  return { ...getPhraseKeys(label, getKeywords(label)), terms: splitTerms(`${label} ${detail}`) };
+  return {
+    ...getPhraseKeys(label, getKeywords(label)),
+    terms: splitTerms(`${label} ${detail}`).map(expandAbbreviation),
+  };
 }
 
 function getQueryKeys(query: string, keywords: string[]): QueryKeys {

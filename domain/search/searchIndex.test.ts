@@ -57,6 +57,12 @@ it.each([
   expect(searchLabels(buildIndex(), query)[0]).toBe(expected);
 });
 
+it('returns only the streets of the typed street type when one matches', () => {
+  const index = buildIndex([buildResult('Route de Lancy')]);
+
+  expect(searchLabels(index, 'rte de lancy')).toEqual(['Route de Lancy']);
+});
+
 it('ranks a commune above the street named after it', () => {
   const index = buildIndex([buildResult('Carouge', 'commune')]);
 

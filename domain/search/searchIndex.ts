@@ -1,8 +1,14 @@
-import MiniSearch, { type Query } from 'minisearch';
+import MiniSearch, { type Query, type SearchResult as IndexMatch } from 'minisearch';
 
 import { getEntryKeys, type RankedEntry, rankMatches } from './rankMatches';
 import type { SearchResult } from './searchAddressContract';
-import { expandAbbreviation, getIndexTerms, getKeywordVariants, splitLocality } from './searchTerms';
+import {
+  expandAbbreviation,
+  getIndexTerms,
+  getKeywordVariants,
+  isStreetType,
+  splitLocality,
+} from './searchTerms';
 
 const MAX_KEYWORD_COUNT = 8;
 
@@ -67,11 +73,24 @@ export function createSearchIndex(): SearchIndex {
     entries.set(id, { result, document, ...getEntryKeys(result) });
   }
 
+  /** A leading street type filters the matches of the other keywords: searching it would score most streets. */
+  function findMatches(keywords: string[], isFuzzy: boolean): IndexMatch[] {
+    const [firstKeyword = '', ...otherKeywords] = keywords;
+    if (!isStreetType(firstKeyword) || otherKeywords.length === 0) {
+      return index.search(buildQuery(keywords, isFuzzy));
+    }
+    const streetType = expandAbbreviation(firstKeyword);
+    return index.search(buildQuery(otherKeywords, isFuzzy), {
+      // A boost of 0 skips the document before it is scored.
+      boostDocument: (id: string) => (entries.get(id)?.terms.includes(streetType) ? 1 : 0),
+    });
+  }
+
   function search(query: string): SearchResult[] {
     const keywordVariants = getKeywordVariants(splitLocality(query).subject);
     for (const isFuzzy of [false, true]) {
       for (const keywords of keywordVariants) {
-        const matches = index.search(buildQuery(keywords, isFuzzy));
+        const matches = findMatches(keywords, isFuzzy);
         if (matches.length > 0) {
           return rankMatches(matches, entries, query, keywords);
         }

@@ -38,6 +38,10 @@ export function expandAbbreviation(term: string): string {
   return ABBREVIATIONS.get(term) ?? term;
 }
 
+export function isStreetType(term: string): boolean {
+  return STREET_TYPES.has(expandAbbreviation(term));
+}
+
 export function splitTerms(text: string): string[] {
   return normalizeText(text).split(TERM_SEPARATOR).filter(Boolean);
 }
@@ -65,7 +69,7 @@ export function getIndexTerms(text: string): string[] {
 /** Returns the keywords of `text`, then the same without their street type, which users often mistake. */
 export function getKeywordVariants(text: string): string[][] {
   const keywords = getKeywords(text);
-  const nameKeywords = keywords.filter((term) => !STREET_TYPES.has(expandAbbreviation(term)));
+  const nameKeywords = keywords.filter((term) => !isStreetType(term));
   const variants = nameKeywords.length < keywords.length ? [keywords, nameKeywords] : [keywords];
   return variants.filter(({ length }) => length > 0);
 }
