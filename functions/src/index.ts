@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './clock';
 export * from './dogs';
 export * from './editor';
 export * from './friends';

@@ -23,7 +23,6 @@ import { callFunction } from '@/services/backend/callFunction';
 import { createProfile, fetchProfile, updateProfile } from '@/services/backend/userProfiles';
 import { defineStoredValue } from '@/services/storage/storedValue';
 
-import { reportClockOffset } from './clockWarning';
 import { setSessionUser, useSessionStore } from './session';
 import { discardUserItems } from './syncQueue';
 import { showErrorToast, showToast } from './toast';
@@ -61,7 +60,7 @@ export async function resumeSignOut(backend: Backend): Promise<void> {
 }
 
 async function loadSession(backend: Backend): Promise<void> {
-  const { isEmailVerified, clockOffsetMs, ...identity } = await fetchIdentity(backend);
+  const { isEmailVerified, ...identity } = await fetchIdentity(backend);
   const profile = await fetchProfile(backend, identity.id);
   if (getAuthenticatedUserId(backend) !== identity.id) {
     return;
@@ -72,7 +71,6 @@ async function loadSession(backend: Backend): Promise<void> {
     isEmailUnverified: !isEmailVerified,
     profileAlertsEnabled: profile?.alertsEnabled ?? null,
   });
-  reportClockOffset(clockOffsetMs);
 }
 
 /** A deletion that failed midway also revokes the session, and only its user can complete it. */

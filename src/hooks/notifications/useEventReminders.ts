@@ -1,16 +1,14 @@
-import { useEffect } from 'react';
+import { useMemo } from 'react';
 
 import type { CityEvent } from '@domain/events/event';
-import { listReminders, type Reminder } from '@domain/reminders/reminders';
+import type { Reminder } from '@domain/reminders/reminders';
 
 import { formatTime, isMidnight } from '@/locales/formatPeriods';
 import { translate } from '@/locales/translate';
 import type { ScheduledNotification } from '@/services/device/pushGateway';
-import { replaceReminders } from '@/services/notifications/replaceReminders';
 
-import { useServices } from '../app/useServices';
 import { useEvents } from '../events/useEvents';
-import { useIsNotificationEnabled } from './useIsNotificationEnabled';
+import { useReminders } from './useReminders';
 
 function toEventNotification({ subject: event, deliverAt }: Reminder<CityEvent>): ScheduledNotification {
   // An all-day event starts at midnight, so its reminder is delivered on the previous day.
@@ -29,17 +27,11 @@ function toEventNotification({ subject: event, deliverAt }: Reminder<CityEvent>)
 
 /** Keeps one reminder scheduled for each saved event that is not withdrawn. */
 export function useEventReminders(): void {
-  const { push } = useServices();
-  const isEnabled = useIsNotificationEnabled('eventReminders');
   const { records, saved } = useEvents();
   const { eventsById, status } = saved;
-
-  useEffect(() => {
-    if (isEnabled === false) {
-      replaceReminders(push, 'event', []);
-    } else if (isEnabled && status !== 'loading') {
-      const events = records.filter(({ id, active }) => active && eventsById.has(id));
-      replaceReminders(push, 'event', listReminders('event', events, Date.now()).map(toEventNotification));
-    }
-  }, [push, isEnabled, status, records, eventsById]);
+  const events = useMemo(
+    () => records.filter(({ id, active }) => active && eventsById.has(id)),
+    [records, eventsById],
+  );
+  useReminders('event', status === 'loading' ? undefined : events, toEventNotification);
 }

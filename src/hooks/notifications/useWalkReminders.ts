@@ -1,16 +1,14 @@
-import { useEffect } from 'react';
+import { useMemo } from 'react';
 
-import { listReminders, type Reminder } from '@domain/reminders/reminders';
+import type { Reminder } from '@domain/reminders/reminders';
 import type { Walk } from '@domain/walks/walk';
 
 import { formatTime } from '@/locales/formatPeriods';
 import { translate } from '@/locales/translate';
 import type { ScheduledNotification } from '@/services/device/pushGateway';
-import { replaceReminders } from '@/services/notifications/replaceReminders';
 
-import { useServices } from '../app/useServices';
 import { useWalks } from '../walks/useWalks';
-import { useIsNotificationEnabled } from './useIsNotificationEnabled';
+import { useReminders } from './useReminders';
 
 function toWalkNotification({ subject: walk, deliverAt }: Reminder<Walk>): ScheduledNotification {
   return {
@@ -27,20 +25,7 @@ function toWalkNotification({ subject: walk, deliverAt }: Reminder<Walk>): Sched
 
 /** Keeps one reminder scheduled for each accepted walk. While the walks cannot be loaded, it changes none. */
 export function useWalkReminders(): void {
-  const { push } = useServices();
-  const isEnabled = useIsNotificationEnabled('walkReminders');
   const walks = useWalks().data;
-
-  useEffect(() => {
-    if (isEnabled === false) {
-      replaceReminders(push, 'walk', []);
-    } else if (isEnabled && walks !== undefined) {
-      const acceptedWalks = walks.filter(({ status }) => status === 'accepted');
-      replaceReminders(
-        push,
-        'walk',
-        listReminders('walk', acceptedWalks, Date.now()).map(toWalkNotification),
-      );
-    }
-  }, [push, isEnabled, walks]);
+  const acceptedWalks = useMemo(() => walks?.filter(({ status }) => status === 'accepted'), [walks]);
+  useReminders('walk', acceptedWalks, toWalkNotification);
 }

@@ -55,7 +55,6 @@ export const signIn = {
   },
   session: {
     expired: 'Your session has ended. Sign in again to continue.',
-    wrongClock: 'This phone’s clock is wrong. Correct it to get the right offers, walks and reminders.',
     deleted: 'This account has been deleted.',
     passwordRevoked: 'Address confirmed. For your security, the old password no longer works.',
   },

@@ -57,8 +57,6 @@ export const signIn = {
   },
   session: {
     expired: 'Votre session a pris fin. Reconnectez-vous pour continuer.',
-    wrongClock:
-      'L’heure de ce téléphone est fausse. Corrigez-la pour voir les bonnes offres, balades et rappels.',
     deleted: 'Ce compte a été supprimé.',
     passwordRevoked: 'Adresse confirmée. Par sécurité, l’ancien mot de passe est désactivé.',
   },

@@ -20,8 +20,6 @@ interface Identity {
   email: string;
   isEditor: boolean;
   isEmailVerified: boolean;
-  /** How far the phone's clock is ahead of the server's. */
-  clockOffsetMs: number;
 }
 
 function requireCurrentUser({ auth }: Backend): User {
@@ -38,13 +36,12 @@ export function getAuthenticatedUserId({ auth }: Backend): string | undefined {
 /** Renews the ID token, so that the claims are current and a revoked session is rejected. */
 export async function fetchIdentity(backend: Backend): Promise<Identity> {
   const user = requireCurrentUser(backend);
-  const { claims, issuedAtTime } = await withTimeout(user.getIdTokenResult(true));
+  const { claims } = await withTimeout(user.getIdTokenResult(true));
   return {
     id: user.uid,
     email: user.email ?? '',
     isEditor: claims.editor === true,
     isEmailVerified: claims.email_verified === true,
-    clockOffsetMs: Date.now() - Date.parse(issuedAtTime),
   };
 }
 

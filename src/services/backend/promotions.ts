@@ -1,14 +1,15 @@
-import { collection, doc, query, Timestamp, where } from 'firebase/firestore/lite';
+import { collection, doc, query, where } from 'firebase/firestore/lite';
 
 import { type Promotion, promotionSchema } from '@domain/promotions/promotion';
 
 import type { Backend } from './backend';
 import { getErrorCode } from './backendErrors';
+import { getEndCutoff } from './endCutoff';
 import { fetchRecord, fetchRecords } from './fetchRecords';
 
 /** Includes those that have not started, so that they appear on time without another request. */
 export function fetchPromotions({ firestore }: Backend): Promise<Promotion[]> {
-  const constraints = [where('active', '==', true), where('endsAt', '>', Timestamp.now())];
+  const constraints = [where('active', '==', true), where('endsAt', '>', getEndCutoff())];
   return fetchRecords(query(collection(firestore, 'promotions'), ...constraints), promotionSchema);
 }
 
