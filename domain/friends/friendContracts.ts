@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { documentIdSchema } from '../records/fields';
 import { userIdSchema } from './friendship';
 import { networkSchema } from './network';
+import { relationsSchema } from './relations';
 
 const otherUserSchema = z.object({ userId: userIdSchema });
 
 export const listNetworkContract = { name: 'listNetwork', input: z.null(), output: networkSchema };
+export const listRelationsContract = { name: 'listRelations', input: z.null(), output: relationsSchema };
 
 export const respondRequestContract = {
   name: 'respondRequest',

@@ -17,7 +17,11 @@ export const friendshipSchema = z.object({
   respondedAt: instantSchema.nullable(),
 });
 
+/** A decline that still prevents a request to `userId`, by the server's clock. */
+export const cooldownSchema = z.object({ userId: userIdSchema, endsAt: instantSchema });
+
 export type Friendship = z.infer<typeof friendshipSchema>;
+type Cooldown = z.infer<typeof cooldownSchema>;
 
 /** Both users compute the same id, so a pair never has two friendships. */
 export function getFriendshipId(userId: string, otherUserId: string): string {
@@ -28,7 +32,12 @@ export function getOtherUserId({ fromUserId, toUserId }: Friendship, userId: str
   return fromUserId === userId ? toUserId : fromUserId;
 }
 
-/** Returns the instant until which neither user can send a request, or null without a decline. */
-export function getCooldownEnd({ status, respondedAt }: Friendship): number | null {
-  return status === 'declined' && respondedAt !== null ? respondedAt + DECLINE_COOLDOWN_MS : null;
+export function listCooldowns(friendships: readonly Friendship[], userId: string, now: number): Cooldown[] {
+  return friendships
+    .filter(({ status }) => status === 'declined')
+    .map((friendship) => ({
+      userId: getOtherUserId(friendship, userId),
+      endsAt: (friendship.respondedAt ?? 0) + DECLINE_COOLDOWN_MS,
+    }))
+    .filter(({ endsAt }) => endsAt >= now);
 }

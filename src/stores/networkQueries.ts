@@ -1,7 +1,8 @@
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
 
-import { listNetworkContract } from '@domain/friends/friendContracts';
+import { listNetworkContract, listRelationsContract } from '@domain/friends/friendContracts';
 import type { Network } from '@domain/friends/network';
+import type { Relations } from '@domain/friends/relations';
 import type { Walk } from '@domain/walks/walk';
 
 import type { Backend } from '@/services/backend/backend';
@@ -11,24 +12,38 @@ import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 
 import { getUserQueryKey } from './session';
 
-/** Every match card and walk card observes these queries, so mounting an observer must not refetch. */
-const REFRESH_OPTIONS = { staleTime: 30_000, refetchOnMount: false };
+const STALE_TIME_MS = 30_000;
 
+/** 'network' covers the queries of both `getRelationsQuery` and `getNetworkQuery`. */
 export type UserQuery = 'network' | 'walks' | 'blocks' | 'matches';
 
+export function getRelationsQuery(backend: Backend, userId: string | undefined): UseQueryOptions<Relations> {
+  return {
+    queryKey: getUserQueryKey(userId, 'network', 'relations'),
+    queryFn: userId === undefined ? skipToken : () => callFunction(backend, listRelationsContract, null),
+    staleTime: STALE_TIME_MS,
+    // The root layout keeps the query active, and every match card observes it.
+    refetchOnMount: false,
+  };
+}
+
+/** It costs about three reads a friend, so only the screens that show friends observe it. */
 export function getNetworkQuery(backend: Backend, userId: string | undefined): UseQueryOptions<Network> {
   return {
-    ...REFRESH_OPTIONS,
-    queryKey: getUserQueryKey(userId, 'network'),
+    queryKey: getUserQueryKey(userId, 'network', 'contacts'),
     queryFn: userId === undefined ? skipToken : () => callFunction(backend, listNetworkContract, null),
+    staleTime: STALE_TIME_MS,
+    // Keeps the friends available offline after their screen has closed.
+    gcTime: Infinity,
   };
 }
 
 export function getWalksQuery(backend: Backend, userId: string | undefined): UseQueryOptions<Walk[]> {
   return {
-    ...REFRESH_OPTIONS,
     queryKey: getUserQueryKey(userId, 'walks'),
     queryFn: userId === undefined ? skipToken : () => fetchUpcomingWalks(backend, userId),
+    staleTime: STALE_TIME_MS,
+    refetchOnMount: false,
   };
 }
 

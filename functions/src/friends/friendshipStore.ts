@@ -19,6 +19,13 @@ export function getFriendshipsQuery(userId: string): Query {
     .where(Filter.or(Filter.where('fromUserId', '==', userId), Filter.where('toUserId', '==', userId)));
 }
 
+/** Matches the blocks by `userId` and those against `userId`. */
+export function getBlocksQuery(userId: string): Query {
+  return firestore
+    .collection('blocks')
+    .where(Filter.or(Filter.where('blockerId', '==', userId), Filter.where('blockedId', '==', userId)));
+}
+
 export async function readFriendship(
   transaction: Transaction,
   reference: DocumentReference,

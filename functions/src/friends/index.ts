@@ -3,6 +3,7 @@ export { blockUser } from './blockUser';
 export { cancelRequest } from './cancelRequest';
 export { createQrPayload } from './createQrPayload';
 export { listNetwork } from './listNetwork';
+export { listRelations } from './listRelations';
 export { removeFriend } from './removeFriend';
 export { respondRequest } from './respondRequest';
 export { unblockUser } from './unblockUser';

@@ -1,4 +1,4 @@
-import { friendshipSchema, getCooldownEnd, getOtherUserId } from '../../../domain/friends/friendship';
+import { friendshipSchema, getOtherUserId, listCooldowns } from '../../../domain/friends/friendship';
 import type { Network } from '../../../domain/friends/network';
 import { parseDocuments } from '../../../domain/records/parseDocuments';
 import { getFriendshipsQuery } from './friendshipStore';
@@ -18,14 +18,11 @@ export async function readNetwork(userId: string, now: number): Promise<Network>
   );
   const contactsById = new Map(contacts.map((contact) => [contact.userId, contact]));
 
-  const network: Network = { friends: [], receivedRequests: [], sentRequests: [], cooldowns: [] };
+  const cooldowns = listCooldowns(friendships, userId, now);
+  const network: Network = { friends: [], receivedRequests: [], sentRequests: [], cooldowns };
   for (const friendship of friendships) {
-    const otherUserId = getOtherUserId(friendship, userId);
-    const contact = contactsById.get(otherUserId);
-    const endsAt = getCooldownEnd(friendship);
-    if (endsAt !== null && endsAt >= now) {
-      network.cooldowns.push({ userId: otherUserId, endsAt });
-    } else if (contact !== undefined && friendship.status === 'accepted') {
+    const contact = contactsById.get(getOtherUserId(friendship, userId));
+    if (contact !== undefined && friendship.status === 'accepted') {
       network.friends.push(contact);
     } else if (contact !== undefined) {
       const requests = friendship.toUserId === userId ? network.receivedRequests : network.sentRequests;

@@ -1,20 +1,14 @@
-import { Filter } from 'firebase-admin/firestore';
-
 import { toPlainRecord } from '../../../domain/records/toPlainRecord';
 import { deleteMatchExclusions } from '../matches/excludedOwners';
 import { deleteQueryResults } from '../runtime/deleteQueryResults';
 import { firestore } from '../runtime/firebaseAdmin';
-import { getFriendshipsQuery } from './friendshipStore';
+import { getBlocksQuery, getFriendshipsQuery } from './friendshipStore';
 
 export async function deleteUserData(userId: string): Promise<void> {
-  const isEitherUser = Filter.or(
-    Filter.where('blockerId', '==', userId),
-    Filter.where('blockedId', '==', userId),
-  );
   await Promise.all([
     deleteQueryResults(firestore.collection('qrNonces').where('userId', '==', userId)),
     deleteQueryResults(getFriendshipsQuery(userId)),
-    deleteQueryResults(firestore.collection('blocks').where(isEitherUser)),
+    deleteQueryResults(getBlocksQuery(userId)),
   ]);
   await deleteMatchExclusions(userId);
 }

@@ -22,6 +22,7 @@ import { colors, spacing } from '@/theme/theme';
 import { BlockUserSheet } from './BlockUserSheet';
 import { ContactDogCard } from './ContactDogCard';
 import { FriendRequestButton } from './FriendRequestButton';
+import { FriendTag } from './FriendTag';
 
 /** The profile of a friend, or of the other user of a pending request. */
 export function ContactProfile({ contact, isFriend }: { contact: Contact; isFriend: boolean }): ReactNode {
@@ -47,9 +48,7 @@ export function ContactProfile({ contact, isFriend }: { contact: Contact; isFrie
         <AppText role="heading" variant="title" isCentered>
           {name}
         </AppText>
-        <View>
-          <FriendRequestButton ownerId={userId} ownerName={name} />
-        </View>
+        <View>{isFriend ? <FriendTag /> : <FriendRequestButton ownerId={userId} ownerName={name} />}</View>
       </View>
       {dogs.length === 0 ? (
         <AppText color={colors.textSecondary} isCentered>

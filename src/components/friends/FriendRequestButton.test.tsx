@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FunctionsError } from 'firebase/functions';
 
-import { listNetworkContract, respondRequestContract } from '@domain/friends/friendContracts';
+import { respondRequestContract } from '@domain/friends/friendContracts';
 import { computeMatchesContract } from '@domain/matches/matchContracts';
 
 import { fetchDogs } from '@/services/dogs/dogRecords';
 import { sendFriendRequest } from '@/services/friends/friendRequests';
 
+import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildDog } from '../../../testing/dogRecords';
@@ -33,7 +34,7 @@ let network;
 async function openMatches(overrides = {}) {
   network = buildNetwork(overrides);
   fetchDogs.mockResolvedValue([buildDog()]);
-  stubCallable(listNetworkContract, () => network);
+  stubNetwork(() => network);
   stubCallable(computeMatchesContract, () => ({ matches: [MATCH], nextCursor: null }));
   sendFriendRequest.mockReset().mockImplementation(async () => {
     network = buildNetwork({ sentRequests: [LEO] });

@@ -1,7 +1,8 @@
-import { type ReactNode, useRef } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getRelation } from '@domain/friends/network';
+import { getRelation } from '@domain/friends/relations';
 
 import { PendingSyncTag } from '@/components/sync/PendingSyncTag';
 import { AppText } from '@/components/ui/AppText';
@@ -9,11 +10,13 @@ import { Button } from '@/components/ui/Button';
 import { Tag } from '@/components/ui/Tag';
 import { useRespondRequest } from '@/hooks/friends/friendMutations';
 import { requestFriend } from '@/hooks/friends/requestFriend';
-import { useNetwork } from '@/hooks/friends/useNetwork';
+import { useRelations } from '@/hooks/friends/useRelations';
 import { useQueuedRequests } from '@/hooks/friends/useQueuedRequests';
 import { formatCityDate } from '@/locales/formatDates';
 import { translate } from '@/locales/translate';
 import { colors, spacing } from '@/theme/theme';
+
+import { FriendTag } from './FriendTag';
 
 interface FriendRequestButtonProps {
   ownerId: string;
@@ -22,25 +25,17 @@ interface FriendRequestButtonProps {
 
 /** The action, or the state, that applies between the signed-in user and a dog's owner. */
 export function FriendRequestButton({ ownerId, ownerName: name }: FriendRequestButtonProps): ReactNode {
-  const network = useNetwork();
+  const relations = useRelations();
   const queuedRequest = useQueuedRequests().find(({ toUserId }) => toUserId === ownerId);
   const respond = useRespondRequest(ownerId, name);
-  const isEnqueuingRef = useRef(false);
-  const relation = network.data && getRelation(network.data, ownerId);
-
-  async function sendRequest(): Promise<void> {
-    if (!isEnqueuingRef.current) {
-      isEnqueuingRef.current = true;
-      await requestFriend(ownerId, name);
-      isEnqueuingRef.current = false;
-    }
-  }
+  const enqueuing = useMutation({ mutationFn: () => requestFriend(ownerId, name) });
+  const relation = relations.data && getRelation(relations.data, ownerId);
 
   if (queuedRequest !== undefined && !queuedRequest.isSending) {
     return <PendingSyncTag />;
   }
   if (relation?.status === 'friends') {
-    return <Tag icon="people-outline" tone="green" label={translate('friends.request.friends')} />;
+    return <FriendTag />;
   }
   if (relation?.status === 'sent') {
     return <Tag icon="time-outline" label={translate('friends.request.pending')} />;
@@ -64,9 +59,9 @@ export function FriendRequestButton({ ownerId, ownerName: name }: FriendRequestB
         icon="person-add-outline"
         label={translate('friends.request.send')}
         accessibilityLabel={translate('friends.request.sendLabel', { name })}
-        isLoading={queuedRequest !== undefined || network.isLoading}
+        isLoading={enqueuing.isPending || queuedRequest !== undefined || relations.isLoading}
         isDisabled={relation?.status === 'declined'}
-        onPress={() => void sendRequest()}
+        onPress={() => enqueuing.mutate()}
       />
       {relation?.status === 'declined' && (
         <AppText variant="caption" color={colors.textSecondary} isCentered>

@@ -4,7 +4,6 @@ import { FunctionsError } from 'firebase/functions';
 import {
   blockUserContract,
   cancelRequestContract,
-  listNetworkContract,
   removeFriendContract,
   respondRequestContract,
   unblockUserContract,
@@ -13,6 +12,7 @@ import {
 import { fetchBlocks } from '@/services/friends/friendRecords';
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 
+import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildNetwork, buildWalk, INES, LEO } from '../../../testing/friendRecords';
@@ -20,11 +20,11 @@ import { buildNetwork, buildWalk, INES, LEO } from '../../../testing/friendRecor
 jest.mock('@/services/friends/friendRecords');
 jest.mock('@/services/walks/walkRecords');
 
-let network, listNetwork;
+let network, server;
 
 function openNetwork(overrides = {}, { walks = [], ...options } = {}) {
   network = buildNetwork(overrides);
-  listNetwork = stubCallable(listNetworkContract, () => network);
+  server = stubNetwork(() => network);
   fetchUpcomingWalks.mockResolvedValue(walks);
   return renderApp('/friends?section=network', { user: TEST_USER, ...options });
 }
@@ -72,7 +72,27 @@ it('makes no request while idle', async () => {
 
   await advanceTime(10 * 60_000);
 
-  expect(listNetwork).toHaveBeenCalledTimes(1);
+  expect([server.listNetwork.mock.calls.length, server.listRelations.mock.calls.length]).toEqual([1, 1]);
+});
+
+it('loads no friend’s profile until Network opens', async () => {
+  const { listNetwork } = stubNetwork(() => buildNetwork({ friends: [LEO], receivedRequests: [INES] }));
+  fetchUpcomingWalks.mockResolvedValue([buildWalk()]);
+  await renderApp('/', { user: TEST_USER });
+
+  await press('Amis, 2 nouveautés', 'tab');
+
+  expect(listNetwork).not.toHaveBeenCalled();
+});
+
+it('shows the walks loaded at launch when Network first opens offline', async () => {
+  fetchUpcomingWalks.mockResolvedValue([buildWalk()]);
+  const { setOnline } = await renderApp('/friends', { user: TEST_USER });
+  await setOnline(false);
+
+  await press(/^Mon réseau/, 'radio');
+
+  expect(screen.getByText('Parc des Bastions')).toBeOnTheScreen();
 });
 
 it('reloads a stale network when the user comes back to it', async () => {

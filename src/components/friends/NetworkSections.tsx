@@ -22,6 +22,7 @@ export function NetworkSections({ onRetry }: { onRetry: () => void }): ReactNode
   if (network === undefined) {
     return (
       <>
+        <UpcomingWalks canPropose={false} />
         <SentRequests recipients={[]} />
         {error === null && isOnline ? <Skeleton /> : <ErrorState error={error} onRetry={onRetry} />}
       </>

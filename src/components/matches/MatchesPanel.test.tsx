@@ -2,15 +2,16 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FunctionsError } from 'firebase/functions';
 
-import { listNetworkContract } from '@domain/friends/friendContracts';
 import { computeMatchesContract } from '@domain/matches/matchContracts';
 
 import { fetchDogs, updateDog } from '@/services/dogs/dogRecords';
 import { saveApproxLocation } from '@/services/matches/approxLocation';
 
+import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildDog, buildDogFields } from '../../../testing/dogRecords';
+import { buildNetwork } from '../../../testing/friendRecords';
 
 jest.mock('@/services/dogs/dogRecords');
 jest.mock('@/services/matches/approxLocation');
@@ -38,12 +39,7 @@ async function openMatches({ dogs = [buildDog()], ...options } = {}) {
 
 beforeEach(() => {
   updateDog.mockResolvedValue(undefined);
-  stubCallable(listNetworkContract, () => ({
-    friends: [],
-    receivedRequests: [],
-    sentRequests: [],
-    cooldowns: [],
-  }));
+  stubNetwork(buildNetwork);
   computeMatches = stubCallable(computeMatchesContract, () => ({ matches: [OSLO], nextCursor: null }));
 });
 

@@ -1,7 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { listNetworkContract } from '@domain/friends/friendContracts';
-
 import { refreshContent } from '@/services/content/contentQueries';
 import { queryClient } from '@/services/queryClient';
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
@@ -9,10 +7,12 @@ import { useNotificationPreferences } from '@/stores/notificationPreferences';
 import * as savedEventsStore from '@/stores/savedEvents';
 import { setSessionUser } from '@/stores/session';
 
+import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubSavedEvents } from '../../../testing/app/fakeSavedEvents';
-import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';
+import { setServerContent } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildEvent } from '../../../testing/contentRecords';
+import { buildNetwork } from '../../../testing/friendRecords';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('@/services/backend/events');
@@ -48,12 +48,7 @@ function stubWalk(response, overrides = {}) {
 
 function stubRequestFromAlex() {
   const receivedRequests = [{ userId: 'alex', displayName: 'Alex', dogs: [], createdAt: NOW }];
-  stubCallable(listNetworkContract, () => ({
-    friends: [],
-    receivedRequests,
-    sentRequests: [],
-    cooldowns: [],
-  }));
+  stubNetwork(() => buildNetwork({ receivedRequests }));
 }
 
 async function openApp(url = '/account/notifications', options = {}) {

@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { listNetworkContract } from '@domain/friends/friendContracts';
 import { createQrPayloadContract } from '@domain/friends/qrCode';
 
 import { fetchScannerId } from '@/services/friends/friendRecords';
 
+import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildNetwork, LEO } from '../../../testing/friendRecords';
@@ -70,7 +70,7 @@ it('does not poll in the background', async () => {
 it('shows the user who scanned the code, and stops polling', async () => {
   await openMyQr();
   fetchScannerId.mockResolvedValue('leo');
-  stubCallable(listNetworkContract, () => buildNetwork({ friends: [LEO] }));
+  stubNetwork(() => buildNetwork({ friends: [LEO] }));
 
   await advanceTime(3000);
   await advanceTime(9000);
@@ -85,7 +85,7 @@ it('shows a new code on request after a scan', async () => {
   fetchScannerId.mockImplementation(async (_backend, _userId, sinceAt) =>
     sinceAt <= scannedAt ? 'leo' : null,
   );
-  stubCallable(listNetworkContract, () => buildNetwork({ friends: [LEO] }));
+  stubNetwork(() => buildNetwork({ friends: [LEO] }));
   await advanceTime(3000);
 
   await press('Montrer à nouveau mon code');

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 
-import { listNetworkContract } from '@domain/friends/friendContracts';
 import { cancelWalkContract, proposeWalkContract, respondWalkContract } from '@domain/walks/walkContracts';
 
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 
+import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildNetwork, buildWalk, INES, LEO } from '../../../testing/friendRecords';
@@ -20,7 +20,7 @@ const CONTENT = {
 };
 
 function openScreen(url, { walks = [], friends = [INES, LEO] } = {}) {
-  stubCallable(listNetworkContract, () => buildNetwork({ friends }));
+  stubNetwork(() => buildNetwork({ friends }));
   fetchUpcomingWalks.mockResolvedValue(walks);
   return renderApp(url, { user: TEST_USER, content: CONTENT });
 }

@@ -1,9 +1,9 @@
 import { useWalks } from '../walks/useWalks';
-import { useNetwork } from './useNetwork';
+import { useRelations } from './useRelations';
 
 /** Counts the received requests and the unanswered walks. Undefined, which shows no badge, when there are none. */
 export function useFriendsBadge(): number | undefined {
-  const requestCount = useNetwork().data?.receivedRequests.length ?? 0;
+  const requestCount = useRelations().data?.receivedRequests.length ?? 0;
   const walkCount = useWalks().data?.filter(({ status }) => status === 'unanswered').length ?? 0;
   return requestCount + walkCount || undefined;
 }

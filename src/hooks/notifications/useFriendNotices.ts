@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { announceNewItems } from '@/services/notifications/announceNewItems';
 
 import { useServices } from '../app/useServices';
-import { useNetwork } from '../friends/useNetwork';
+import { useRelations } from '../friends/useRelations';
 import { useWalks } from '../walks/useWalks';
 import { useIsNotificationEnabled } from './useIsNotificationEnabled';
 
@@ -11,7 +11,7 @@ import { useIsNotificationEnabled } from './useIsNotificationEnabled';
 export function useFriendNotices(): void {
   const { push } = useServices();
   const isEnabled = useIsNotificationEnabled('friendNotices');
-  const requests = useNetwork().data?.receivedRequests;
+  const requests = useRelations().data?.receivedRequests;
   const walks = useWalks().data;
 
   useEffect(() => {

@@ -19,8 +19,8 @@ async function fetchScanner(backend: Backend, userId: string, sinceAt: number): 
   if (scannerId === null) {
     return null;
   }
-  void invalidateUserQueries(userId, ['matches']);
-  const { friends } = await queryClient.fetchQuery({ ...getNetworkQuery(backend, userId), staleTime: 0 });
+  await invalidateUserQueries(userId, ['network', 'matches']);
+  const { friends } = await queryClient.fetchQuery(getNetworkQuery(backend, userId));
   return friends.find((friend) => friend.userId === scannerId) ?? null;
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { userIdSchema } from '@domain/friends/friendship';
-import type { Network } from '@domain/friends/network';
+import type { Relations } from '@domain/friends/relations';
 import { instantSchema } from '@domain/records/fields';
 
 import { translate } from '@/locales/translate';
@@ -10,7 +10,7 @@ import { sendFriendRequest } from '@/services/friends/friendRequests';
 import { queryClient } from '@/services/queryClient';
 import { refetchQuery } from '@/services/sync/refetchQuery';
 
-import { getNetworkQuery, invalidateUserQueries } from '../networkQueries';
+import { getNetworkQuery, getRelationsQuery, invalidateUserQueries } from '../networkQueries';
 import type { SyncActionDefinition } from './definition';
 
 const payloadSchema = z.object({
@@ -36,10 +36,12 @@ export const requestFriendAction: SyncActionDefinition<z.infer<typeof payloadSch
   },
 
   async refresh(backend, userId, { toUserId }) {
-    const networkQuery = getNetworkQuery(backend, userId);
-    await refetchQuery(networkQuery);
-    const friends = queryClient.getQueryData<Network>(networkQuery.queryKey)?.friends;
-    if (friends?.some((friend) => friend.userId === toUserId)) {
+    const relationsQuery = getRelationsQuery(backend, userId);
+    await Promise.all([
+      refetchQuery(relationsQuery),
+      queryClient.invalidateQueries({ queryKey: getNetworkQuery(backend, userId).queryKey }),
+    ]);
+    if (queryClient.getQueryData<Relations>(relationsQuery.queryKey)?.friendIds.includes(toUserId)) {
       void invalidateUserQueries(userId, ['matches']);
     }
   },
