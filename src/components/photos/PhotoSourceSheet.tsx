@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import type { PhotoSource } from '@/services/photos/pickPhoto';
 
@@ -15,10 +16,10 @@ interface PhotoSourceSheetProps {
 }
 
 export function PhotoSourceSheet({ onSelect, onRemove, onClose }: PhotoSourceSheetProps): ReactNode {
-  function closeAndRun(action: () => void): void {
+  const closeAndRun = useSinglePress((action: () => void) => {
     onClose();
     action();
-  }
+  });
 
   return (
     <Sheet title={translate('dogs.photo.title')} onClose={onClose}>

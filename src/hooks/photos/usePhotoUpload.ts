@@ -1,15 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { type PhotoSubject, uploadPhotoContract } from '@domain/photos/uploadPhotoContract';
 
 import { translate } from '@/locales/translate';
-import { getErrorCode, getRefusalReason } from '@/services/backend/backendErrors';
+import { getErrorCode, getRefusalReason, isConnectionError } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { getErrorMessage } from '@/services/errorMessage';
-import { type PhotoSource, pickPhoto } from '@/services/photos/pickPhoto';
+import { type PhotoSource, pickPhoto, recoverPhotoUri } from '@/services/photos/pickPhoto';
 import { resizePhoto } from '@/services/photos/resizePhoto';
-import { showErrorToast } from '@/stores/toast';
+import { showErrorToast, toastError } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 
@@ -26,41 +26,55 @@ export interface PhotoUpload {
   progress: PhotoProgress | null;
   isCameraDenied: boolean;
   startUpload: (source: PhotoSource) => void;
+  /** Sends the same photo again. Null unless the last upload failed for lack of a connection. */
+  retryUpload: (() => void) | null;
 }
 
 function showUploadError(error: unknown): void {
-  const isImageError = getErrorCode(error) === null || getRefusalReason(error) === 'invalidImage';
+  const isLocalError = getErrorCode(error) === null && !isConnectionError(error);
+  const isImageError = isLocalError || getRefusalReason(error) === 'invalidImage';
   showErrorToast(isImageError ? translate('dogs.photo.invalid') : getErrorMessage(error));
 }
 
 /** Picks, resizes and uploads a photo. The photo expires unless a record is saved with its path. */
 export function usePhotoUpload(subject: PhotoSubject, onUploaded: (photoPath: string) => void): PhotoUpload {
   const { backend } = useServices();
-  const [progress, setProgress] = useState<PhotoProgress | null>(null);
+  const [step, setStep] = useState<PhotoProgress['step']>('resizing');
 
-  async function uploadPhoto(
-    source: PhotoSource,
-  ): Promise<{ photoPath: string } | 'cancelled' | 'cameraDenied'> {
-    const photo = await pickPhoto(source, subject === 'dog');
-    if (typeof photo === 'string') {
-      return photo;
-    }
-    setProgress({ step: 'resizing', previewUri: photo.uri });
-    const jpegBase64 = await resizePhoto(photo);
-    setProgress({ step: 'uploading', previewUri: photo.uri });
-    return callFunction(backend, uploadPhotoContract, { subject, jpegBase64 }, UPLOAD_TIMEOUT_MS);
-  }
+  const {
+    mutate: upload,
+    isPending,
+    error,
+    variables: uri,
+  } = useMutation({
+    mutationFn: async (photoUri: string) => {
+      setStep('resizing');
+      const jpegBase64 = await resizePhoto(photoUri);
+      setStep('uploading');
+      return callFunction(backend, uploadPhotoContract, { subject, jpegBase64 }, UPLOAD_TIMEOUT_MS);
+    },
+    onSuccess: ({ photoPath }) => onUploaded(photoPath),
+    onError: showUploadError,
+  });
 
-  const { mutate, data } = useMutation({
-    mutationFn: uploadPhoto,
-    onSuccess: (result) => {
-      if (typeof result !== 'string') {
-        onUploaded(result.photoPath);
+  const selection = useMutation({
+    mutationFn: (source: PhotoSource) => pickPhoto(source, subject === 'dog'),
+    onSuccess: (photo) => {
+      if (typeof photo !== 'string') {
+        upload(photo.uri);
       }
     },
     onError: showUploadError,
-    onSettled: () => setProgress(null),
   });
 
-  return { progress, isCameraDenied: data === 'cameraDenied', startUpload: mutate };
+  useEffect(() => {
+    recoverPhotoUri().then((photoUri) => photoUri !== undefined && upload(photoUri), toastError);
+  }, [upload]);
+
+  return {
+    progress: isPending ? { step, previewUri: uri } : null,
+    isCameraDenied: selection.data === 'cameraDenied',
+    startUpload: selection.mutate,
+    retryUpload: uri !== undefined && isConnectionError(error) ? () => upload(uri) : null,
+  };
 }

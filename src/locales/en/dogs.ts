@@ -71,6 +71,7 @@ export const dogs = {
     remove: 'Remove the photo',
     resizing: 'Preparing…',
     uploading: 'Uploading…',
+    uploadFailed: 'The photo was not uploaded.',
     cameraDeniedTitle: 'Camera access denied',
     cameraDeniedMessage: 'Cabot needs it to take the photo. Allow it in the settings.',
     openSettings: 'Settings',

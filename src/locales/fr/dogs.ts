@@ -71,6 +71,7 @@ export const dogs = {
     remove: 'Retirer la photo',
     resizing: 'Préparation…',
     uploading: 'Envoi…',
+    uploadFailed: 'La photo n’a pas été envoyée.',
     cameraDeniedTitle: 'Appareil photo refusé',
     cameraDeniedMessage: 'Cabot en a besoin pour prendre la photo. Autorisez-le dans les réglages.',
     openSettings: 'Réglages',
