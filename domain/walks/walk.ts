@@ -43,6 +43,20 @@ export function getWalkStatus(walk: Walk, userId: string | undefined): WalkStatu
   return walk.isCancelled || participant === undefined ? 'cancelled' : participant.response;
 }
 
+/** Returns the participants of `walk`, with their responses to `previousWalk` if the place and start are unchanged. */
+export function keepResponses(
+  walk: Pick<Walk, 'place' | 'startsAt' | 'participants'>,
+  previousWalk: Walk | null,
+): Participant[] {
+  if (previousWalk?.place.id !== walk.place.id || previousWalk.startsAt !== walk.startsAt) {
+    return walk.participants;
+  }
+  return walk.participants.map(
+    (participant) =>
+      previousWalk.participants.find(({ userId }) => userId === participant.userId) ?? participant,
+  );
+}
+
 export function hasWalkEnded({ startsAt }: Pick<Walk, 'startsAt'>, now: number): boolean {
   return startsAt + WALK_DURATION_MS <= now;
 }

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { FieldValue, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import { getStartProblem, type Participant } from '../../../domain/walks/walk';
+import { getStartProblem, keepResponses, type Participant } from '../../../domain/walks/walk';
 import { proposeWalkContract, type WalkRefusal } from '../../../domain/walks/walkContracts';
 import { readDisplayNames } from '../accounts/readDisplayNames';
 import { getFriendshipReference } from '../friends/friendshipStore';
@@ -55,16 +55,17 @@ export const proposeWalk = defineCallable({
 
     return firestore.runTransaction(async (transaction) => {
       const existingWalk = await readWalk(transaction, walkId);
-      if (existingWalk?.hostId === hostId) {
-        return null;
-      }
-      if (existingWalk !== null) {
-        throw createRefusal<WalkRefusal>('walkUnavailable', `walkId ${walkId} belongs to another host`);
+      if (existingWalk !== null && (existingWalk.hostId !== hostId || existingWalk.isCancelled)) {
+        throw createRefusal<WalkRefusal>(
+          'walkUnavailable',
+          `Walk ${walkId} is cancelled or not hosted by ${hostId}`,
+        );
       }
       await assertFriends(transaction, hostId, inviteeIds);
-      transaction.create(getWalkReference(walkId), {
+      // A retry after a lost response replaces the walk, since the host may have edited the form.
+      transaction.set(getWalkReference(walkId), {
         hostId,
-        ...toParticipantFields(participants),
+        ...toParticipantFields(keepResponses({ place, startsAt, participants }, existingWalk)),
         place,
         startsAt: Timestamp.fromMillis(startsAt),
         note,

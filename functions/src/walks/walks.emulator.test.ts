@@ -64,10 +64,31 @@ describe('proposeWalk', () => {
   });
 
   it('keeps the responses when the call is repeated', async () => {
-    const { id: walkId } = await proposeWalk();
+    const { id: walkId, startsAt } = await proposeWalk();
     await respondToWalk(friend, walkId);
 
-    expect((await proposeWalk({ walkId })).participants[1].response).toBe('accepted');
+    expect((await proposeWalk({ walkId, startsAt })).participants[1].response).toBe('accepted');
+  });
+
+  it('stores the edits of a retry', async () => {
+    const { id: walkId } = await proposeWalk({ note: 'Près de la fontaine' });
+
+    expect((await proposeWalk({ walkId, note: 'Près du kiosque' })).note).toBe('Près du kiosque');
+  });
+
+  it('resets the responses when a retry changes the start', async () => {
+    const { id: walkId, startsAt } = await proposeWalk();
+    await respondToWalk(friend, walkId);
+
+    const walk = await proposeWalk({ walkId, startsAt: startsAt + DAY_MS });
+
+    expect(walk.participants[1].response).toBe('unanswered');
+  });
+
+  it('refuses the walkId of a cancelled walk', async () => {
+    const walkId = await insertWalk(host, [friend], { isCancelled: true });
+
+    await expect(proposeWalk({ walkId })).rejects.toMatchObject(UNAVAILABLE);
   });
 
   it('refuses the walkId of another host', async () => {
@@ -136,10 +157,15 @@ describe('respondWalk', () => {
     expect(participants.map(({ response }) => response)).toEqual(['accepted', 'accepted', 'declined']);
   });
 
-  it('refuses the host and a user who is not invited', async () => {
+  it('refuses the host', async () => {
     const walkId = await insertWalk(host, [friend]);
 
     await expect(respondToWalk(host, walkId, 'declined')).rejects.toMatchObject(UNAVAILABLE);
+  });
+
+  it('refuses a user who is not invited', async () => {
+    const walkId = await insertWalk(host, [friend]);
+
     await expect(respondToWalk(stranger, walkId)).rejects.toMatchObject(UNAVAILABLE);
   });
 

@@ -14,9 +14,10 @@ import { translate } from '@/locales/translate';
 import { getRefusalReason } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { playSuccessHaptic } from '@/services/device/haptics';
+import { getErrorMessage } from '@/services/errorMessage';
 import { invalidateUserQueries } from '@/stores/networkQueries';
 import { useUser } from '@/stores/session';
-import { showErrorToast, showToast, toastError } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 import { useRedZones } from '../zones/useRedZones';
@@ -64,12 +65,13 @@ export function useWalkForm(
 
   function reportFailure(error: unknown): void {
     const refusal = walkRefusalSchema.safeParse(getRefusalReason(error)).data;
-    if (refusal === undefined) {
-      toastError(error);
-      return;
-    }
-    showErrorToast(translate(`walks.errors.${refusal}`, { days: MAX_ADVANCE_DAYS }));
-    void invalidateUserQueries(userId, ['network']);
+    showErrorToast(
+      refusal === undefined
+        ? getErrorMessage(error)
+        : translate(`walks.errors.${refusal}`, { days: MAX_ADVANCE_DAYS }),
+    );
+    // An invitee may no longer be a friend, and the walk exists if only the response was lost.
+    void invalidateUserQueries(userId, ['network', 'walks']);
   }
 
   async function proposeWalk({ place, ...fields }: WalkFormValues): Promise<void> {
