@@ -13,7 +13,7 @@ import { toastError } from '@/stores/toast';
 
 export function NotificationSettings(): ReactNode {
   const preferences = useNotificationPreferences();
-  const { permission, requestPermission } = useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission('reminders');
 
   return (
     <>

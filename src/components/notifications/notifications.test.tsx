@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { refreshContent } from '@/services/content/contentQueries';
@@ -12,8 +13,7 @@ import { stubSavedEvents } from '../../../testing/app/fakeSavedEvents';
 import { setServerContent } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildEvent } from '../../../testing/contentRecords';
-import { buildNetwork } from '../../../testing/friendRecords';
-import { buildPlace } from '../../../testing/records';
+import { buildNetwork, buildWalk } from '../../../testing/friendRecords';
 
 jest.mock('@/services/backend/events');
 jest.mock('@/services/walks/walkRecords');
@@ -28,22 +28,8 @@ beforeEach(() => {
 });
 
 function stubWalk(response, overrides = {}) {
-  const participants = [
-    { userId: 'leo', displayName: 'Léo', response: 'accepted' },
-    { userId: 'camille', displayName: 'Camille', response },
-  ];
   const startsAt = Date.parse('2027-01-11T18:30:00+01:00');
-  fetchUpcomingWalks.mockResolvedValue([
-    {
-      id: 'walk-1',
-      hostId: 'leo',
-      participants,
-      place: buildPlace(),
-      startsAt,
-      isCancelled: false,
-      ...overrides,
-    },
-  ]);
+  fetchUpcomingWalks.mockResolvedValue([buildWalk({ response, startsAt, ...overrides })]);
 }
 
 function stubRequestFromAlex() {
@@ -56,11 +42,11 @@ async function openApp(url = '/account/notifications', options = {}) {
   return { ...services, getPushState: services.push.store.getState };
 }
 
-function restartApp() {
+function restartApp(options = {}) {
   screen.unmount();
   queryClient.clear();
   useNotificationPreferences.setState(useNotificationPreferences.getInitialState());
-  return openApp();
+  return openApp(undefined, options);
 }
 
 describe('event reminder', () => {
@@ -234,6 +220,27 @@ describe('notice', () => {
     await openApp();
 
     const { getPushState } = await restartApp();
+
+    expect(getPushState().delivered).toEqual([]);
+  });
+
+  it('is not repeated after another account has used the phone', async () => {
+    stubRequestFromAlex();
+    await openApp();
+    stubNetwork(buildNetwork);
+    await restartApp({ user: { ...TEST_USER, id: 'leo' } });
+    stubRequestFromAlex();
+
+    const { getPushState } = await restartApp();
+
+    expect(getPushState().delivered).toEqual([]);
+  });
+
+  it('is not repeated for a request that an earlier release announced', async () => {
+    await AsyncStorage.setItem('cabot/announced/request/v1', JSON.stringify([`alex/${NOW}`]));
+    stubRequestFromAlex();
+
+    const { getPushState } = await openApp();
 
     expect(getPushState().delivered).toEqual([]);
   });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { announceNewItems } from '@/services/notifications/announceNewItems';
+import { useUser } from '@/stores/session';
 
 import { useServices } from '../app/useServices';
 import { useRelations } from '../friends/useRelations';
@@ -10,22 +11,23 @@ import { useIsNotificationEnabled } from './useIsNotificationEnabled';
 /** Announces each friend request and each invitation to a walk once, when a refresh finds it. */
 export function useFriendNotices(): void {
   const { push } = useServices();
+  const userId = useUser()?.id;
   const isEnabled = useIsNotificationEnabled('friendNotices');
   const requests = useRelations().data?.receivedRequests;
   const walks = useWalks().data;
 
   useEffect(() => {
-    if (requests !== undefined && isEnabled !== undefined) {
-      const items = requests.map(({ userId, createdAt, displayName }) => ({
-        key: `${userId}/${createdAt}`,
+    if (userId !== undefined && requests !== undefined && isEnabled !== undefined) {
+      const items = requests.map(({ userId: senderId, createdAt, displayName }) => ({
+        key: `${senderId}/${createdAt}`,
         senderName: displayName,
       }));
-      announceNewItems(push, { kind: 'request', items, isEnabled });
+      announceNewItems(push, { userId, kind: 'request', items, isEnabled });
     }
-  }, [push, requests, isEnabled]);
+  }, [push, userId, requests, isEnabled]);
 
   useEffect(() => {
-    if (walks !== undefined && isEnabled !== undefined) {
+    if (userId !== undefined && walks !== undefined && isEnabled !== undefined) {
       const items = walks
         .filter(({ status }) => status === 'unanswered')
         .map(({ id, participants: [host] }) => ({
@@ -33,7 +35,7 @@ export function useFriendNotices(): void {
           senderName: host?.displayName ?? '',
           url: `/walks/${id}`,
         }));
-      announceNewItems(push, { kind: 'invitation', items, isEnabled });
+      announceNewItems(push, { userId, kind: 'invitation', items, isEnabled });
     }
-  }, [push, walks, isEnabled]);
+  }, [push, userId, walks, isEnabled]);
 }

@@ -9,6 +9,6 @@ import { useNotificationPermission } from '../alerts/useNotificationPermission';
 export function useIsNotificationEnabled(preference: keyof NotificationPreferences): boolean | undefined {
   const isSignedIn = useUser() !== null;
   const isPreferred = useNotificationPreferences((preferences) => preferences[preference]);
-  const { permission } = useNotificationPermission();
+  const { permission } = useNotificationPermission('reminders');
   return permission === undefined ? undefined : isSignedIn && isPreferred && permission === 'granted';
 }

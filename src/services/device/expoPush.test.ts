@@ -19,6 +19,7 @@ it('creates the high-importance channel before it asks for the permission', asyn
 
 it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: true, status: 'denied', canAskAgain: true }, 'denied'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
 ])('reads %j as %s', async (response, expected) => {

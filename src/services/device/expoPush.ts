@@ -1,3 +1,4 @@
+import { PermissionStatus } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -7,10 +8,12 @@ import type { NotificationChannel, NotificationPermission, PushGateway } from '.
 
 function toPermission({
   granted,
+  status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (granted) {
-    return 'granted';
+    // Android 13 keeps `granted` true when the user turns the app's notifications off without revoking it.
+    return status === PermissionStatus.DENIED ? 'denied' : 'granted';
   }
   return canAskAgain ? 'undetermined' : 'denied';
 }

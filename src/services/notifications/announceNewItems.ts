@@ -9,6 +9,8 @@ import { runInOrder } from './runInOrder';
 
 const NETWORK_URL = '/friends?section=network';
 
+const keysSchema = z.array(z.string());
+
 interface UnansweredItem {
   key: string;
   senderName: string;
@@ -17,19 +19,23 @@ interface UnansweredItem {
 }
 
 interface Announcement {
+  userId: string;
   kind: 'request' | 'invitation';
   items: readonly UnansweredItem[];
   /** When false, the items are only recorded as known, so that enabling notices later shows no backlog. */
   isEnabled: boolean;
 }
 
-/** Shows one notification for those of `items` that the previous call on this device did not include. */
-export function announceNewItems(push: PushGateway, { kind, items, isEnabled }: Announcement): void {
-  const storedKeys = defineStoredValue(`announced/${kind}`, 1, z.array(z.string()));
+/** Shows one notification for those of `items` that the previous call for `userId` did not include. */
+export function announceNewItems(push: PushGateway, { userId, kind, items, isEnabled }: Announcement): void {
+  const storedKeys = defineStoredValue(`announced/${kind}/${userId}`, 1, keysSchema);
+  // Earlier releases stored one list for the device.
+  const legacyKeys = defineStoredValue(`announced/${kind}`, 1, keysSchema);
 
   runInOrder(async () => {
-    const knownKeys = (await storedKeys.read()) ?? [];
+    const knownKeys = (await storedKeys.read()) ?? (await legacyKeys.read()) ?? [];
     await storedKeys.write(items.map(({ key }) => key));
+    await legacyKeys.remove();
 
     const newItems = items.filter(({ key }) => !knownKeys.includes(key));
     if (isEnabled && newItems.length > 0) {

@@ -22,7 +22,8 @@ export function replaceReminders(
       }
     }
     for (const notification of expectedNotifications) {
-      await push.schedule(notification);
+      // iOS rejects a date that has just passed, which must not drop the later reminders.
+      await push.schedule(notification).catch(console.warn);
     }
   });
 }
