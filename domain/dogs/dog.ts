@@ -75,6 +75,17 @@ export function toPublicDog(dog: Dog, now: number): PublicDog {
   return publicDogSchema.parse({ ...dog, ageYears: getAgeYears(dog.birthDate, getCityIsoDate(now)) });
 }
 
+/** Returns those of `fields` whose value differs in at least one of `versions`. */
+export function getChangedFields(
+  fields: DogFields,
+  versions: readonly Record<string, unknown>[],
+): Partial<DogFields> {
+  const entries = Object.entries(fields).filter(([key, value]) =>
+    versions.some((version) => String(version[key]) !== String(value)),
+  );
+  return Object.fromEntries(entries);
+}
+
 /** Whether users who are not friends of the owner may see the dog. */
 export function isVisibleForMatching({ matchable, isModerated }: Dog): boolean {
   return matchable && !isModerated;

@@ -24,6 +24,7 @@ export const VALID_INPUTS = {
   exportAccountData: [null],
   exportPlaces: [{}],
   listNetwork: [null],
+  listRelations: [null],
   listReports: [{}],
   listReviews: [{ placeId: 'unknown-place', cursor: { publishedAt: 1, reviewId: 'unknown-review' } }],
   previewImport: [{ kind: 'places', fileBase64: '', category: 'park', headerRow: 1, swapCoordinates: false }],

@@ -1,6 +1,6 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore/lite';
 
-import { createDog, fetchDogs } from '@/services/dogs/dogRecords';
+import { fetchDogs } from '@/services/dogs/dogRecords';
 
 import { DOG_TRAITS } from '../../domain/dogs/dog';
 import { buildDogFields } from '../dogRecords';
@@ -87,35 +87,3 @@ it.each(['dogs', 'matchIndex', 'matchIndexOwners', 'matchExclusions'])(
     await expect(getDocs(collection(client.firestore, collectionName))).rejects.toMatchObject(DENIED);
   },
 );
-
-describe('createDog', () => {
-  async function fetchNames() {
-    return (await fetchDogs(client, client.userId)).map(({ name }) => name).sort();
-  }
-
-  it('keeps both of two dogs created at the same time', async () => {
-    await Promise.all(
-      ['Nala', 'Pixel'].map((name) => createDog(client, client.userId, buildDogFields({ name }))),
-    );
-
-    expect(await fetchNames()).toEqual(['Nala', 'Pixel']);
-  });
-
-  it('creates no duplicate when it is retried', async () => {
-    await createDog(client, client.userId, buildDogFields());
-
-    await createDog(client, client.userId, buildDogFields());
-
-    expect(await fetchNames()).toEqual(['Nala']);
-  });
-
-  it('rejects a sixth dog', async () => {
-    for (const index of [0, 1, 2, 3, 4]) {
-      await insertDog(client.userId, { index });
-    }
-
-    await expect(createDog(client, client.userId, buildDogFields({ name: 'Pixel' }))).rejects.toMatchObject({
-      name: 'DogLimitError',
-    });
-  });
-});

@@ -10,10 +10,10 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { DogFormValues } from '@/hooks/dogs/useDogForm';
 import { translate } from '@/locales/translate';
 
 import { formatEnergy, formatTrait } from './dogTexts';
-import type { DogFormValues } from './useDogForm';
 
 /** Size, energy and traits: the fields that the compatibility score compares, age aside. */
 export function DogCharacterFields(): ReactNode {

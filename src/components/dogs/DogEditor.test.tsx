@@ -1,34 +1,28 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import * as ImagePicker from 'expo-image-picker';
 import { FirebaseError } from 'firebase/app';
 import { Platform } from 'react-native';
-
-import { uploadPhotoContract } from '@domain/photos/uploadPhotoContract';
 
 import { createDog, deleteDog, fetchDogs, updateDog } from '@/services/dogs/dogRecords';
 import { saveApproxLocation } from '@/services/matches/approxLocation';
 
-import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import {
+  CONNECTION_FAULTS,
+  dropConnection,
+  FAULT_TIMEOUT_MS,
+  hangUntilTimeout,
+  pressTwice,
+} from '../../../testing/app/connectionFaults';
+import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
 import { buildDog } from '../../../testing/dogRecords';
 
 jest.mock('@/services/dogs/dogRecords');
 jest.mock('@/services/matches/approxLocation');
-jest.mock('@/services/photos/resizePhoto', () => ({ resizePhoto: async () => '/9j/' }));
-jest.mock('expo-image-picker');
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: () => null }));
-
-const PHOTO_PATH = 'servePhoto/abcdefghij0123456789';
 
 function openEditor(overrides = {}, url = '/dogs/camille_0') {
   fetchDogs.mockResolvedValue([buildDog(overrides)]);
   return renderApp(url, { user: TEST_USER });
-}
-
-async function typeName(name) {
-  fireEvent.changeText(screen.getByLabelText('Nom'), name);
-  await advanceTime();
 }
 
 async function chooseBreed(query, optionName) {
@@ -43,24 +37,25 @@ async function chooseBirthDate(date) {
   await (Platform.OS === 'ios' ? press('Valider') : advanceTime());
 }
 
-beforeEach(() => {
-  createDog.mockResolvedValue('camille_1');
-  updateDog.mockResolvedValue(undefined);
-  deleteDog.mockResolvedValue(undefined);
-  saveApproxLocation.mockResolvedValue(undefined);
-  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///dog.jpg', width: 9, height: 9 }],
-  });
-});
-
-it('creates a dog that is hidden from matching by default', async () => {
+async function fillNewDog() {
   await openEditor({}, '/dogs/new');
-  await typeName(' Pixel ');
+  await typeText('Nom', ' Pixel ');
   await chooseBreed('Ratier de Prague', /^Utiliser/);
   await chooseBirthDate(new Date(2023, 2, 14));
   await press('Mâle', 'radio');
   await press('Petite', 'radio');
   await press('Joueur', 'checkbox');
+}
+
+beforeEach(() => {
+  createDog.mockResolvedValue('camille_1');
+  updateDog.mockResolvedValue(undefined);
+  deleteDog.mockResolvedValue(undefined);
+  saveApproxLocation.mockResolvedValue(undefined);
+});
+
+it('creates a dog that is hidden from matching by default', async () => {
+  await fillNewDog();
 
   await press('Enregistrer');
 
@@ -114,7 +109,7 @@ it('warns about a breed that Geneva bans', async () => {
 
 it('writes only the edited fields', async () => {
   await openEditor();
-  await typeName('Luna');
+  await typeText('Nom', 'Luna');
 
   await press('Enregistrer');
 
@@ -124,7 +119,7 @@ it('writes only the edited fields', async () => {
 it('keeps the input when saving fails', async () => {
   updateDog.mockRejectedValue(new FirebaseError('unknown', 'Network request failed'));
   await openEditor();
-  await typeName('Luna');
+  await typeText('Nom', 'Luna');
 
   await press('Enregistrer');
 
@@ -134,7 +129,7 @@ it('keeps the input when saving fails', async () => {
 
 it('asks before discarding changes', async () => {
   await openEditor();
-  await typeName('Luna');
+  await typeText('Nom', 'Luna');
 
   await press('Retour');
 
@@ -165,41 +160,51 @@ it('tells the owner that an editor has hidden the dog', async () => {
   expect(screen.getByText('Profil masqué par la modération')).toBeOnTheScreen();
 });
 
-it('saves the path of an uploaded photo', async () => {
-  stubCallable(uploadPhotoContract, () => ({ photoPath: PHOTO_PATH }));
-  await openEditor();
-  await press('Ajouter une photo');
-  await press('Choisir dans la galerie');
-
-  await press('Enregistrer');
-
-  expect(updateDog).toHaveBeenCalledWith(expect.anything(), 'camille_0', { photoUrl: PHOTO_PATH });
-});
-
-it('shows the upload and disables saving until it ends', async () => {
-  stubCallable(uploadPhotoContract, () => new Promise(() => undefined));
-  await openEditor();
-  await press('Ajouter une photo');
-
-  await press('Choisir dans la galerie');
-
-  expect(screen.getByRole('progressbar', { name: 'Envoi…' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Enregistrer' })).toBeDisabled();
-});
-
-it('leads to the settings when the camera is denied', async () => {
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  const { openSystemSettings } = await openEditor();
-  await press('Ajouter une photo');
-  await press('Prendre une photo');
-
-  await press(/Appareil photo refusé/);
-
-  expect(openSystemSettings).toHaveBeenCalledTimes(1);
-});
-
 it('says when the dog does not exist', async () => {
   await openEditor({}, '/dogs/camille_3');
 
   expect(screen.getByText('Profil introuvable')).toBeOnTheScreen();
+});
+
+it('creates one dog for a double tap', async () => {
+  createDog.mockImplementation(hangUntilTimeout);
+  await fillNewDog();
+
+  await pressTwice('Enregistrer');
+
+  expect(createDog).toHaveBeenCalledTimes(1);
+});
+
+it.each(CONNECTION_FAULTS)('keeps a new dog in the form when the connection %s', async (_fault, respond) => {
+  createDog.mockImplementation(respond);
+  await fillNewDog();
+
+  await press('Enregistrer');
+  await advanceTime(FAULT_TIMEOUT_MS);
+
+  expect(screen.getByText(/^Cabot ne répond pas/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Race, Ratier de Prague' })).toBeOnTheScreen();
+});
+
+it('passes the failed attempt to a creation that is edited and retried', async () => {
+  createDog.mockImplementationOnce(dropConnection);
+  await fillNewDog();
+  await press('Enregistrer');
+
+  await typeText('Nom', 'Luna');
+  await press('Enregistrer');
+
+  expect(createDog.mock.lastCall.slice(2)).toMatchObject([{ name: 'Luna' }, [{ name: 'Pixel' }]]);
+});
+
+it('writes back an edit that is undone after a lost response', async () => {
+  updateDog.mockImplementationOnce(dropConnection);
+  await openEditor();
+  await typeText('Nom', 'Luna');
+  await press('Enregistrer');
+
+  await typeText('Nom', 'Nala');
+  await press('Enregistrer');
+
+  expect(updateDog).toHaveBeenLastCalledWith(expect.anything(), 'camille_0', { name: 'Nala' });
 });

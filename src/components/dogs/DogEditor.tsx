@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useDogForm } from '@/hooks/dogs/useDogForm';
 import { usePhotoUpload } from '@/hooks/photos/usePhotoUpload';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/theme';
@@ -21,7 +22,7 @@ import { DogCharacterFields } from './DogCharacterFields';
 import { DogIdentityFields } from './DogIdentityFields';
 import { formatProfileTitle } from './dogTexts';
 import { RadiusSlider } from './RadiusSlider';
-import { useDogForm } from './useDogForm';
+import { validateDog } from './validateDog';
 
 interface DogEditorProps {
   ownerId: string;
@@ -30,7 +31,7 @@ interface DogEditorProps {
 }
 
 export function DogEditor({ ownerId, dog }: DogEditorProps): ReactNode {
-  const form = useDogForm(ownerId, dog);
+  const form = useDogForm(ownerId, dog, validateDog);
   const { values, dirty, isValid, isSubmitting, submitCount, setFieldValue, submitForm } = form;
   const upload = usePhotoUpload('dog', (photoPath) => void setFieldValue('photoUrl', photoPath));
   const [isDeleting, setIsDeleting] = useState(false);
@@ -89,7 +90,11 @@ export function DogEditor({ ownerId, dog }: DogEditorProps): ReactNode {
         </Card>
       </Screen>
       {dog && isDeleting && <DeleteDogSheet dog={dog} onClose={() => setIsDeleting(false)} />}
-      <DiscardGuard hasUnsavedChanges={(dirty || isUploading) && !isSubmitting && !isDeleting} />
+      <DiscardGuard
+        hasUnsavedChanges={
+          (dirty || isUploading || upload.retryUpload !== null) && !isSubmitting && !isDeleting
+        }
+      />
     </FormikProvider>
   );
 }

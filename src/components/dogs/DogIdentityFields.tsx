@@ -12,17 +12,18 @@ import { DateField } from '@/components/forms/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { SelectField } from '@/components/forms/SelectField';
 import { CameraDeniedNotice } from '@/components/photos/CameraDeniedNotice';
+import { UploadFailedNotice } from '@/components/photos/UploadFailedNotice';
 import { FieldError } from '@/components/ui/FieldError';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { DogFormValues } from '@/hooks/dogs/useDogForm';
 import type { PhotoUpload } from '@/hooks/photos/usePhotoUpload';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/theme';
 
 import { BreedSheet } from './BreedSheet';
 import { DogPhotoField } from './DogPhotoField';
-import type { DogFormValues } from './useDogForm';
 
 const MAX_AGE_YEARS = 30;
 
@@ -65,6 +66,7 @@ export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNod
         </View>
       </Row>
       {upload.isCameraDenied && <CameraDeniedNotice />}
+      {upload.retryUpload && <UploadFailedNotice onRetry={upload.retryUpload} />}
       {isBannedBreed(values.breed) && (
         <Notice
           icon="alert-circle-outline"

@@ -6,12 +6,12 @@ import { PhotoProgressOverlay } from '@/components/photos/PhotoProgressOverlay';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import type { DogFormValues } from '@/hooks/dogs/useDogForm';
 import type { PhotoUpload } from '@/hooks/photos/usePhotoUpload';
 import { translate } from '@/locales/translate';
 import { colors, radii, spacing } from '@/theme/theme';
 
 import { DogPicture } from './DogPicture';
-import type { DogFormValues } from './useDogForm';
 
 /** The height of the two fields beside the photo. */
 const MAX_SIDE = 126;

@@ -7,14 +7,14 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { translate } from '@/locales/translate';
 
 interface MissingDogScreenProps {
-  query: { isLoading: boolean; error: unknown; refetch: () => unknown };
+  query: { isFetching: boolean; error: unknown; refetch: () => unknown };
   message: string;
 }
 
 /** The fallback screen of a dog that `query` has not returned. */
 export function MissingDogScreen({ query, message }: MissingDogScreenProps): ReactNode {
   function renderState(): ReactNode {
-    if (query.isLoading) {
+    if (query.isFetching) {
       return <Skeleton cardHeight={160} count={3} />;
     }
     if (query.error !== null) {

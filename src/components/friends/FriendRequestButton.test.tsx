@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { FunctionsError } from 'firebase/functions';
 
 import { respondRequestContract } from '@domain/friends/friendContracts';
@@ -7,6 +7,12 @@ import { computeMatchesContract } from '@domain/matches/matchContracts';
 import { fetchDogs } from '@/services/dogs/dogRecords';
 import { sendFriendRequest } from '@/services/friends/friendRequests';
 
+import {
+  CONNECTION_FAULTS,
+  dropConnection,
+  FAULT_TIMEOUT_MS,
+  pressTwice,
+} from '../../../testing/app/connectionFaults';
 import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
@@ -17,6 +23,7 @@ jest.mock('@/services/dogs/dogRecords');
 jest.mock('@/services/friends/friendRequests');
 jest.mock('@/services/matches/approxLocation');
 
+const RETRY_DELAY_MS = 2000;
 const MATCH = {
   ...LEO.dogs[0],
   dogId: 'leo_0',
@@ -47,8 +54,7 @@ async function openMatches(overrides = {}) {
 it('sends one request for two quick presses, and shows it as pending', async () => {
   await openMatches();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Inviter Léo' }));
-  await press('Inviter Léo');
+  await pressTwice('Inviter Léo');
 
   expect(sendFriendRequest.mock.calls).toMatchObject([[{}, 'camille', { toUserId: 'leo' }]]);
   expect(screen.getByText('Demande envoyée')).toBeOnTheScreen();
@@ -65,13 +71,34 @@ it('queues a request offline, and sends it on reconnection', async () => {
   expect(screen.getByText('Demande envoyée')).toBeOnTheScreen();
 });
 
+it.each(CONNECTION_FAULTS)(
+  'sends the same request again after a connection that %s',
+  async (_fault, respond) => {
+    await openMatches();
+    sendFriendRequest.mockImplementationOnce(respond);
+
+    await press('Inviter Léo');
+    await advanceTime(FAULT_TIMEOUT_MS + RETRY_DELAY_MS);
+
+    const [[, , firstRequest], [, , secondRequest]] = sendFriendRequest.mock.calls;
+    expect(secondRequest).toEqual(firstRequest);
+    expect(screen.getByText('Demande envoyée')).toBeOnTheScreen();
+  },
+);
+
 it('marks a request as queued when the server is unreachable', async () => {
   await openMatches();
-  sendFriendRequest.mockRejectedValue(new FunctionsError('unavailable'));
+  sendFriendRequest.mockImplementation(dropConnection);
 
   await press('Inviter Léo');
 
   expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+});
+
+it('shows as a friend an owner who has accepted since the matches were loaded', async () => {
+  await openMatches({ friends: [LEO] });
+
+  expect(screen.queryByRole('button', { name: 'Inviter Léo' })).toBeNull();
 });
 
 it('never sends a queued request that is cancelled from Network', async () => {

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Dog } from '@domain/dogs/dog';
 
@@ -19,20 +19,26 @@ const MAX_DOG_CHIP_WIDTH = 144;
 
 export function MatchFilters({ dogs, selectedDog }: { dogs: Dog[]; selectedDog: Dog }): ReactNode {
   const [isRadiusSheetOpen, setIsRadiusSheetOpen] = useState(false);
+  const chipRowRef = useRef<ScrollView>(null);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+    chipRowRef.current?.scrollTo({ x: nativeEvent.layout.x - spacing.screen, animated: false });
+  }
   return (
     <Row style={styles.row}>
       <View role="radiogroup" aria-label={translate('matches.dogChoice')} style={styles.dogs}>
-        <ChipRow>
+        <ChipRow ref={chipRowRef}>
           {dogs.map((dog) => (
-            <Chip
-              key={dog.id}
-              role="radio"
-              label={dog.name}
-              maxWidth={MAX_DOG_CHIP_WIDTH}
-              leading={<DogAvatar dog={dog} size={28} />}
-              isSelected={dog.id === selectedDog.id}
-              onPress={() => selectDog(dog.id)}
-            />
+            <View key={dog.id} onLayout={dog.id === selectedDog.id ? scrollToChip : undefined}>
+              <Chip
+                role="radio"
+                label={dog.name}
+                maxWidth={MAX_DOG_CHIP_WIDTH}
+                leading={<DogAvatar dog={dog} size={28} />}
+                isSelected={dog.id === selectedDog.id}
+                onPress={() => selectDog(dog.id)}
+              />
+            </View>
           ))}
         </ChipRow>
       </View>

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import cameraIllustration from '@assets/illustrations/state-camera.webp';
 
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { useIsForeground } from '@/hooks/app/useIsForeground';
@@ -28,7 +29,20 @@ export function CameraPermissionGate({ children }: { children: ReactNode }): Rea
   }
   const isDenied = permission?.status === PermissionStatus.DENIED;
   return (
-    <Screen title={translate('friends.scan.title')}>
+    <Screen
+      title={translate('friends.scan.title')}
+      footer={
+        // Android shows its prompt again after a first denial, and after a one-time permission has expired.
+        isDenied &&
+        permission.canAskAgain && (
+          <Button
+            label={translate('friends.scan.camera.askAgain')}
+            variant="secondary"
+            onPress={() => void requestPermission().catch(toastError)}
+          />
+        )
+      }
+    >
       {permission !== null && (
         <EmptyState
           illustration={cameraIllustration}

@@ -1,12 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
+import { router } from 'expo-router';
 import { FunctionsError } from 'firebase/functions';
 
 import { acceptQrContract } from '@domain/friends/qrCode';
 
+import { CONNECTION_FAULTS, FAULT_TIMEOUT_MS } from '../../../testing/app/connectionFaults';
+import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
-import { LEO } from '../../../testing/friendRecords';
+import { buildNetwork, LEO } from '../../../testing/friendRecords';
 
 jest.mock('expo-camera', () => ({
   ...jest.requireActual('expo-camera'),
@@ -16,11 +19,16 @@ jest.mock('expo-camera', () => ({
 
 const LEO_PAYLOAD = 'dogapp:friend:leo:a1b2';
 
-async function openScanner({ status = 'granted', ...options } = {}) {
-  const permission = { status, granted: status === 'granted' };
+async function openScanner({
+  url = '/friends/scan',
+  status = 'granted',
+  canAskAgain = false,
+  ...options
+} = {}) {
+  const permission = { status, canAskAgain, granted: status === 'granted' };
   const requestPermission = jest.fn(async () => permission);
   useCameraPermissions.mockReturnValue([permission, requestPermission, async () => permission]);
-  return { ...(await renderApp('/friends/scan', { user: TEST_USER, ...options })), requestPermission };
+  return { ...(await renderApp(url, { user: TEST_USER, ...options })), requestPermission };
 }
 
 /** Reports `data` five times before the next render, as a camera does. */
@@ -89,6 +97,44 @@ it('says that a connection is needed offline', async () => {
   await scanCode(LEO_PAYLOAD);
 
   expect(screen.getByText('Connexion nécessaire. Réessayez au retour du réseau.')).toBeOnTheScreen();
+});
+
+it.each(CONNECTION_FAULTS)('accepts a second scan after a connection that %s', async (_fault, respond) => {
+  stubCallable(acceptQrContract, () => ({ friend: LEO })).mockImplementationOnce(respond);
+  await openScanner();
+  await scanCode(LEO_PAYLOAD);
+  await advanceTime(FAULT_TIMEOUT_MS);
+  expect(screen.getByText(/^Cabot ne répond pas/)).toBeOnTheScreen();
+
+  await press('Scanner à nouveau');
+  await scanCode(LEO_PAYLOAD);
+
+  expect(screen.getByRole('heading', { name: /^Vous voilà amis/ })).toBeOnTheScreen();
+});
+
+it('lists the new friend although the response was lost', async () => {
+  const network = buildNetwork();
+  stubNetwork(() => network);
+  stubCallable(acceptQrContract, () => {
+    network.friends = [LEO];
+    throw new FunctionsError('internal');
+  });
+  await openScanner({ url: '/friends?section=network' });
+  await press('Scanner');
+  await scanCode(LEO_PAYLOAD);
+
+  act(() => router.back());
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /^Léo/ })).toBeOnTheScreen();
+});
+
+it('asks again for a denied camera when the system allows it', async () => {
+  const { requestPermission } = await openScanner({ status: 'denied', canAskAgain: true });
+
+  await press('Autoriser maintenant');
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 it('asks for the camera only after the explanation', async () => {

@@ -50,6 +50,7 @@ export function WalkActions({ walk, isHost }: { walk: UserWalk; isHost: boolean 
         <Button
           label={translate('walks.accept')}
           isLoading={respond.pendingInput === 'accepted'}
+          isDisabled={respond.pendingInput === 'declined'}
           onPress={() => respond.run('accepted')}
         />
       )}
@@ -60,6 +61,7 @@ export function WalkActions({ walk, isHost }: { walk: UserWalk; isHost: boolean 
           label={translate(hasAccepted ? 'walks.withdraw' : 'walks.decline')}
           variant="secondary"
           isLoading={respond.pendingInput === 'declined'}
+          isDisabled={respond.pendingInput === 'accepted'}
           onPress={() => respond.run('declined')}
         />
       )}

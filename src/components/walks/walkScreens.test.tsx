@@ -5,6 +5,7 @@ import { cancelWalkContract, proposeWalkContract, respondWalkContract } from '@d
 
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 
+import { dropConnection } from '../../../testing/app/connectionFaults';
 import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
@@ -77,6 +78,20 @@ describe('the form', () => {
     expect(screen.getByRole('checkbox', { name: 'Inès' })).toBeChecked();
   });
 
+  it('sends the edits under the same walkId after a lost response', async () => {
+    await openScreen('/walks/new?placeId=place-1&friendId=leo');
+    const propose = stubCallable(proposeWalkContract, dropConnection);
+    await press('Proposer la balade');
+
+    await press('Inès', 'checkbox');
+    await press('Proposer la balade');
+
+    expect(propose.mock.calls).toMatchObject([
+      [{ walkId: 'walk-1', inviteeIds: ['leo'] }],
+      [{ walkId: 'walk-1', inviteeIds: ['leo', 'ines'] }],
+    ]);
+  });
+
   it('prompts a user without friends to scan', async () => {
     await openScreen('/walks/new', { friends: [] });
 
@@ -103,6 +118,16 @@ describe('a walk', () => {
     await press('Pas cette fois');
 
     expect(respond).toHaveBeenCalledWith({ walkId: 'walk-1', response: 'declined' });
+    expect(screen.getByText('Ne vient pas')).toBeOnTheScreen();
+  });
+
+  it('shows an answer whose response was lost', async () => {
+    await openScreen('/walks/walk-1', { walks: [buildWalk()] });
+    fetchUpcomingWalks.mockResolvedValue([buildWalk({ response: 'declined' })]);
+    stubCallable(respondWalkContract, dropConnection);
+
+    await press('Pas cette fois');
+
     expect(screen.getByText('Ne vient pas')).toBeOnTheScreen();
   });
 

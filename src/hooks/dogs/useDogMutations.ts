@@ -8,14 +8,14 @@ import { createDog, deleteDog, updateDog } from '@/services/dogs/dogRecords';
 import { getErrorMessage } from '@/services/errorMessage';
 import { saveApproxLocation } from '@/services/matches/approxLocation';
 import { selectDog } from '@/stores/dogSelection';
+import { getDogsQueryKey } from '@/stores/ownDogs';
 import { getUserQueryKey } from '@/stores/session';
 import { showErrorToast } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
-import { getDogsQueryKey } from './useMyDogs';
 
 interface DogMutations {
-  creation: UseMutationResult<string, Error, DogFields>;
+  creation: UseMutationResult<string, Error, { fields: DogFields; failedAttempts: readonly DogFields[] }>;
   update: UseMutationResult<void, Error, { dogId: string; changes: Partial<DogFields> }>;
   deletion: UseMutationResult<void, Error, string>;
 }
@@ -27,9 +27,7 @@ export function useDogMutations(ownerId: string): DogMutations {
   const queryKey = getDogsQueryKey(ownerId);
 
   function applyChange(change: (dogs: Dog[]) => Dog[]): void {
-    const previousDogs = queryClient.getQueryData<Dog[]>(queryKey) ?? [];
-    const dogs = change(previousDogs);
-    queryClient.setQueryData(queryKey, dogs);
+    const dogs = queryClient.setQueryData<Dog[]>(queryKey, (cachedDogs) => cachedDogs && change(cachedDogs));
     void queryClient.invalidateQueries({ queryKey });
     // An edit that is undone would otherwise show its cached ranking, and store no position.
     void queryClient.invalidateQueries({
@@ -37,7 +35,7 @@ export function useDogMutations(ownerId: string): DogMutations {
       refetchType: 'none',
     });
     // The position is stored for matching only, so it is erased with the last visible dog.
-    if (previousDogs.some(isVisibleForMatching) && !dogs.some(isVisibleForMatching)) {
+    if (dogs !== undefined && !dogs.some(isVisibleForMatching)) {
       saveApproxLocation(backend, ownerId, null).catch(console.warn);
     }
   }
@@ -48,14 +46,14 @@ export function useDogMutations(ownerId: string): DogMutations {
         ? translate('dogs.errors.limit', { maximum: MAX_DOG_COUNT })
         : getErrorMessage(error),
     );
-    // The write may have failed because another device changed the dogs.
+    // The write may have failed because another device changed the dogs, or only its response was lost.
     void queryClient.invalidateQueries({ queryKey });
   }
 
   return {
     creation: useMutation({
-      mutationFn: (fields) => createDog(backend, ownerId, fields),
-      onSuccess: (dogId, fields) => {
+      mutationFn: ({ fields, failedAttempts }) => createDog(backend, ownerId, fields, failedAttempts),
+      onSuccess: (dogId, { fields }) => {
         const dog = { ...fields, id: dogId, ownerId, isModerated: false };
         applyChange((dogs) => [...dogs.filter(({ id }) => id !== dogId), dog]);
         selectDog(dogId);

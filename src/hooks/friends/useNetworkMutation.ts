@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 
 import { translate } from '@/locales/translate';
 import type { Backend } from '@/services/backend/backend';
@@ -22,7 +21,6 @@ interface NetworkMutationOptions<Input> {
 }
 
 export interface NetworkMutation<Input = void> {
-  /** Ignored while a previous call is pending. */
   run: (input: Input) => void;
   isPending: boolean;
   pendingInput: Input | undefined;
@@ -37,7 +35,6 @@ export function useNetworkMutation<Input = void>({
 }: NetworkMutationOptions<Input>): NetworkMutation<Input> {
   const { backend } = useServices();
   const userId = useUser()?.id;
-  const isRunningRef = useRef(false);
 
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (input: Input) => send(backend, input),
@@ -52,19 +49,11 @@ export function useNetworkMutation<Input = void>({
         await invalidateUserQueries(userId, affectedQueries);
       } else {
         toastError(error);
+        // The change is applied if only the response was lost.
+        void invalidateUserQueries(userId, affectedQueries);
       }
-    },
-    onSettled: () => {
-      isRunningRef.current = false;
     },
   });
 
-  function run(input: Input): void {
-    if (!isRunningRef.current) {
-      isRunningRef.current = true;
-      mutate(input);
-    }
-  }
-
-  return { run, isPending, pendingInput: isPending ? variables : undefined };
+  return { run: mutate, isPending, pendingInput: isPending ? variables : undefined };
 }

@@ -12,10 +12,10 @@ import type { Match, MatchPage } from '@domain/matches/matchContracts';
 
 import { getRefusalReason } from '@/services/backend/backendErrors';
 import { fetchMatchPage } from '@/services/matches/fetchMatchPage';
+import { getDogsQueryKey } from '@/stores/ownDogs';
 import { getUserQueryKey } from '@/stores/session';
 
 import { useServices } from '../app/useServices';
-import { getDogsQueryKey } from '../dogs/useMyDogs';
 
 /** These mean that an editor or another device has changed the dog since it was loaded. */
 const STALE_DOG_REASONS = ['dogHidden', 'dogNotFound'];

@@ -89,6 +89,7 @@ export const friends = {
       deniedTitle: 'Camera access denied',
       message: 'Cabot needs the camera to read a friend’s code. No picture is saved.',
       allow: 'Continue',
+      askAgain: 'Allow now',
       openSettings: 'Open settings',
       failedTitle: 'Camera unavailable',
       failedMessage: 'Close the apps that are using it, or have your own code scanned.',

@@ -90,6 +90,7 @@ export const friends = {
       message:
         'Cabot a besoin de l’appareil photo pour lire le code d’un ami. Aucune image n’est enregistrée.',
       allow: 'Continuer',
+      askAgain: 'Autoriser maintenant',
       openSettings: 'Ouvrir les réglages',
       failedTitle: 'Appareil photo indisponible',
       failedMessage: 'Fermez les applications qui l’utilisent, ou faites scanner votre propre code.',

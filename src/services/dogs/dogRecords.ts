@@ -1,6 +1,13 @@
 import { collection, deleteDoc, doc, query, runTransaction, updateDoc, where } from 'firebase/firestore/lite';
 
-import { type Dog, type DogFields, dogSchema, getDogIds, MAX_DOG_COUNT } from '@domain/dogs/dog';
+import {
+  type Dog,
+  type DogFields,
+  dogSchema,
+  getChangedFields,
+  getDogIds,
+  MAX_DOG_COUNT,
+} from '@domain/dogs/dog';
 
 import type { Backend } from '../backend/backend';
 import { fetchRecords } from '../backend/fetchRecords';
@@ -13,18 +20,26 @@ export function fetchDogs({ firestore }: Backend, ownerId: string): Promise<Dog[
 
 /**
  * Stores the dog under the owner's first unused id, and returns that id. The transaction keeps it from
- * overwriting a dog created on another device. A retry after a lost response finds the identical dog
- * and creates no duplicate.
+ * overwriting a dog created on another device. If the response to one of `failedAttempts` was lost,
+ * the dog that it created is updated instead.
  */
-export function createDog({ firestore }: Backend, ownerId: string, fields: DogFields): Promise<string> {
+export function createDog(
+  { firestore }: Backend,
+  ownerId: string,
+  fields: DogFields,
+  failedAttempts: readonly DogFields[] = [],
+): Promise<string> {
   const creation = runTransaction(firestore, async (transaction) => {
     const snapshots = await Promise.all(
       getDogIds(ownerId).map((dogId) => transaction.get(doc(firestore, 'dogs', dogId))),
     );
     const duplicate = snapshots.find((snapshot) =>
-      Object.entries(fields).every(([key, value]) => String(snapshot.get(key)) === String(value)),
+      [fields, ...failedAttempts].some(
+        (attempt) => Object.keys(getChangedFields(attempt, [snapshot.data() ?? {}])).length === 0,
+      ),
     );
     if (duplicate !== undefined) {
+      transaction.update(duplicate.ref, fields);
       return duplicate.id;
     }
     const unused = snapshots.find((snapshot) => !snapshot.exists());
