@@ -24,3 +24,19 @@ export function buildDogFields(overrides = {}) {
 export function buildDog(overrides = {}) {
   return { id: 'camille_0', ownerId: 'camille', isModerated: false, ...buildDogFields(overrides) };
 }
+
+/** Returns Léo's dog Oslo as a match of the dog of `buildDog`. */
+export function buildMatch(overrides = {}) {
+  return {
+    ...buildDogFields({ name: 'Oslo', breed: 'Bouvier bernois', sex: 'm' }),
+    dogId: 'leo_0',
+    ownerId: 'leo',
+    ownerName: 'Léo',
+    ageYears: 3,
+    score: 70,
+    scoreParts: { traits: 20, energy: 30, size: 10, age: 10 },
+    sharedTraits: ['playful'],
+    distanceMeters: 2500,
+    ...overrides,
+  };
+}

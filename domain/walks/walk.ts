@@ -9,7 +9,7 @@ export const MAX_NOTE_LENGTH = 140;
 export const MAX_ADVANCE_DAYS = 60;
 
 /** A walk stays listed for this long after its start, for those who arrive late. */
-export const WALK_DURATION_MS = 2 * 60 * 60 * 1000;
+const WALK_DURATION_MS = 2 * 60 * 60 * 1000;
 
 const HALF_HOUR_MS = 30 * 60 * 1000;
 const MAX_ADVANCE_MS = MAX_ADVANCE_DAYS * 24 * 60 * 60 * 1000;

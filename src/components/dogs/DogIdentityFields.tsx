@@ -20,6 +20,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { DogFormValues } from '@/hooks/dogs/useDogForm';
 import type { PhotoUpload } from '@/hooks/photos/usePhotoUpload';
 import { translate } from '@/locales/translate';
+import { getServerNow } from '@/services/serverClock';
 import { spacing } from '@/theme/theme';
 
 import { BreedSheet } from './BreedSheet';
@@ -31,7 +32,7 @@ const MAX_AGE_YEARS = 30;
 export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNode {
   const { values, errors, submitCount, setFieldValue } = useFormikContext<DogFormValues>();
   const [isBreedSheetOpen, setIsBreedSheetOpen] = useState(false);
-  const [today] = useState(() => new Date());
+  const [today] = useState(() => new Date(getServerNow()));
   const visibleErrors = submitCount > 0 ? errors : {};
 
   function openBreedSheet(): void {

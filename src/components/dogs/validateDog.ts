@@ -4,6 +4,7 @@ import { toIsoDate } from '@domain/dogs/dogAge';
 import { getFormErrors } from '@/components/forms/getFormErrors';
 import type { DogFormValues } from '@/hooks/dogs/useDogForm';
 import { translate } from '@/locales/translate';
+import { getServerNow } from '@/services/serverClock';
 
 export function validateDog(values: DogFormValues): Record<string, string> {
   const errors = getFormErrors(dogFieldsSchema, values, {
@@ -13,6 +14,6 @@ export function validateDog(values: DogFormValues): Record<string, string> {
     sex: translate('dogs.errors.sex'),
     size: translate('dogs.errors.size'),
   });
-  const isInFuture = values.birthDate > toIsoDate(new Date());
+  const isInFuture = values.birthDate > toIsoDate(new Date(getServerNow()));
   return isInFuture ? { ...errors, birthDate: translate('dogs.errors.futureBirthDate') } : errors;
 }

@@ -10,23 +10,13 @@ import { saveApproxLocation } from '@/services/matches/approxLocation';
 import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
-import { buildDog, buildDogFields } from '../../../testing/dogRecords';
+import { buildDog, buildMatch } from '../../../testing/dogRecords';
 import { buildNetwork } from '../../../testing/friendRecords';
 
 jest.mock('@/services/dogs/dogRecords');
 jest.mock('@/services/matches/approxLocation');
 
-const OSLO = {
-  ...buildDogFields({ name: 'Oslo', breed: 'Bouvier bernois', sex: 'm' }),
-  dogId: 'leo_0',
-  ownerId: 'leo',
-  ownerName: 'Léo',
-  ageYears: 3,
-  score: 70,
-  scoreParts: { traits: 20, energy: 30, size: 10, age: 10 },
-  sharedTraits: ['playful'],
-  distanceMeters: 2500,
-};
+const OSLO = buildMatch();
 
 let computeMatches;
 

@@ -8,7 +8,7 @@ import { callFunction } from '@/services/backend/callFunction';
 import { getUserQueryKey } from '@/stores/session';
 
 import { useIsForeground } from '../app/useIsForeground';
-import { useNow } from '../app/useNow';
+import { usePhoneNow } from '../app/useNow';
 import { useServices } from '../app/useServices';
 
 /** Leaves a scan of the previous code the time to reach the server. */
@@ -29,7 +29,7 @@ export function useMyQrCode(userId: string): MyQrCode {
   const isForeground = useIsForeground();
   // A screen that replaces this one mounts before the cache entry expires, and must get its own code.
   const mountId = useId();
-  const now = useNow(1000);
+  const now = usePhoneNow(1000);
   const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey: getUserQueryKey(userId, 'qrCode', mountId),
     queryFn: () => callFunction(backend, createQrPayloadContract, null),

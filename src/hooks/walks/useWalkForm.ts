@@ -15,6 +15,7 @@ import { getRefusalReason } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { playSuccessHaptic } from '@/services/device/haptics';
 import { getErrorMessage } from '@/services/errorMessage';
+import { getServerNow } from '@/services/serverClock';
 import { invalidateUserQueries } from '@/stores/networkQueries';
 import { useUser } from '@/stores/session';
 import { showErrorToast, showToast } from '@/stores/toast';
@@ -31,7 +32,7 @@ interface WalkFormValues {
 
 function getErrors(values: WalkFormValues, zoneIndex: ZoneIndex): FormikErrors<WalkFormValues> {
   const errors: FormikErrors<WalkFormValues> = {};
-  const startProblem = getStartProblem(values.startsAt, Date.now());
+  const startProblem = getStartProblem(values.startsAt, getServerNow());
   if (values.place === null) {
     errors.place = translate('walks.errors.placeRequired');
   } else if (findBanningZone(zoneIndex, values.place, values.startsAt) !== undefined) {
@@ -55,7 +56,11 @@ export function useWalkForm(
   const zones = useRedZones().records;
   const zoneIndex = useMemo(() => createZoneIndex(zones), [zones]);
   const [walkId] = useState(() => randomUUID());
-  const [initialValues] = useState(() => ({ ...preset, startsAt: getDefaultStart(Date.now()), note: '' }));
+  const [initialValues] = useState(() => ({
+    ...preset,
+    startsAt: getDefaultStart(getServerNow()),
+    note: '',
+  }));
 
   /** A selected user who stops being a friend disappears from the picker, and could not be deselected. */
   function dropFormerFriends(values: WalkFormValues): WalkFormValues {

@@ -1,16 +1,17 @@
-import { collection, orderBy, query, Timestamp, where } from 'firebase/firestore/lite';
+import { collection, orderBy, query, where } from 'firebase/firestore/lite';
 
-import { type Walk, WALK_DURATION_MS, walkSchema } from '@domain/walks/walk';
+import { type Walk, walkSchema } from '@domain/walks/walk';
 
 import type { Backend } from '../backend/backend';
+import { getEndCutoff } from '../backend/endCutoff';
 import { fetchRecords } from '../backend/fetchRecords';
 
-/** Returns the walks of `userId` that have not ended, soonest first. */
+/** Returns the walks of `userId`, soonest first. Some may have ended recently. */
 export function fetchUpcomingWalks(backend: Backend, userId: string): Promise<Walk[]> {
   const walksQuery = query(
     collection(backend.firestore, 'walks'),
     where('participantIds', 'array-contains', userId),
-    where('startsAt', '>', Timestamp.fromMillis(Date.now() - WALK_DURATION_MS)),
+    where('startsAt', '>', getEndCutoff()),
     orderBy('startsAt'),
   );
   return fetchRecords(walksQuery, walkSchema);
