@@ -3,7 +3,7 @@ import { error as logError } from 'firebase-functions/logger';
 
 import { requestMagicLinkContract } from '../../../domain/accounts/accountContracts';
 import { defineCallable } from '../runtime/defineCallable';
-import { consumeRateLimit, type RateLimit } from '../runtime/rateLimit';
+import { consumeRateLimit, type RateLimit, refundRateLimit } from '../runtime/rateLimit';
 import { createMagicLinkToken } from './magicLinkTokens';
 import { renderPage } from './pages/renderPage';
 import { texts } from './pages/texts';
@@ -37,8 +37,10 @@ export const requestMagicLink = defineCallable({
   options: { secrets: [smtpUrl] },
   async handle({ email }) {
     await consumeRateLimit(EMAIL_LIMIT, email);
-    await sendMagicLink(email, await createMagicLinkToken(email)).catch((error: unknown) => {
+    await sendMagicLink(email, await createMagicLinkToken(email)).catch(async (error: unknown) => {
       logError('Failed to send a magic link', error);
+      // Retries during an outage must not lock the address out. The IP address limit still bounds them.
+      await refundRateLimit(EMAIL_LIMIT, email);
       throw new HttpsError('unavailable', 'The SMTP server did not accept the message');
     });
     return {};
