@@ -18,7 +18,8 @@ function insertPromotion({ startHours = -1, endHours = 1, active = true } = {}) 
 it.each([
   ['includes a current promotion', {}, true],
   ['includes a future promotion', { startHours: 1, endHours: 2 }, true],
-  ['excludes an expired promotion', { startHours: -2, endHours: -1 }, false],
+  ['includes a promotion that a clock a day ahead sees as ended', { startHours: -25, endHours: -23 }, true],
+  ['excludes a promotion that ended three days ago', { startHours: -73, endHours: -72 }, false],
   ['excludes an unpublished promotion', { active: false }, false],
 ])('the query of a guest %s', async (_title, options, isExpected) => {
   const promotionId = await insertPromotion(options);

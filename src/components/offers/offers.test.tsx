@@ -4,6 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { fetchPromotion, fetchPromotions } from '@/services/backend/promotions';
 import { queryClient } from '@/services/queryClient';
 
+import { NETWORK_ERROR } from '../../../testing/app/fakeAccounts';
 import { advanceTime, press, renderApp } from '../../../testing/app/renderApp';
 import { buildPromotion } from '../../../testing/contentRecords';
 
@@ -21,6 +22,18 @@ beforeEach(() => {
 function openOffers(promotions, url = '/offers') {
   fetchPromotions.mockResolvedValue(promotions);
   return renderApp(url);
+}
+
+function killApp() {
+  screen.unmount();
+  queryClient.clear();
+}
+
+function restartOffline(url) {
+  killApp();
+  fetchPromotions.mockRejectedValue(NETWORK_ERROR);
+  fetchPromotion.mockRejectedValue(NETWORK_ERROR);
+  return renderApp(url, { isOnline: false });
 }
 
 /** Stops at each minute, so that the screen renders and sets its next timer. */
@@ -124,4 +137,47 @@ it('hides the code when a refresh finds the offer withdrawn with its detail open
   await advanceTime();
 
   expect(screen.queryByText('CABOT20')).toBeNull();
+});
+
+describe('after an earlier launch loaded an offer', () => {
+  beforeEach(() => openOffers([buildPromotion({ endsAt: BOUNDARY })]));
+
+  it('lists it offline', async () => {
+    await restartOffline('/offers');
+
+    expect(screen.getByText('Premier toilettage')).toBeOnTheScreen();
+  });
+
+  it('shows its code offline', async () => {
+    await restartOffline('/offers/promotion-1');
+
+    expect(screen.getByText('CABOT20')).toBeOnTheScreen();
+  });
+
+  it('shows its code while the request hangs', async () => {
+    killApp();
+    fetchPromotions.mockReturnValue(new Promise(() => undefined));
+    await renderApp('/offers');
+
+    await press(/Premier toilettage/);
+
+    expect(screen.getByText('CABOT20')).toBeOnTheScreen();
+  });
+
+  it('says offline that it has expired since', async () => {
+    jest.setSystemTime(BOUNDARY);
+
+    await restartOffline('/offers/promotion-1');
+
+    expect(screen.getByText('Cette offre a expiré')).toBeOnTheScreen();
+  });
+
+  it('forgets it once a refresh has found it withdrawn', async () => {
+    killApp();
+    await openOffers([]);
+
+    await restartOffline('/offers');
+
+    expect(screen.queryByText('Premier toilettage')).toBeNull();
+  });
 });

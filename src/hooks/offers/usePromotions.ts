@@ -2,24 +2,25 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Promotion } from '@domain/promotions/promotion';
 
-import { fetchPromotion, fetchPromotions } from '@/services/backend/promotions';
+import { fetchPromotion } from '@/services/backend/promotions';
+import { getPromotionsQuery, storedPromotionsQuery } from '@/services/offers/promotionQueries';
 
 import { useServices } from '../app/useServices';
 import type { ContentState } from '../content/useContent';
 import { type LinkedRecord, useLinkedRecord } from '../content/useLinkedRecord';
 
-/** Returns the published promotions that had not ended at the last refresh. */
+/** Returns the promotions of the last refresh, from the device until the server answers. */
 export function usePromotions(): ContentState<Promotion> {
   const { backend } = useServices();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['promotions', 'list'],
-    queryFn: () => fetchPromotions(backend),
-  });
+  const { data: serverPromotions, error, refetch } = useQuery(getPromotionsQuery(backend));
+  const { data: storedPromotions, isPending: isReadingStorage } = useQuery(storedPromotionsQuery);
+  const records = serverPromotions ?? storedPromotions ?? null;
 
-  if (data === undefined) {
-    return { records: [], status: error === null ? 'loading' : 'error', error, refresh: refetch };
+  if (records === null) {
+    const status = error === null || isReadingStorage ? 'loading' : 'error';
+    return { records: [], status, error, refresh: refetch };
   }
-  return { records: data, status: 'ready', error, refresh: refetch };
+  return { records, status: 'ready', error, refresh: refetch };
 }
 
 export function usePromotion(id: string): LinkedRecord<Promotion> {

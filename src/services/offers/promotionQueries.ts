@@ -1,0 +1,29 @@
+import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { type Promotion, promotionSchema } from '@domain/promotions/promotion';
+
+import type { Backend } from '../backend/backend';
+import { fetchPromotions } from '../backend/promotions';
+import { defineStoredValue } from '../storage/storedValue';
+
+/** The rules hide unpublished promotions, so the content cache's query for changes cannot serve them. */
+const storedPromotions = defineStoredValue('promotions', 1, z.array(promotionSchema));
+
+export const storedPromotionsQuery = queryOptions({
+  queryKey: ['promotions', 'device'],
+  queryFn: () => storedPromotions.read(),
+  staleTime: 'static',
+});
+
+/** Fetches the promotions and stores them on the device. */
+export function getPromotionsQuery(backend: Backend): UseQueryOptions<Promotion[]> {
+  return queryOptions<Promotion[]>({
+    queryKey: ['promotions', 'list'],
+    queryFn: async () => {
+      const promotions = await fetchPromotions(backend);
+      await storedPromotions.write(promotions).catch(console.warn);
+      return promotions;
+    },
+  });
+}
