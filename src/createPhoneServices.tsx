@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { openSettings } from 'expo-linking';
 
 import { NativeDateTimeInput } from '@/components/forms/NativeDateTimeInput';
@@ -8,8 +7,9 @@ import type { Backend } from '@/services/backend/backend';
 import { expoLocation } from '@/services/device/expoLocation';
 import { createExpoPush } from '@/services/device/expoPush';
 import { pickFile } from '@/services/device/pickFile';
-import { shareFile } from '@/services/device/shareFile';
+import { deleteSharedFile, shareFile } from '@/services/device/shareFile';
 import type { TileSource } from '@/services/device/tileSource';
+import { watchConnectivity } from '@/services/device/watchConnectivity';
 
 export function createPhoneServices(
   backend: Backend,
@@ -23,10 +23,10 @@ export function createPhoneServices(
     DateTimeInput: NativeDateTimeInput,
     location: expoLocation,
     push: createExpoPush(),
-    watchConnectivity: (listener) =>
-      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    watchConnectivity,
     pickFile,
     shareFile,
+    deleteSharedFile,
     openSystemSettings: openSettings,
   };
 }

@@ -47,6 +47,8 @@ export function registerPreviewApp(): void {
     watchConnectivity,
     pickFile: pickBrowserFile,
     shareFile: downloadFile,
+    // A download leaves no copy behind.
+    deleteSharedFile: () => undefined,
     openSystemSettings: recordSettingsOpening,
   });
 }

@@ -21,5 +21,6 @@ export interface AppServices {
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   shareFile: (file: SharedFile) => Promise<void>;
+  deleteSharedFile: (fileName: string) => void;
   openSystemSettings: () => Promise<void>;
 }

@@ -53,6 +53,7 @@ export async function renderApp(
     push: createFakePush(push),
     pickFile: jest.fn(async () => null),
     shareFile: jest.fn(async () => undefined),
+    deleteSharedFile: jest.fn(),
     openSystemSettings: jest.fn(async () => undefined),
     watchConnectivity(listener) {
       connectivityListener = listener;
@@ -93,9 +94,23 @@ export async function renderApp(
   return { ...services, setOnline };
 }
 
+function firePress(element) {
+  fireEvent.press(element, { nativeEvent: {}, stopPropagation: () => undefined });
+}
+
 /** Presses the control with `role` and `name`, then lets the result render. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: {}, stopPropagation: () => undefined });
+  firePress(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Presses a button twice with no render in between, as when the taps queue up behind a busy thread. */
+export async function pressTwice(name) {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    firePress(button);
+    firePress(button);
+  });
   await advanceTime();
 }
 

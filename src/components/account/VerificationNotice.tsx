@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/hooks/app/useServices';
+import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import { requestVerificationEmail } from '@/services/backend/authentication';
 import { useSessionStore } from '@/stores/session';
@@ -16,6 +17,7 @@ export function VerificationNotice(): ReactNode {
     onSuccess: () => showToast(translate('signIn.link.resent')),
     onError: toastError,
   });
+  const resendOnce = useSinglePress(resend);
 
   if (!isEmailUnverified) {
     return null;
@@ -27,7 +29,7 @@ export function VerificationNotice(): ReactNode {
       title={translate('account.verification.title')}
       message={translate('account.verification.message')}
       actionLabel={translate(isPending ? 'account.verification.sending' : 'account.verification.resend')}
-      onPress={isPending ? undefined : () => resend()}
+      onPress={isPending ? undefined : resendOnce}
     />
   );
 }

@@ -3,6 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { deleteAccountContract, exportAccountDataContract } from '@domain/accounts/accountContracts';
 import { DEFAULT_ALERT_SETTINGS } from '@domain/alerts/alertSettings';
 
+import { requestVerificationEmail } from '@/services/backend/authentication';
 import { updateProfile } from '@/services/backend/userProfiles';
 import { queryClient } from '@/services/queryClient';
 import { writeAlertSettings } from '@/services/zoneAlerts/storedAlertSettings';
@@ -11,7 +12,14 @@ import { enqueueAction, useSyncQueueStore } from '@/stores/syncQueue';
 
 import { NETWORK_ERROR, stubAccount } from '../../../testing/app/fakeAccounts';
 import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
+import {
+  advanceTime,
+  press,
+  pressTwice,
+  renderApp,
+  TEST_USER,
+  typeText,
+} from '../../../testing/app/renderApp';
 
 jest.mock('@/services/backend/authentication');
 jest.mock('@/services/backend/userProfiles');
@@ -95,7 +103,33 @@ it('shares the export as a JSON file', async () => {
   });
 });
 
+it('deletes the export of an earlier launch', async () => {
+  const { deleteSharedFile } = await renderAccount();
+
+  expect(deleteSharedFile).toHaveBeenCalledWith('cabot-mes-donnees.json');
+});
+
+it('sends one verification e-mail for a double tap', async () => {
+  requestVerificationEmail.mockClear();
+  useSessionStore.setState({ isEmailUnverified: true });
+  await renderAccount();
+
+  await pressTwice(/Confirmez votre adresse/);
+
+  expect(requestVerificationEmail).toHaveBeenCalledTimes(1);
+});
+
 describe('sign-out', () => {
+  it('deletes the export', async () => {
+    const { deleteSharedFile } = await renderAccount();
+    deleteSharedFile.mockClear();
+
+    await press('Se déconnecter');
+    await press('Me déconnecter');
+
+    expect(deleteSharedFile).toHaveBeenCalledWith('cabot-mes-donnees.json');
+  });
+
   it('removes the queries of the user', async () => {
     await renderAccount();
     queryClient.setQueryData(getUserQueryKey('camille', 'example'), 'private');
@@ -125,6 +159,16 @@ describe('sign-out', () => {
 });
 
 describe('deletion', () => {
+  it('deletes the export', async () => {
+    stubCallable(deleteAccountContract, () => ({}));
+    const { deleteSharedFile } = await renderAccount();
+    deleteSharedFile.mockClear();
+
+    await confirmDeletion();
+
+    expect(deleteSharedFile).toHaveBeenCalledWith('cabot-mes-donnees.json');
+  });
+
   it('signs out and discards pending items', async () => {
     stubCallable(deleteAccountContract, () => ({}));
     await renderWithPendingItem();

@@ -1,3 +1,4 @@
+import { useExportCleanup } from '@/hooks/account/useExportCleanup';
 import { useSavedEventsCleanup } from '@/hooks/events/useSavedEventsCleanup';
 import { useArticles } from '@/hooks/info/useArticles';
 import { useEventReminders } from '@/hooks/notifications/useEventReminders';
@@ -8,6 +9,7 @@ import { useWalkReminders } from '@/hooks/notifications/useWalkReminders';
 export function BackgroundTasks(): null {
   // Stores the emergency numbers at first launch, before the info tab is ever opened.
   useArticles();
+  useExportCleanup();
   useSavedEventsCleanup();
   useEventReminders();
   useWalkReminders();
