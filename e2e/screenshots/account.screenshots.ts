@@ -49,6 +49,22 @@ test('magic link', async ({ page, device }) => {
   await captureScreen(page, 'email-magic-link');
 });
 
+test('magic link redemption', async ({ page, device }) => {
+  const linkPath = `/magic-link?token=${'a'.repeat(64)}`;
+  await device.openApp(linkPath, { device: { isOffline: true } });
+  await captureWithText(page, 'Connexion nécessaire', 'magic-link-offline');
+  await openAppAs(device, { ...TEST_LOGINS.camille, password: TEST_PASSWORD }, linkPath);
+  await captureWithText(page, 'Changer de compte', 'magic-link-switch');
+
+  const { userId, email } = await createUser();
+  await adminAuth.updateUser(userId, { disabled: true });
+  await device.openApp(`/request-link?email=${email}`);
+  await pressLastButton(page, 'Envoyer le lien');
+  await expect(page.getByText('Ouvrez vos e-mails')).toBeVisible();
+  await device.openApp(`/magic-link${(await readMagicLink(email)).search}`);
+  await captureWithText(page, 'Ce compte est suspendu', 'magic-link-suspended');
+});
+
 test('account', async ({ page, device }) => {
   await openAppAs(device, { ...TEST_LOGINS.camille, password: TEST_PASSWORD }, '/account');
   await captureWithText(page, TEST_LOGINS.camille.email, 'account');

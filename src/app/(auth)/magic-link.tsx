@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 
 import { magicLinkTokenSchema } from '@domain/accounts/magicLink';
 
-import { InvalidMagicLink, MagicLinkRedemption } from '@/components/account/MagicLinkRedemption';
+import { InvalidMagicLink } from '@/components/account/InvalidMagicLink';
+import { MagicLinkRedemption } from '@/components/account/MagicLinkRedemption';
 import { Screen } from '@/components/ui/Screen';
 
 export default function MagicLinkScreen(): ReactNode {

@@ -1,39 +1,31 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
-import lockedIllustration from '@assets/illustrations/state-locked.webp';
 import mailIllustration from '@assets/illustrations/state-mail.webp';
 import {
   type MagicLinkRedemptionResult,
   type MagicLinkRefusal,
   redeemMagicLinkContract,
 } from '@domain/accounts/accountContracts';
-import { MAGIC_LINK_LIFETIME_MINUTES } from '@domain/accounts/magicLink';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useServices } from '@/hooks/app/useServices';
+import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
-import { getRefusalReason } from '@/services/backend/backendErrors';
+import { getErrorCode, getRefusalReason } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { useSessionStore } from '@/stores/session';
 import { signInWithRedemption } from '@/stores/sessionActions';
 
+import { InvalidMagicLink } from './InvalidMagicLink';
+import { SuspendedAccount } from './SuspendedAccount';
+
 const INVALID_LINK_REASON: MagicLinkRefusal = 'invalidMagicLink';
 
-export function InvalidMagicLink(): ReactNode {
-  return (
-    <EmptyState
-      illustration={lockedIllustration}
-      title={translate('signIn.link.invalidTitle')}
-      message={translate('signIn.link.invalidMessage', { minutes: MAGIC_LINK_LIFETIME_MINUTES })}
-      action={{
-        label: translate('signIn.link.requestNew'),
-        onPress: () => router.dismissTo('/request-link'),
-      }}
-    />
-  );
+/** The custom token of a redemption expires after an hour, which a late retry can exceed. */
+function isInvalidLinkError(error: unknown): boolean {
+  return getRefusalReason(error) === INVALID_LINK_REASON || getErrorCode(error) === 'invalid-custom-token';
 }
 
 /** Redeems `token` at once for a guest. A signed-in user confirms first, since the link may be another account's. */
@@ -52,6 +44,7 @@ export function MagicLinkRedemption({ token }: { token: string }): ReactNode {
       await signInWithRedemption(backend, resultRef.current);
     },
   });
+  const redeemOnce = useSinglePress(redeem);
 
   useEffect(() => {
     if (initialUser === null) {
@@ -59,11 +52,14 @@ export function MagicLinkRedemption({ token }: { token: string }): ReactNode {
     }
   }, [initialUser, redeem]);
 
-  if (getRefusalReason(error) === INVALID_LINK_REASON) {
+  if (isInvalidLinkError(error)) {
     return <InvalidMagicLink />;
   }
+  if (getErrorCode(error) === 'user-disabled') {
+    return <SuspendedAccount />;
+  }
   if (error !== null) {
-    return <ErrorState error={error} onRetry={() => redeem()} />;
+    return <ErrorState error={error} onRetry={redeemOnce} />;
   }
   const isConfirming = initialUser !== null && isIdle;
   return (
@@ -75,7 +71,7 @@ export function MagicLinkRedemption({ token }: { token: string }): ReactNode {
           ? translate('signIn.link.switchMessage', { email: initialUser.email })
           : translate('signIn.link.redeemingMessage')
       }
-      action={{ label: translate('signIn.link.redeem'), isLoading: !isConfirming, onPress: () => redeem() }}
+      action={{ label: translate('signIn.link.redeem'), isLoading: !isConfirming, onPress: redeemOnce }}
     />
   );
 }

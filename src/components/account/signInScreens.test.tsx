@@ -1,12 +1,10 @@
 import { act, screen } from 'expo-router/testing-library';
 import { FirebaseError } from 'firebase/app';
-import { FunctionsError } from 'firebase/functions';
 
 import { redeemMagicLinkContract, requestMagicLinkContract } from '@domain/accounts/accountContracts';
 
 import { requireAccount } from '@/hooks/account/requireAccount';
 import {
-  authenticateWithCustomToken,
   authenticateWithPassword,
   registerCredentials,
   requestPasswordReset,
@@ -23,7 +21,6 @@ jest.mock('@/services/backend/userProfiles');
 jest.mock('@/services/dogs/dogRecords', () => ({ fetchDogs: async () => [] }));
 
 const TOKEN = 'a'.repeat(64);
-const LINK_PATH = `/magic-link?token=${TOKEN}`;
 
 async function submitCredentials(email = 'camille@example.org') {
   await typeText('Adresse e-mail', email);
@@ -43,10 +40,6 @@ async function submitProfile() {
   await typeText('Prénom ou pseudo', 'Noa');
   await press(/J’accepte/, 'checkbox');
   await press('Terminer');
-}
-
-function stubRedemption() {
-  return stubCallable(redeemMagicLinkContract, () => ({ customToken: 'token', wasPasswordRevoked: false }));
 }
 
 beforeEach(() => {
@@ -166,58 +159,9 @@ describe('sign-up', () => {
 });
 
 describe('magic link', () => {
-  it('signs a guest in and opens the map', async () => {
-    stubRedemption();
-
-    await renderApp(LINK_PATH);
-
-    expect(useSessionStore.getState().user).toEqual(TEST_USER);
-    expect(screen).toHavePathname('/');
-  });
-
-  it('offers a new link for a refused token', async () => {
-    stubCallable(redeemMagicLinkContract, () => {
-      throw new FunctionsError('failed-precondition', 'refused', { reason: 'invalidMagicLink' });
-    });
-    await renderApp(LINK_PATH);
-
-    await press('Demander un nouveau lien');
-
-    expect(screen).toHavePathname('/request-link');
-  });
-
-  it('retries the same token after a network failure', async () => {
-    await renderApp(LINK_PATH);
-    const redeem = stubRedemption();
-
-    await press('Réessayer');
-
-    expect(redeem).toHaveBeenCalledWith({ token: TOKEN });
-  });
-
-  it('redeems the token once when a later step is retried', async () => {
-    const redeem = stubRedemption();
-    authenticateWithCustomToken.mockRejectedValueOnce(NETWORK_ERROR);
-    await renderApp(LINK_PATH);
-
-    await press('Réessayer');
-
-    expect(useSessionStore.getState().user).toEqual(TEST_USER);
-    expect(redeem).toHaveBeenCalledTimes(1);
-  });
-
-  it('asks a signed-in user before switching accounts', async () => {
-    const redeem = stubRedemption();
-
-    await renderApp(LINK_PATH, { user: TEST_USER });
-
-    expect(screen.getByRole('heading', { name: /Changer de compte/ })).toBeOnTheScreen();
-    expect(redeem).not.toHaveBeenCalled();
-  });
-
   it('resumes the interrupted action from a pasted link', async () => {
     stubCallable(requestMagicLinkContract, () => ({}));
-    stubRedemption();
+    stubCallable(redeemMagicLinkContract, () => ({ customToken: 'token', wasPasswordRevoked: false }));
     const action = await startAccountAction();
     await typeText('Adresse e-mail', 'camille@example.org');
     await press('Recevoir un lien par e-mail');

@@ -51,6 +51,7 @@ export const signIn = {
     switchMessage: 'You are signed in as %{email}. This link will switch to its recipient’s account.',
     invalidTitle: 'This link is no longer valid',
     invalidMessage: 'A link works once, for %{minutes} minutes.',
+    suspendedTitle: 'You cannot sign in',
     requestNew: 'Request a new link',
   },
   session: {

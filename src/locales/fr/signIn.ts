@@ -53,6 +53,7 @@ export const signIn = {
     switchMessage: 'Le compte %{email} est déjà ouvert. Ce lien le remplacera par celui de son destinataire.',
     invalidTitle: 'Ce lien n’est plus valable',
     invalidMessage: 'Un lien ne sert qu’une fois, pendant %{minutes} minutes.',
+    suspendedTitle: 'Connexion impossible',
     requestNew: 'Demander un nouveau lien',
   },
   session: {
