@@ -1,8 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { buildEvent, buildPromotion } from '../../testing/contentRecords';
+import { adminFirestore, insertContent } from '../../testing/emulator/admin';
 import { openAppAs } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
+const TABS = ['offers', 'events', 'info'];
+const QUERY_URL = '**/documents:runQuery*';
 const CAMILLE = { ...TEST_LOGINS.camille, password: TEST_PASSWORD };
 
 async function captureWithVisibleText(page, text, name) {
@@ -30,6 +36,64 @@ test('info', async ({ page, device }) => {
   await captureScreen(page, 'info-article-end');
 });
 
+test('long texts', async ({ page, device }) => {
+  const period = { startsAt: Date.now() - millisecondsInDay, endsAt: Date.now() + millisecondsInDay };
+  const title = 'Grande journée intercommunale de découverte des sports canins et de la marche nordique';
+  const promotion = buildPromotion({
+    ...period,
+    title,
+    businessName: 'Clinique vétérinaire et centre de physiothérapie de Plan-les-Ouates',
+    discountText: 'Bilan à −30 CHF',
+    code: 'PHYSIOTHERAPIE-PRINTEMPS-CABOT27',
+    isExclusive: true,
+  });
+  const event = buildEvent({ ...period, title, address: 'Chemin de la Montagne 136, 1224 Chêne-Bougeries' });
+  await insertContent('promotions', promotion);
+  await insertContent('events', event);
+
+  try {
+    await device.openApp('/offers');
+    await captureWithVisibleText(page, title, 'offers-long');
+    await pressFirstButton(page, title);
+    await page.getByRole('button', { name: 'Copier le code' }).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'offer-long');
+    await page.goto('/events');
+    await captureWithVisibleText(page, title, 'events-long');
+    await page.goto(`/events/${event.id}`);
+    await captureWithVisibleText(page, title, 'event-long');
+  } finally {
+    await adminFirestore.doc(`promotions/${promotion.id}`).delete();
+    await adminFirestore.doc(`events/${event.id}`).delete();
+  }
+});
+
+test('loading tabs', async ({ page, device }) => {
+  await page.route(QUERY_URL, () => undefined);
+  for (const tab of TABS) {
+    await device.openApp(`/${tab}`);
+    await expect(page.getByRole('progressbar').last()).toBeVisible();
+    await captureScreen(page, `${tab}-loading`);
+  }
+});
+
+test('empty tabs', async ({ page, device }) => {
+  await page.route(QUERY_URL, (route) =>
+    route.fulfill({ json: [], headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await device.openApp('/offers');
+  await captureWithVisibleText(page, 'Aucune offre pour le moment', 'offers-empty');
+  await page.goto('/events');
+  await captureWithVisibleText(page, 'Rien à l’agenda', 'events-empty');
+  await page.goto('/info');
+  await captureWithVisibleText(page, 'Rien à lire pour l’instant', 'info-empty');
+});
+
+test('unreachable server', async ({ page, device }) => {
+  await page.route(QUERY_URL, (route) => route.abort());
+  await device.openApp('/events');
+  await captureWithVisibleText(page, 'Cabot ne répond pas', 'events-error');
+});
+
 test('beaches', async ({ page, device }) => {
   await device.openApp();
   await pressFirstButton(page, 'Liste');
@@ -46,11 +110,18 @@ test('offers', async ({ page, device }) => {
   await captureWithVisibleText(page, 'Pas besoin de code', 'offer-without-code');
   await page.goto('/offers/medaille-gravee');
   await captureWithVisibleText(page, 'Cette offre a expiré', 'offer-expired');
+  await page.goto('/offers/unknown');
+  await captureWithVisibleText(page, 'Offre indisponible', 'offer-missing');
 });
 
 test('offers without a network', async ({ page, device }) => {
   await device.openApp('/offers', { device: { isOffline: true } });
   await captureWithVisibleText(page, 'Connexion nécessaire', 'offers-offline');
+  await device.setOffline(false);
+  await pressFirstButton(page, /Premier toilettage complet/);
+  await device.setOffline(true);
+  await device.restartApp();
+  await captureWithVisibleText(page, 'CABOT20', 'offer-offline');
 });
 
 test('events', async ({ page, device }) => {

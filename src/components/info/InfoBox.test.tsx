@@ -76,6 +76,12 @@ it('asks for a connection when the first launch is offline', async () => {
   expect(screen.getByText('Connexion nécessaire')).toBeOnTheScreen();
 });
 
+it('says that there is nothing to read before any article is published', async () => {
+  await renderApp('/info');
+
+  expect(screen.getByText('Rien à lire pour l’instant')).toBeOnTheScreen();
+});
+
 it('links the list of beaches to the article on the ban', async () => {
   await renderApp('/', { content });
   await press('Liste');

@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
+import searchIllustration from '@assets/illustrations/state-search.webp';
+
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -31,7 +34,15 @@ export function InfoBox(): ReactNode {
     >
       {status === 'loading' && <Skeleton cardHeight={220} count={2} />}
       {status === 'error' && <ErrorState error={error} onRetry={refresh} />}
-      {status === 'ready' && (
+      {status === 'ready' && articles.length === 0 && (
+        <EmptyState
+          illustration={searchIllustration}
+          title={translate('info.emptySectionTitle')}
+          message={translate('info.emptyMessage')}
+          action={{ label: translate('info.refresh'), variant: 'secondary', onPress: () => void refresh() }}
+        />
+      )}
+      {articles.length > 0 && (
         <>
           <SearchField
             placeholder={translate('info.search.placeholder')}
