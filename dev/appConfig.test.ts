@@ -3,15 +3,20 @@ import path from 'node:path';
 
 let infoPlist;
 let manifest;
+let androidStyles;
+let routerOptions;
 
 beforeAll(() => {
   const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
     cwd: path.join(__dirname, '..'),
     env: { ...process.env, EXPO_OFFLINE: '1' },
   });
-  const { ios, android } = JSON.parse(output)._internal.modResults;
+  const config = JSON.parse(output);
+  const { ios, android } = config._internal.modResults;
   infoPlist = ios.infoPlist;
   manifest = android.manifest.manifest;
+  androidStyles = android.styles.resources.style;
+  routerOptions = config.extra.router;
 });
 
 function getAndroidPermissions({ isBlocked }) {
@@ -68,4 +73,18 @@ it('sets the icon of Android notifications and of the foreground service', () =>
       'expo.modules.location.foreground_service_icon',
     ]),
   );
+});
+
+it('excludes the stored session and positions from Android backups', () => {
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+it('sets the accent colour of Android pickers and text selection', () => {
+  const appTheme = androidStyles.find(({ $ }) => $.name === 'AppTheme');
+
+  expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorPrimary' });
+});
+
+it('turns off the generated sitemap route', () => {
+  expect(routerOptions.sitemap).toBe(false);
 });
