@@ -47,16 +47,19 @@ it('sends nothing offline, then everything in order on reconnection', async () =
   expect(listSends()).toEqual(['alice:a', 'alice:b']);
 });
 
-it.each(['unknown', 'functions/internal', 'functions/unauthenticated', 'functions/aborted'])(
-  'keeps an item that fails with code %s',
-  async (code) => {
-    sendReport.mockRejectedValue(new FirebaseError(code, ''));
+it.each([
+  'unknown',
+  'functions/internal',
+  'functions/unauthenticated',
+  'functions/aborted',
+  'functions/not-found',
+])('keeps an item that fails with code %s', async (code) => {
+  sendReport.mockRejectedValue(new FirebaseError(code, ''));
 
-    await enqueueReport('a');
+  await enqueueReport('a');
 
-    expect(listPendingSubjectIds()).toEqual(['a']);
-  },
-);
+  expect(listPendingSubjectIds()).toEqual(['a']);
+});
 
 it('retries after 1, 2 and 4 seconds', async () => {
   sendReport.mockRejectedValue(NETWORK_ERROR);

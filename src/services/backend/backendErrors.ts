@@ -13,7 +13,8 @@ const CONNECTION_ERROR_CODES = [
   'network-request-failed',
 ];
 
-const REFUSAL_CODES = ['permission-denied', 'failed-precondition', 'invalid-argument', 'not-found'];
+// No function answers "not-found": the SDK gives that code to the HTTP 404 of one that is not deployed yet.
+const REFUSAL_CODES = ['permission-denied', 'failed-precondition', 'invalid-argument'];
 
 const refusalDetailsSchema = z.object({ reason: z.string() });
 
