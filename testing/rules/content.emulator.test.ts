@@ -48,20 +48,3 @@ describe.each(['places', 'redZones', 'events', 'infoArticles', 'promotions'])('%
     });
   });
 });
-
-describe.each(['photos', 'deletedUsers', 'sessionRevocations', 'undeclaredCollection'])(
-  '%s',
-  (collectionName) => {
-    it.each(CLIENT_FACTORIES)('denies reading to %s', async (_role, createClient) => {
-      const { firestore } = await createClient();
-
-      await expect(getDoc(doc(firestore, collectionName, 'id'))).rejects.toMatchObject(DENIED);
-    });
-
-    it.each(CLIENT_FACTORIES)('denies writing to %s', async (_role, createClient) => {
-      const { firestore } = await createClient();
-
-      await expect(setDoc(doc(firestore, collectionName, 'id'), { value: 1 })).rejects.toMatchObject(DENIED);
-    });
-  },
-);

@@ -16,14 +16,18 @@ beforeAll(async () => {
   await insertWalk(host, [invitee], { startsAt: Date.now() - DAY_MS });
 });
 
-it('lets the host and an invitee list the walks that have not ended', async () => {
-  expect(await fetchUpcomingWalks(host, host.userId)).toMatchObject([{ id: walkId }]);
-  expect(await fetchUpcomingWalks(invitee, invitee.userId)).toMatchObject([{ id: walkId }]);
+it.each([
+  ['the host', () => host],
+  ['an invitee', () => invitee],
+])('lets %s list the walks that have not ended', async (_role, getClient) => {
+  expect(await fetchUpcomingWalks(getClient(), getClient().userId)).toMatchObject([{ id: walkId }]);
 });
 
-it('denies reading a walk to another user and to a guest', async () => {
-  await expect(getDoc(doc(stranger.firestore, 'walks', walkId))).rejects.toMatchObject(DENIED);
-  await expect(getDoc(doc(createGuestClient().firestore, 'walks', walkId))).rejects.toMatchObject(DENIED);
+it.each([
+  ['another user', () => stranger],
+  ['a guest', createGuestClient],
+])('denies reading a walk to %s', async (_role, getClient) => {
+  await expect(getDoc(doc(getClient().firestore, 'walks', walkId))).rejects.toMatchObject(DENIED);
 });
 
 it('denies listing the walks of another user', async () => {
@@ -36,9 +40,9 @@ it('denies creating a walk from a client', async () => {
   await expect(setDoc(doc(host.firestore, 'walks', createId()), walk)).rejects.toMatchObject(DENIED);
 });
 
-it('denies updating or deleting a walk, even to its host', async () => {
-  const reference = doc(host.firestore, 'walks', walkId);
-
-  await expect(updateDoc(reference, { isCancelled: true })).rejects.toMatchObject(DENIED);
-  await expect(deleteDoc(reference)).rejects.toMatchObject(DENIED);
+it.each([
+  ['updating', (reference) => updateDoc(reference, { isCancelled: true })],
+  ['deleting', deleteDoc],
+])('denies %s a walk, even to its host', async (_action, sendRequest) => {
+  await expect(sendRequest(doc(host.firestore, 'walks', walkId))).rejects.toMatchObject(DENIED);
 });
