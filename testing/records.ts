@@ -1,23 +1,17 @@
+import { PLACE_DEFAULTS } from '../domain/places/place';
+
 export const METADATA = { active: true, updatedAt: Date.UTC(2027, 0, 1), editVersion: 1 };
 
 export function buildPlace(overrides = {}) {
   return {
     ...METADATA,
+    ...PLACE_DEFAULTS,
     id: 'place-1',
     category: 'park',
     name: 'Parc des Bastions',
     lat: 46.2002,
     lon: 6.1448,
     address: 'Promenade des Bastions 1',
-    description: '',
-    openingNotes: '',
-    phone: null,
-    photos: [],
-    policy: null,
-    isFenced: null,
-    hasWaterPoint: null,
-    sourceUrl: null,
-    verifiedAt: null,
     ratingSum: 0,
     ratingCount: 0,
     ...overrides,
