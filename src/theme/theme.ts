@@ -11,6 +11,7 @@ export const colors = {
   surfaceTranslucent: 'rgba(255, 255, 255, 0.8)',
   border: '#EAEAEA',
   borderStrong: '#D4D4D2',
+  controlInactive: '#8E8E8C',
   primary: '#0B0B0B',
   danger: '#C8281C',
   star: '#F5A623',

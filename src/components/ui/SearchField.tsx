@@ -26,7 +26,6 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         enterKeyHint="search"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.textInactive}
         style={styles.input}
       />
       {props.value !== '' && (

@@ -41,7 +41,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, padding: 3, borderRadius: radii.round, backgroundColor: colors.borderStrong },
+  track: { width: 50, padding: 3, borderRadius: radii.round, backgroundColor: colors.controlInactive },
   trackOn: { backgroundColor: colors.primary },
   thumb: { width: 24, height: 24, borderRadius: radii.round, backgroundColor: colors.surface },
 });

@@ -51,7 +51,7 @@ export function TextField({
             aria-label={label}
             accessibilityHint={error}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            placeholderTextColor={colors.textInactive}
+            placeholderTextColor={colors.textSecondary}
             cursorColor={colors.text}
             style={[styles.input, multiline && styles.multilineInput]}
             onFocus={(event) => {
