@@ -23,7 +23,7 @@ interface SelectFieldProps {
 export function SelectField({
   label,
   value,
-  placeholder = translate('dogs.choose'),
+  placeholder = translate('common.choose'),
   icon = 'chevron-down',
   error,
   onPress,

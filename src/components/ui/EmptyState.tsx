@@ -29,7 +29,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
-      <AppText color={colors.textSecondary} isCentered>
+      <AppText color={colors.textSecondary} isCentered style={styles.message}>
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   },
   illustration: { width: 280, height: 180 },
   shortIllustration: { height: 100 },
-  action: { marginTop: spacing.md },
+  message: { maxWidth: 300 },
+  action: { minWidth: 160, marginTop: spacing.md },
 });

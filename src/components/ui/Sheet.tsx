@@ -3,17 +3,20 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackButton } from '@/hooks/app/useBackButton';
+import { useScrollToFocusedField } from '@/hooks/app/useScrollToFocusedField';
 import { translate } from '@/locales/translate';
 import { colors, motion, radii, shadows, spacing } from '@/theme/theme';
 
 import { AppText } from './AppText';
+import { Dialog } from './Dialog';
 
 const ANIMATION_CONFIG = { duration: motion.slowMs };
+const HANDLE_HEIGHT = 24;
+/** Leaves room under the focused field for its counter and its error. */
+const KEYBOARD_CLEARANCE = 2 * spacing.xxl;
 
 interface SheetProps {
   title?: string;
@@ -29,13 +32,14 @@ interface SheetProps {
 }
 
 function SheetHandle(): ReactNode {
-  return <View style={styles.handle} />;
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
 }
 
-/**
- * A bottom sheet that is open while it is mounted and its screen is focused.
- * Its children render in a portal, so a context that they need must be provided inside the sheet.
- */
+/** A `Dialog` at the bottom of the screen, open while it is mounted and its screen is focused. */
 export function Sheet({
   title,
   subtitle,
@@ -47,67 +51,58 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  useBackButton(onClose, isFocused);
+  const topInset = insets.top + spacing.sm;
+  const scrollViewRef = useScrollToFocusedField(topInset + HANDLE_HEIGHT + KEYBOARD_CLEARANCE);
 
   if (!isFocused) {
     return null;
   }
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={accessibilityLabel}
-        style={StyleSheet.absoluteFill}
-        onAccessibilityEscape={onClose}
-      >
-        {isBackdropDimmed && (
-          <Animated.View entering={FadeIn.duration(motion.fastMs)} style={styles.dimming} />
-        )}
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={styles.fill}>
-            <Pressable
-              role="button"
-              aria-label={translate('common.close')}
-              style={StyleSheet.absoluteFill}
-              onPress={onClose}
-            />
-            <BottomSheet
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              topInset={insets.top + spacing.sm}
-              animationConfigs={ANIMATION_CONFIG}
-              enablePanDownToClose={canSwipeToClose}
-              enableContentPanningGesture={canSwipeToClose}
-              enableOverDrag={false}
-              backgroundComponent={null}
-              handleComponent={SheetHandle}
-              style={styles.sheet}
-              onClose={onClose}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
-                  {title !== undefined && (
-                    <View style={styles.titles}>
-                      <AppText role="heading" variant="heading" isCentered>
-                        {title}
+    <Dialog label={accessibilityLabel} onClose={onClose}>
+      {isBackdropDimmed && <Animated.View entering={FadeIn.duration(motion.fastMs)} style={styles.dimming} />}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Pressable
+            role="button"
+            aria-label={translate('common.close')}
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={topInset}
+            animationConfigs={ANIMATION_CONFIG}
+            enablePanDownToClose={canSwipeToClose}
+            enableContentPanningGesture={canSwipeToClose}
+            enableOverDrag={false}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            style={styles.sheet}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}>
+                {title !== undefined && (
+                  <View style={styles.titles}>
+                    <AppText role="heading" variant="heading" isCentered>
+                      {title}
+                    </AppText>
+                    {subtitle !== undefined && (
+                      <AppText color={colors.textSecondary} isCentered>
+                        {subtitle}
                       </AppText>
-                      {subtitle !== undefined && (
-                        <AppText color={colors.textSecondary} isCentered>
-                          {subtitle}
-                        </AppText>
-                      )}
-                    </View>
-                  )}
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </View>
-        </KeyboardAvoidingView>
-      </View>
-    </Portal>
+                    )}
+                  </View>
+                )}
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </Dialog>
   );
 }
 
@@ -120,14 +115,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginVertical: 10,
-    borderRadius: radii.round,
-    backgroundColor: colors.borderStrong,
-  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleBar: { width: 36, height: 4, borderRadius: radii.round, backgroundColor: colors.borderStrong },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
   titles: { gap: spacing.xs, paddingVertical: spacing.xs },
 });

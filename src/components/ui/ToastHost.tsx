@@ -1,8 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarInset } from '@/hooks/app/useTabBarInset';
+import { useHasOpenDialog } from '@/stores/dialogs';
 import { hideToast, useToastStore } from '@/stores/toast';
 import { colors, motion, radii, shadows, spacing } from '@/theme/theme';
 
@@ -15,6 +18,9 @@ const ERROR_TOAST_DURATION_MS = 6000;
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const bottom = useTabBarInset() + spacing.md;
+  const top = useSafeAreaInsets().top + spacing.sm;
+  // At the bottom, a toast would cover the buttons of a sheet.
+  const isAtTop = useHasOpenDialog();
 
   useEffect(() => {
     if (toast === null) {
@@ -29,25 +35,25 @@ export function ToastHost(): ReactNode {
     return null;
   }
   return (
-    <Animated.View
-      role="alert"
-      accessible
-      entering={FadeInDown.duration(motion.fastMs)}
-      style={[styles.toast, toast.isError && styles.error, { bottom }]}
-    >
-      <Icon name={toast.isError ? 'alert-circle-outline' : 'paw-outline'} color={colors.textInverse} />
-      <AppText color={colors.textInverse} style={styles.message}>
-        {toast.message}
-      </AppText>
-    </Animated.View>
+    <KeyboardStickyView enabled={!isAtTop} style={[styles.container, isAtTop ? { top } : { bottom }]}>
+      <Animated.View
+        role="alert"
+        accessible
+        entering={FadeInDown.duration(motion.fastMs)}
+        style={[styles.toast, toast.isError && styles.error]}
+      >
+        <Icon name={toast.isError ? 'alert-circle-outline' : 'paw-outline'} color={colors.textInverse} />
+        <AppText color={colors.textInverse} style={styles.message}>
+          {toast.message}
+        </AppText>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', left: spacing.screen, right: spacing.screen, pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -55,7 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
-    pointerEvents: 'none',
   },
   error: { backgroundColor: colors.danger },
   message: { flex: 1 },

@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   backToMap: 'Back to the map',
   cancel: 'Cancel',
+  choose: 'Choose',
   clear: 'Clear',
   close: 'Close',
   confirm: 'Confirm',

@@ -3,6 +3,7 @@ export const common = {
   back: 'Retour',
   backToMap: 'Revenir à la carte',
   cancel: 'Annuler',
+  choose: 'Choisir',
   clear: 'Effacer',
   close: 'Fermer',
   confirm: 'Valider',
