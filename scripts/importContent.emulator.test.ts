@@ -33,6 +33,12 @@ it('prints only the records and the errors with --json', () => {
   });
 });
 
+it('prints a warning on the standard error', () => {
+  const { stderr } = runImport('nom;type;lat;lon;opening_hours\nA;parc;46.2;6.14;Mo 06:00+', '--dry-run');
+
+  expect(stderr).toMatch(/^Warning: Row 2: .*\(A: openingNotes "Mo 06:00\+"\)/);
+});
+
 it('exits with code 1 when the file is rejected', () => {
   expect(runImport('')).toMatchObject({ status: 1, stderr: 'File: the file has no data row\n' });
 });

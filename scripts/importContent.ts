@@ -38,6 +38,9 @@ runScript(async () => {
   const report =
     args.kind === 'streets' ? await importStreets(bytes, args) : await importContent(bytes, args.kind, args);
   const printReport = args.isJson ? printJson : printText;
+  for (const warning of report.warnings) {
+    console.warn(`Warning: ${formatProblem(warning)}`);
+  }
   printReport(report);
   process.exitCode = report.records.length === 0 ? 1 : 0;
 });

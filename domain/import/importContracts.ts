@@ -61,6 +61,8 @@ export const previewImportContract = {
       }),
     ),
     refusals: z.array(importProblemSchema),
+    /** The values that are left out of valid rows. */
+    warnings: z.array(importProblemSchema),
     /** Null when there is nothing to write. Valid for 24 hours. */
     job: z.object({ id: documentIdSchema, sliceCount: countSchema }).nullable(),
   }),

@@ -43,13 +43,18 @@ const ROW_CAUSES = [
   'staleRecord',
 ] as const;
 
+/** These causes leave one value out of a row that is imported. */
+const WARNING_CAUSES = ['untranslatableHours'] as const;
+
 export const importProblemSchema = z.object({
-  cause: z.enum([...FILE_CAUSES, ...ROW_CAUSES]),
+  cause: z.enum([...FILE_CAUSES, ...ROW_CAUSES, ...WARNING_CAUSES]),
   /** The row as a spreadsheet numbers it, or the 1-based position of a JSON feature. */
   row: z.number().int().nullable(),
   field: importFieldSchema.nullable(),
   /** The rejected text, truncated. For `duplicateRow`, the number of the first row. */
   value: z.string().nullable(),
+  /** For a warning, the name under which the editor finds the record to complete. */
+  recordName: z.string().nullish(),
 });
 
 export type ImportProblem = z.infer<typeof importProblemSchema>;

@@ -34,9 +34,13 @@ const MESSAGES: Record<ImportCause, string> = {
   duplicateRow: 'the row repeats an earlier row',
   unknownRecord: 'no place has this id',
   staleRecord: 'the place was edited after this export; export again',
+  untranslatableHours:
+    'the place is imported without these hours, which cannot be translated; enter them in the app',
 };
 
-export function describeProblem({ cause, field, value }: ImportProblem): string {
-  const subject = [field, value && JSON.stringify(value)].filter(Boolean).join(' ');
+export function describeProblem({ cause, field, value, recordName }: ImportProblem): string {
+  const subject = [recordName && `${recordName}:`, field, value && JSON.stringify(value)]
+    .filter(Boolean)
+    .join(' ');
   return subject === '' ? MESSAGES[cause] : `${MESSAGES[cause]} (${subject})`;
 }

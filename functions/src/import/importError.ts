@@ -9,18 +9,17 @@ interface ProblemContext {
   value?: string;
 }
 
+export function createProblem(cause: ImportCause, { row, field, value }: ProblemContext): ImportProblem {
+  return { cause, row: row ?? null, field: field ?? null, value: value?.slice(0, MAX_VALUE_LENGTH) ?? null };
+}
+
 /** Refuses the row being parsed or, outside a row, the whole file. */
 export class ImportError extends Error {
   readonly problem: ImportProblem;
 
-  constructor(cause: ImportCause, { row, field, value }: ProblemContext = {}) {
+  constructor(cause: ImportCause, context: ProblemContext = {}) {
     super(`Import refused with cause ${cause}`);
-    this.problem = {
-      cause,
-      row: row ?? null,
-      field: field ?? null,
-      value: value?.slice(0, MAX_VALUE_LENGTH) ?? null,
-    };
+    this.problem = createProblem(cause, context);
   }
 }
 

@@ -14,7 +14,7 @@ const MAX_EXAMPLE_LENGTH = 60;
 
 export interface ParsedFile<Item> extends Pick<
   ImportPreview,
-  'fileProblem' | 'columns' | 'mapping' | 'refusals'
+  'fileProblem' | 'columns' | 'mapping' | 'refusals' | 'warnings'
 > {
   records: Item[];
 }
@@ -46,7 +46,14 @@ export async function parseFile<Item>(
   options: ImportOptions,
   parseRow: RowParser<Item>,
 ): Promise<ParsedFile<Item>> {
-  const file: ParsedFile<Item> = { fileProblem: null, columns: [], mapping: {}, records: [], refusals: [] };
+  const file: ParsedFile<Item> = {
+    fileProblem: null,
+    columns: [],
+    mapping: {},
+    records: [],
+    refusals: [],
+    warnings: [],
+  };
   try {
     assertKnownCategory(kind, options.category);
     const table = await readSource(bytes, { kind, headerRow: options.headerRow });
@@ -63,7 +70,7 @@ export async function parseFile<Item>(
       swapCoordinates: options.swapCoordinates ?? false,
     };
     assertRequiredColumns(kind, table, rowOptions);
-    const rows = table.rows.map((row): MappedRow => ({ ...row, ...rowOptions }));
+    const rows = table.rows.map((row): MappedRow => ({ ...row, ...rowOptions, warnings: [] }));
     rows.forEach(assertDayFirstDates);
     file.records = rows.flatMap((row) =>
       collectRefusal(file.refusals, row.number, () => {
@@ -73,6 +80,10 @@ export async function parseFile<Item>(
         return parseRow(row, file.refusals);
       }),
     );
+    const refusedRowNumbers = new Set(file.refusals.map(({ row }) => row));
+    file.warnings = rows
+      .filter(({ number }) => !refusedRowNumbers.has(number))
+      .flatMap(({ warnings }) => warnings);
   } catch (error) {
     file.fileProblem = toProblem(error);
   }

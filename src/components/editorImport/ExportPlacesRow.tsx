@@ -6,6 +6,7 @@ import { exportPlacesContract } from '@domain/import/importContracts';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/app/useServices';
+import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import { callFunction } from '@/services/backend/callFunction';
 import { showToast, toastError } from '@/stores/toast';
@@ -27,6 +28,7 @@ export function ExportPlacesRow(): ReactNode {
   }
 
   const { mutate, isPending } = useMutation({ mutationFn: exportPlaces, onError: toastError });
+  const exportOnce = useSinglePress(mutate);
   return (
     <ListRow
       icon="download-outline"
@@ -36,7 +38,7 @@ export function ExportPlacesRow(): ReactNode {
       trailing={
         isPending ? <ActivityIndicator aria-label={translate('common.loading')} size={18} /> : undefined
       }
-      onPress={isPending ? undefined : () => mutate()}
+      onPress={isPending ? undefined : exportOnce}
     />
   );
 }

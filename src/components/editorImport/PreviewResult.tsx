@@ -10,7 +10,7 @@ import { CountCards } from './CountCards';
 import { getProblemMessage, getProblemSubject } from './importLabels';
 import { SampleList } from './SampleList';
 
-const PREVIEW_TABS = ['sample', 'refusals', 'options'] as const;
+const PREVIEW_TABS = ['sample', 'problems', 'options'] as const;
 
 export type PreviewTab = (typeof PREVIEW_TABS)[number];
 
@@ -22,9 +22,9 @@ interface PreviewResultProps {
   children: ReactNode;
 }
 
-/** The rows of the refusals tab are not rendered here: they are the items of the enclosing `RefusalList`. */
+/** The rows of the problems tab are not rendered here: they are the items of the enclosing `ProblemList`. */
 export function PreviewResult({ preview, tab, onTabChange, children }: PreviewResultProps): ReactNode {
-  const { fileProblem, counts } = preview;
+  const { fileProblem, counts, warnings } = preview;
   if (fileProblem !== null) {
     return (
       <>
@@ -40,7 +40,7 @@ export function PreviewResult({ preview, tab, onTabChange, children }: PreviewRe
       </>
     );
   }
-  const tabs = PREVIEW_TABS.filter((value) => value !== 'refusals' || counts.refused > 0);
+  const tabs = PREVIEW_TABS.filter((value) => value !== 'problems' || counts.refused + warnings.length > 0);
   return (
     <>
       <CountCards counts={counts} />
@@ -50,6 +50,14 @@ export function PreviewResult({ preview, tab, onTabChange, children }: PreviewRe
         value={tab}
         onChange={onTabChange}
       />
+      {tab === 'sample' && warnings.length > 0 && (
+        <Notice
+          icon="warning-outline"
+          tone="orange"
+          message={translate('editorImport.preview.warnings', { count: warnings.length })}
+          onPress={() => onTabChange('problems')}
+        />
+      )}
       {tab === 'sample' && <SampleList preview={preview} />}
       {tab === 'options' && children}
     </>

@@ -21,7 +21,7 @@ import { translate } from '@/locales/translate';
 import { getKindLabel } from './importLabels';
 import { OptionsForm } from './OptionsForm';
 import { PreviewResult, type PreviewTab } from './PreviewResult';
-import { RefusalList } from './RefusalList';
+import { ProblemList } from './ProblemList';
 
 function areOptionsEqual(left: ImportOptions, right: ImportOptions): boolean {
   return hashKey([left]) === hashKey([right]);
@@ -105,10 +105,10 @@ export function PreviewStep({ kind, file, onConfirm, onChangeFile }: PreviewStep
     </>
   );
 
-  const refusals = tab === 'refusals' ? preview?.refusals : undefined;
+  const problems = tab === 'problems' && preview ? [...preview.refusals, ...preview.warnings] : null;
   return (
-    <Screen title={translate('editorImport.preview.title')} isScrollable={!refusals} footer={renderFooter()}>
-      {refusals ? <RefusalList refusals={refusals}>{content}</RefusalList> : content}
+    <Screen title={translate('editorImport.preview.title')} isScrollable={!problems} footer={renderFooter()}>
+      {problems ? <ProblemList problems={problems}>{content}</ProblemList> : content}
       <DiscardGuard hasUnsavedChanges={!areOptionsEqual(draft, {})} />
     </Screen>
   );

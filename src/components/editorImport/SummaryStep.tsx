@@ -12,9 +12,11 @@ import { CONTENT_KINDS_BY_IMPORT_KIND, type ImportJob } from '@/hooks/editorImpo
 import { translate } from '@/locales/translate';
 
 import { CountCards } from './CountCards';
-import { RefusalList } from './RefusalList';
+import { ProblemList } from './ProblemList';
 
 export function SummaryStep({ job, onDismiss }: { job: ImportJob; onDismiss: () => void }): ReactNode {
+  const problems = [...job.refusals, ...job.warnings];
+
   function openRecordList(): void {
     onDismiss();
     router.replace(`/editor/${CONTENT_KINDS_BY_IMPORT_KIND[job.kind]}`);
@@ -35,7 +37,7 @@ export function SummaryStep({ job, onDismiss }: { job: ImportJob; onDismiss: () 
         </>
       }
     >
-      <RefusalList refusals={job.refusals}>
+      <ProblemList problems={problems}>
         <EmptyState
           illustration={doneIllustration}
           title={translate('editorImport.summary.title')}
@@ -48,8 +50,8 @@ export function SummaryStep({ job, onDismiss }: { job: ImportJob; onDismiss: () 
             message={translate('editorImport.summary.refusalsOmitted')}
           />
         )}
-        {job.refusals.length > 0 && <SectionTitle title={translate('editorImport.summary.refusals')} />}
-      </RefusalList>
+        {problems.length > 0 && <SectionTitle title={translate('editorImport.summary.problems')} />}
+      </ProblemList>
     </Screen>
   );
 }

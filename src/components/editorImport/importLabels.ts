@@ -39,11 +39,12 @@ export function getRowLabel(row: number): string {
   return translate('editorImport.preview.row', { row });
 }
 
-/** Names the row, the field and the rejected text, where the problem has them. */
-export function getProblemSubject({ cause, row, field, value }: ImportProblem): string {
+/** Names the row, the record, the field and the rejected text, where the problem has them. */
+export function getProblemSubject({ cause, row, field, value, recordName }: ImportProblem): string {
   const isValueShown = value && cause !== 'duplicateRow';
   return [
     row !== null && getRowLabel(row),
+    recordName,
     field !== null && cause !== 'noGeometry' && translate(`editorImport.fields.${field}`),
     isValueShown && translate('editorImport.preview.quotedValue', { value }),
   ]

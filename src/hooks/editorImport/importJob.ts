@@ -4,6 +4,7 @@ import type { ContentKind } from '@domain/editor/contentKinds';
 import { addCounts } from '@domain/import/addCounts';
 import { applyImportContract, type ImportPreview } from '@domain/import/importContracts';
 import { CONTENT_IMPORT_KINDS, type ContentImportKind } from '@domain/import/importFields';
+import { importProblemSchema } from '@domain/import/importProblem';
 
 import { defineStoredValue, type StoredValue } from '@/services/storage/storedValue';
 
@@ -21,6 +22,7 @@ const importJobSchema = applyImportContract.output.extend({
   fileName: z.string(),
   sliceCount: z.number(),
   appliedSliceCount: z.number(),
+  warnings: z.array(importProblemSchema).default([]),
 });
 
 /** A confirmed import. `counts` and `refusals` cover the applied slices, and the rows that are in no slice. */
@@ -34,7 +36,7 @@ export function getStoredJob(userId: string | undefined): StoredValue<ImportJob>
 export function createJob(
   kind: ContentImportKind,
   fileName: string,
-  { job, counts, refusals }: ImportPreview,
+  { job, counts, refusals, warnings }: ImportPreview,
 ): ImportJob | null {
   return (
     job && {
@@ -44,6 +46,7 @@ export function createJob(
       appliedSliceCount: 0,
       counts: { ...counts, new: 0, changed: 0 },
       refusals,
+      warnings,
     }
   );
 }

@@ -39,12 +39,15 @@ export function useImportJob(): ImportJobState {
     structuralSharing: false,
   });
 
-  function saveJob(job: ImportJob | null): Promise<void> {
+  async function saveJob(job: ImportJob | null): Promise<void> {
     queryClient.setQueryData(queryKey, job);
-    // 20,000 refusals would exceed the 2 MB that Android reads from one stored value.
-    return job === null || isJobComplete(job)
-      ? storedJob.remove()
-      : storedJob.write({ ...job, refusals: [] });
+    // 20,000 problems would exceed the 2 MB that Android reads from one stored value.
+    const storageChange =
+      job === null || isJobComplete(job)
+        ? storedJob.remove()
+        : storedJob.write({ ...job, refusals: [], warnings: [] });
+    // A full storage must not stop the import: importing the file again also completes it.
+    await storageChange.catch((error: unknown) => console.warn('Could not store the import job', error));
   }
 
   async function applyRemainingSlices(initialJob: ImportJob): Promise<void> {
@@ -72,5 +75,5 @@ export function useImportJob(): ImportJobState {
     }
   }
 
-  return { job: data, isRunning, error, runJob, dismissJob: () => void saveJob(null).catch(console.warn) };
+  return { job: data, isRunning, error, runJob, dismissJob: () => void saveJob(null) };
 }

@@ -52,7 +52,7 @@ export const editorImport = {
     rejected: 'This file cannot be imported yet',
     tabs: {
       sample: 'Sample',
-      refusals: 'Refusals',
+      problems: 'To review',
       options: 'Settings',
     },
     sample: 'First records',
@@ -62,7 +62,11 @@ export const editorImport = {
       changed: 'Changed',
     },
     upToDate: 'Nothing to import: the valid rows of this file are already in Cabot.',
-    allRefused: 'No row can be imported. The Refusals tab gives the reasons.',
+    allRefused: 'No row can be imported. The “To review” tab gives the reasons.',
+    warnings: {
+      one: 'One value could not be read. Its row is imported without it.',
+      other: '%{count} values could not be read. Their rows are imported without them.',
+    },
     row: 'Row %{row}',
     quotedValue: '“%{value}”',
   },
@@ -102,7 +106,7 @@ export const editorImport = {
   summary: {
     title: 'Import complete',
     message: 'The content of “%{fileName}” is in Cabot.',
-    refusals: 'Refused rows',
+    problems: 'Rows to review',
     refusalsOmitted: 'Choose this file again to see all the refused rows.',
     openList: 'See the list',
     importAnother: 'Import another file',
@@ -185,5 +189,7 @@ export const editorImport = {
     duplicateRow: 'This row repeats row %{firstRow}.',
     unknownRecord: 'No place has this identifier. Clear the cell to create the place.',
     staleRecord: 'This place was edited after the export. Export the places again.',
+    untranslatableHours:
+      'The place is imported without these hours, which Cabot cannot translate. Enter them in its form.',
   },
 };

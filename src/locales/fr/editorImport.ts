@@ -55,7 +55,7 @@ export const editorImport = {
     rejected: 'Import impossible en l’état',
     tabs: {
       sample: 'Extrait',
-      refusals: 'Refus',
+      problems: 'À revoir',
       options: 'Réglages',
     },
     sample: 'Premières fiches',
@@ -65,7 +65,11 @@ export const editorImport = {
       changed: 'Modifié',
     },
     upToDate: 'Rien à importer : les lignes valides de ce fichier sont déjà dans Cabot.',
-    allRefused: 'Aucune ligne ne peut être importée. L’onglet « Refus » en donne les raisons.',
+    allRefused: 'Aucune ligne ne peut être importée. L’onglet « À revoir » en donne les raisons.',
+    warnings: {
+      one: 'Une valeur n’a pas pu être lue. Sa ligne est importée sans elle.',
+      other: '%{count} valeurs n’ont pas pu être lues. Leurs lignes sont importées sans elles.',
+    },
     row: 'Ligne %{row}',
     quotedValue: '« %{value} »',
   },
@@ -106,7 +110,7 @@ export const editorImport = {
   summary: {
     title: 'Import terminé',
     message: 'Le contenu de « %{fileName} » est dans Cabot.',
-    refusals: 'Lignes refusées',
+    problems: 'Lignes à revoir',
     refusalsOmitted: 'Choisissez à nouveau ce fichier pour revoir toutes les lignes refusées.',
     openList: 'Voir la liste',
     importAnother: 'Importer un autre fichier',
@@ -198,5 +202,7 @@ export const editorImport = {
     duplicateRow: 'Cette ligne répète la ligne %{firstRow}.',
     unknownRecord: 'Aucun lieu ne porte cet identifiant. Videz la cellule pour créer le lieu.',
     staleRecord: 'Ce lieu a été modifié depuis l’export. Exportez à nouveau les lieux.',
+    untranslatableHours:
+      'Le lieu est importé sans ces horaires, que Cabot ne sait pas traduire. Saisissez-les dans sa fiche.',
   },
 };

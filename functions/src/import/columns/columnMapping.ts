@@ -34,10 +34,6 @@ export function detectMapping(columns: readonly string[], kind: ImportKind): Col
   return mapping;
 }
 
-export function countKnownColumns(cells: readonly string[], kind: ImportKind): number {
-  return Object.keys(detectMapping(cells, kind)).length;
-}
-
 export function overrideMapping(
   detectedMapping: ColumnMapping,
   overrides: NonNullable<ImportOptions['mapping']>,

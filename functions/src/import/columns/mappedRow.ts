@@ -1,5 +1,5 @@
 import type { ImportField } from '../../../../domain/import/importFields';
-import type { ImportCause } from '../../../../domain/import/importProblem';
+import type { ImportCause, ImportProblem } from '../../../../domain/import/importProblem';
 import type { Bounds } from '../../../../domain/geo/coordinates';
 import { ImportError } from '../importError';
 import type { SourceRow } from '../reading/sourceTable';
@@ -13,7 +13,10 @@ export interface RowOptions {
 }
 
 /** A source row with the options that say how to read it. */
-export interface MappedRow extends SourceRow, RowOptions {}
+export interface MappedRow extends SourceRow, RowOptions {
+  /** A reader appends each value that it leaves out. */
+  warnings: ImportProblem[];
+}
 
 /** Returns '' for an empty cell, and undefined when the file has no such column. */
 export function readText(row: MappedRow, field: ImportField): string | undefined {
@@ -37,8 +40,11 @@ export function readValue<Value>(
   cause: ImportCause = 'invalidValue',
 ): Value | null | undefined {
   const text = readLine(row, field);
-  if (text === undefined || text === '') {
-    return text === undefined ? undefined : null;
+  if (text === undefined) {
+    return undefined;
+  }
+  if (text === '') {
+    return null;
   }
   const value = parse(text);
   if (value === undefined) {

@@ -14,19 +14,15 @@ function findLargest<Item>(items: Item[], getSize: (item: Item) => number): Item
     ?.item;
 }
 
-function getSegmentLengths(line: Coordinates[]): number[] {
-  return line.map((point, index) => getDistanceMeters(line[index - 1] ?? point, point));
-}
-
 function getLineLength(line: Coordinates[]): number {
-  return getSegmentLengths(line).reduce((sum, length) => sum + length, 0);
+  return line.reduce((sum, point, index) => sum + getDistanceMeters(line[index - 1] ?? point, point), 0);
 }
 
 function getLineMidpoint(line: Coordinates[]): Coordinates | undefined {
-  const lengths = getSegmentLengths(line);
   let remainingMeters = getLineLength(line) / 2;
   for (const [index, end] of line.entries()) {
-    const [start = end, length = 0] = [line[index - 1], lengths[index]];
+    const start = line[index - 1] ?? end;
+    const length = getDistanceMeters(start, end);
     if (length > 0 && remainingMeters <= length) {
       const ratio = remainingMeters / length;
       return {

@@ -35,6 +35,7 @@ export interface ContentKind {
   parseRow: (row: MappedRow) => (() => ContentFields)[];
   /** Throws an `ImportError` unless `fields`, completed by the defaults, form a valid record. */
   validateFields: (fields: ContentFields) => RecordSummary;
+  summarizeIfValid: (fields: ContentFields) => RecordSummary | undefined;
 }
 
 const IMPORT_FIELDS_BY_RECORD_FIELD: Record<string, ImportField> = {
@@ -72,5 +73,11 @@ export function defineContentKind<Fields extends ContentFields>({
     }
     return summarize(result.data);
   }
-  return { ...definition, validateFields };
+
+  function summarizeIfValid(fields: ContentFields): RecordSummary | undefined {
+    const { data } = schema.safeParse({ ...definition.defaults, ...fields });
+    return data && summarize(data);
+  }
+
+  return { ...definition, validateFields, summarizeIfValid };
 }

@@ -44,6 +44,32 @@ it('reads a venue from OpenStreetMap tags, and gives it no policy', async () => 
   ]);
 });
 
+describe('opening hours that cannot be translated', () => {
+  const TAGS = { amenity: 'pub', name: 'Le Terrier', opening_hours: 'Mo-Sa 06:00+' };
+
+  it('give a warning that names the place and the value', async () => {
+    expect((await parseOsmPlace(TAGS)).warnings).toEqual([
+      {
+        cause: 'untranslatableHours',
+        row: 1,
+        field: 'openingNotes',
+        value: 'Mo-Sa 06:00+',
+        recordName: 'Le Terrier',
+      },
+    ]);
+  });
+
+  it('leave the field out of the record, so that stored hours are kept', async () => {
+    expect((await parseOsmPlace(TAGS)).fields).toEqual([
+      { name: 'Le Terrier', category: 'bar', lat: 46.2, lon: 6.14 },
+    ]);
+  });
+
+  it('give no warning for a refused row', async () => {
+    expect((await parseOsmPlace({ ...TAGS, name: '' })).warnings).toEqual([]);
+  });
+});
+
 it('names an unnamed dog park for its kind', async () => {
   const { fields } = await parseOsmPlace({ leisure: 'dog_park', barrier: 'fence' });
 

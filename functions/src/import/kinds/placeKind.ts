@@ -9,7 +9,7 @@ import {
 } from '../../../../domain/places/place';
 import { type MappedRow, readLine, readText, readValue } from '../columns/mappedRow';
 import { readLocation } from '../geometry/readLocation';
-import { ImportError } from '../importError';
+import { createProblem, ImportError } from '../importError';
 import { readAddress } from '../values/address';
 import { parsePlaceCategory, readCategory } from '../values/categories';
 import { translateOpeningHours } from '../values/openingHours';
@@ -58,10 +58,19 @@ function readPolicy(row: MappedRow): DogPolicy | null | undefined {
   };
 }
 
-function readOpeningNotes(row: MappedRow): string | undefined {
+/** Untranslatable hours cost neither the row nor the hours that the place already has. */
+function readOpeningNotes(row: MappedRow, recordName: string | undefined): string | undefined {
   const text = readText(row, 'openingNotes');
-  const hasOsmSyntax = /^opening_?hours$/.test(row.mapping.openingNotes ?? '');
-  return text && hasOsmSyntax ? translateOpeningHours(text) : text;
+  const isOsmColumn = /^opening_?hours$/.test(row.mapping.openingNotes ?? '');
+  if (!text || !isOsmColumn) {
+    return text;
+  }
+  const notes = translateOpeningHours(text);
+  if (notes === undefined) {
+    const context = { row: row.number, field: 'openingNotes', value: text } as const;
+    row.warnings.push({ ...createProblem('untranslatableHours', context), recordName });
+  }
+  return notes;
 }
 
 function readPlaceCategory(row: MappedRow): PlaceCategory {
@@ -78,14 +87,15 @@ function readPlace(row: MappedRow): Partial<PlaceFields> {
   const hasLocation = Boolean(row.mapping.lat ?? row.mapping.position ?? row.mapping.geometry);
   const location = isUpdate && !hasLocation ? {} : readLocation(row);
   const category = isUpdate && row.mapping.category === undefined ? undefined : readPlaceCategory(row);
-  const name = readLine(row, 'name');
+  const statedName = readLine(row, 'name');
+  const name = !statedName && !isUpdate && category === 'offleash' ? UNNAMED_OFFLEASH_NAME : statedName;
   return {
     ...location,
     category,
-    name: !name && !isUpdate && category === 'offleash' ? UNNAMED_OFFLEASH_NAME : name,
+    name,
     address: readAddress(row),
     description: readText(row, 'description'),
-    openingNotes: readOpeningNotes(row),
+    openingNotes: readOpeningNotes(row, name),
     phone: readValue(row, 'phone', parsePhone),
     policy: readPolicy(row),
     isFenced: row.cells.get('barrier') === 'fence' || readValue(row, 'isFenced', parseBoolean),

@@ -29,7 +29,8 @@ function readSeason(row: MappedRow): RedZoneFields['season'] | undefined {
 
 function parseZoneRow(row: MappedRow): (() => Partial<RedZoneFields>)[] {
   const dogAccess = readLine(row, 'dogAccess') ?? '';
-  if (parseDogAccess(dogAccess) ?? getOsmPlaceCategory(row.cells) === 'offleash') {
+  const isDogPark = getOsmPlaceCategory(row.cells) === 'offleash';
+  if (parseDogAccess(dogAccess) ?? isDogPark) {
     throw new ImportError('dogsAllowed', { field: 'dogAccess', value: dogAccess });
   }
   const kind = getOsmZoneKind(row.cells) ?? GENERIC_ZONE;

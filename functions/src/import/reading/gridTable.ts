@@ -1,5 +1,5 @@
 import type { ImportKind } from '../../../../domain/import/importFields';
-import { countKnownColumns } from '../columns/columnMapping';
+import { detectMapping } from '../columns/columnMapping';
 import { ImportError } from '../importError';
 import { assertRowCount, type ReadOptions, type SourceRow, type SourceTable } from './sourceTable';
 
@@ -8,6 +8,7 @@ export const HEADER_SEARCH_ROW_COUNT = 30;
 
 const MIN_KNOWN_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 1000;
+const NUMERIC_CELL = /^-?\d[\d\s.,'/:-]*$/;
 
 /** A non-empty row of a CSV file or of a worksheet, with cleaned cells. */
 export interface GridRow {
@@ -15,30 +16,37 @@ export interface GridRow {
   cells: string[];
 }
 
-function findMaxRow(rows: GridRow[], getScore: (row: GridRow) => number): GridRow | undefined {
-  const candidates = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const scores = candidates.map(getScore);
-  return candidates[scores.indexOf(Math.max(...scores))];
+interface ScoredRow {
+  row: GridRow | undefined;
+  score: number;
 }
 
-/** Returns the number of known column names in the best header of `rows`, or 0 if none is convincing. */
-export function getHeaderScore(rows: GridRow[], kind: ImportKind): number {
-  const scores = rows
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map(({ cells }) => countKnownColumns(cells.slice(0, MAX_COLUMN_COUNT), kind));
-  return Math.max(0, ...scores.filter((score) => score >= MIN_KNOWN_COLUMN_COUNT));
+/** Returns the first of the leading rows that have the highest score. */
+function findBestRow(rows: GridRow[], getScore: (cells: string[]) => number): ScoredRow {
+  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map(({ cells }) => getScore(cells));
+  const score = Math.max(0, ...scores);
+  return { row: rows[scores.indexOf(score)], score };
 }
 
-/** Prefers a row of known names, then the first of the fullest rows provided that it holds no number. */
+/** Returns the row with the most known column names. Its score is their count, or 0 if they are too few. */
+export function findKnownHeader(rows: GridRow[], kind: ImportKind): ScoredRow {
+  const best = findBestRow(
+    rows,
+    (cells) => Object.keys(detectMapping(cells.slice(0, MAX_COLUMN_COUNT), kind)).length,
+  );
+  return best.score >= MIN_KNOWN_COLUMN_COUNT ? best : { row: undefined, score: 0 };
+}
+
+/** A header of unknown names is the first of the fullest rows, provided that it holds no number. */
+function findUnknownHeader(rows: GridRow[]): GridRow | undefined {
+  const { row } = findBestRow(rows, (cells) => cells.filter(Boolean).length);
+  return row?.cells.some((cell) => NUMERIC_CELL.test(cell)) ? undefined : row;
+}
+
 function findHeader(rows: GridRow[], { kind, headerRow }: ReadOptions): GridRow | undefined {
-  if (headerRow !== undefined) {
-    return rows.find(({ number }) => number === headerRow);
-  }
-  if (getHeaderScore(rows, kind) > 0) {
-    return findMaxRow(rows, ({ cells }) => countKnownColumns(cells.slice(0, MAX_COLUMN_COUNT), kind));
-  }
-  const fullestRow = findMaxRow(rows, ({ cells }) => cells.filter(Boolean).length);
-  return fullestRow?.cells.some((cell) => /^-?\d[\d\s.,'/:-]*$/.test(cell)) ? undefined : fullestRow;
+  return headerRow === undefined
+    ? (findKnownHeader(rows, kind).row ?? findUnknownHeader(rows))
+    : rows.find(({ number }) => number === headerRow);
 }
 
 function getColumnLetters(index: number): string {

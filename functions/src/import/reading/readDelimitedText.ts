@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { MAX_IMPORT_ROW_COUNT } from '../../../../domain/import/importContracts';
 import { ImportError } from '../importError';
-import { getHeaderScore, type GridRow, HEADER_SEARCH_ROW_COUNT, toSourceTable } from './gridTable';
+import { findKnownHeader, type GridRow, HEADER_SEARCH_ROW_COUNT, toSourceTable } from './gridTable';
 import { cleanCell, type ReadOptions, type SourceTable } from './sourceTable';
 
 /** In order of preference: a comma also occurs in decimals and addresses, so it comes last. */
@@ -39,7 +39,7 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): Parsed
 /** Papa Parse's own guess is misled by title rows and decimal commas, so a known header decides first. */
 function chooseDelimiter(text: string, { kind }: ReadOptions): string {
   const samples = DELIMITERS.map((delimiter) => parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).rows);
-  const scores = samples.map((rows) => getHeaderScore(rows, kind));
+  const scores = samples.map((rows) => findKnownHeader(rows, kind).score);
   const bestScore = Math.max(...scores);
   const index =
     bestScore > 0

@@ -9,6 +9,8 @@ const KNOWN_CRS_NAME = /(CRS84|\b(4326|4258|4171|2056))$/;
 
 const objectSchema = z.record(z.string(), z.unknown());
 
+const tableSchema = objectSchema.array().min(1);
+
 const featureSchema = z.object({
   id: z.unknown().optional(),
   properties: objectSchema.nullish().catch(null),
@@ -61,10 +63,7 @@ function getObjects(json: unknown): JsonObject[] {
   }
   // A portal's table is an array of objects, at the top level or under one key.
   const candidates = [json, ...Object.values(objectSchema.safeParse(json).data ?? {})];
-  const [table] = candidates.flatMap((candidate) => {
-    const objects = objectSchema.array().min(1).safeParse(candidate).data;
-    return objects === undefined ? [] : [objects];
-  });
+  const table = candidates.map((candidate) => tableSchema.safeParse(candidate).data).find(Boolean);
   if (table === undefined) {
     throw new ImportError('unreadableFile');
   }

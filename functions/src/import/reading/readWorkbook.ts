@@ -1,7 +1,7 @@
 import readExcelFile from 'read-excel-file/node';
 
 import { ImportError } from '../importError';
-import { getHeaderScore, type GridRow, toSourceTable } from './gridTable';
+import { findKnownHeader, type GridRow, toSourceTable } from './gridTable';
 import { cleanCell, type ReadOptions, type SourceTable } from './sourceTable';
 import { assertWorkbookSize } from './workbookSize';
 
@@ -41,6 +41,6 @@ export async function readWorkbook(bytes: Buffer, options: ReadOptions): Promise
     throw error instanceof ImportError ? error : new ImportError('unreadableFile');
   });
   const sheets = allSheets.filter((rows) => rows.length > 0);
-  const scores = sheets.map((rows) => getHeaderScore(rows, options.kind));
+  const scores = sheets.map((rows) => findKnownHeader(rows, options.kind).score);
   return toSourceTable(sheets[scores.indexOf(Math.max(...scores))] ?? [], options);
 }

@@ -18,7 +18,8 @@ function getColumnNumber(letters: string): number {
 
 function assertSheetSize(xml: string): void {
   const rowNumbers = new Set<string>();
-  let [lastRow, lastColumn] = [0, 0];
+  let lastRow = 0;
+  let lastColumn = 0;
   for (const [, letters = '', rowNumber = ''] of xml.matchAll(FILLED_CELL)) {
     rowNumbers.add(rowNumber);
     assertRowCount(rowNumbers.size - HEADER_SEARCH_ROW_COUNT);

@@ -63,6 +63,7 @@ export async function previewFile(
     mapping: file.mapping,
     counts: plan.counts,
     refusals: plan.refusals,
+    warnings: file.warnings,
     sample: plan.writes.slice(0, SAMPLE_SIZE).map(({ record, status, summary }) => ({
       row: record.row,
       status,

@@ -1,6 +1,5 @@
 import { getDistanceMeters } from '../../../../domain/geo/coordinates';
 import { normalizeText } from '../../../../domain/search/normalizeText';
-import { collectRefusal } from '../importError';
 import type { ImportRecord } from '../importRecord';
 import type { ContentKind, RecordSummary } from '../kinds/contentKind';
 import type { StoredRecord } from './storedRecords';
@@ -45,9 +44,7 @@ function indexIdentities(
   const identitiesByKey = new Map<string, Identity[]>();
   for (const [id, { fields, baseline }] of storedRecords) {
     const versions = baseline.source ? [fields, baseline.source.fields] : [fields];
-    for (const summary of versions.flatMap((version) =>
-      collectRefusal([], 0, () => [kind.validateFields(version)]),
-    )) {
+    for (const summary of versions.flatMap((version) => kind.summarizeIfValid(version) ?? [])) {
       const identity = { ...summary, id, sourceId: baseline.source?.sourceId ?? null };
       for (const key of getLookupKeys(identity, [0])) {
         const identities = identitiesByKey.get(key) ?? [];

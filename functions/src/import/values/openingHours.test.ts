@@ -20,6 +20,13 @@ it.each([
   'Mo-Fr 12:00-14:00; Tu-Sa 19:00-22:00',
   'Mo-Fr 08:00-18:00; Dec 25 off',
   'sunrise-sunset',
-])('omits "%s" rather than misstate it', (osmHours) => {
-  expect(translateOpeningHours(osmHours)).toBe('');
+])('does not translate "%s" rather than misstate it', (osmHours) => {
+  expect(translateOpeningHours(osmHours)).toBeUndefined();
+});
+
+it.each([
+  ['Mar.–sam., midi et soir', 'Mar.–sam., midi et soir'],
+  ['"sur réservation"', 'sur réservation'],
+])('keeps the free text %s', (text, expected) => {
+  expect(translateOpeningHours(text)).toBe(expected);
 });

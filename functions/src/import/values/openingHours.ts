@@ -11,6 +11,11 @@ const RULE = new RegExp(
   `^(?:(${DAY_RANGE}(?:,${DAY_RANGE})*) )?(off|closed|${TIME_RANGE}(?:,${TIME_RANGE})*)$`,
 );
 
+/** The English keywords of the OpenStreetMap syntax. "Mar" is omitted, since it also abbreviates "mardi". */
+const OSM_KEYWORD = new RegExp(
+  `\\b(${WEEKDAY}|PH|SH|Jan|Feb|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|sunrise|sunset|daily)\\b`,
+);
+
 /** The time ranges of each stated day, by index in `OSM_DAYS`. A closed day has none. */
 type Schedule = Map<number, string[]>;
 
@@ -25,10 +30,8 @@ function expandDayRange(dayRange: string): number[] {
 /** A rule after a comma adds to the earlier ones, and a rule after a semicolon replaces them. */
 function parseSchedule(text: string): Schedule | null {
   const schedule: Schedule = new Map();
-  for (const group of text
-    .replace(/ ?([,;-]) ?/g, '$1')
-    .split(';')
-    .filter(Boolean)) {
+  const compactText = text.replace(/ ?([,;-]) ?/g, '$1');
+  for (const group of compactText.split(';').filter(Boolean)) {
     for (const [ruleIndex, rule] of group.split(/(?<=\d|off|closed),(?=[A-Z])/).entries()) {
       const [, days = 'Mo-Su', times] = RULE.exec(rule) ?? [];
       if (times === undefined || /(?<!\d)(\d+:\d+)-\1/.test(times)) {
@@ -84,12 +87,18 @@ function formatSchedule(schedule: Schedule): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Translates weekly OpenStreetMap hours into French. Returns '' for any other form, rather than misstate it. */
-export function translateOpeningHours(osmHours: string): string {
-  if (osmHours.length > MAX_LENGTH) {
-    return '';
+/**
+ * Translates weekly OpenStreetMap hours into French, and keeps free text as it is, without its quotes.
+ * Returns undefined for any other OpenStreetMap form, rather than misstate it.
+ */
+export function translateOpeningHours(text: string): string | undefined {
+  if (text.length > MAX_LENGTH) {
+    return undefined;
   }
-  const schedule = parseSchedule(osmHours === '24/7' ? '00:00-24:00' : osmHours);
-  const text = schedule === null ? '' : formatSchedule(schedule);
-  return text.length > MAX_LENGTH ? '' : text;
+  const schedule = parseSchedule(text === '24/7' ? '00:00-24:00' : text);
+  if (schedule === null) {
+    return OSM_KEYWORD.test(text) ? undefined : text.replace(/^"([^"]*)"$/, '$1');
+  }
+  const translation = formatSchedule(schedule);
+  return translation.length > MAX_LENGTH ? undefined : translation;
 }

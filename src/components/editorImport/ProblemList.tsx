@@ -9,9 +9,9 @@ import { colors, spacing } from '@/theme/theme';
 
 import { getProblemMessage, getProblemSubject } from './importLabels';
 
-function renderRefusal({ item }: { item: ImportProblem }): ReactElement {
+function renderProblem({ item }: { item: ImportProblem }): ReactElement {
   return (
-    <View accessible style={styles.refusal}>
+    <View accessible style={styles.problem}>
       <AppText variant="bodyStrong">{getProblemSubject(item)}</AppText>
       <AppText variant="caption" color={colors.textSecondary}>
         {getProblemMessage(item)}
@@ -20,18 +20,18 @@ function renderRefusal({ item }: { item: ImportProblem }): ReactElement {
   );
 }
 
-interface RefusalListProps {
-  refusals: readonly ImportProblem[];
+interface ProblemListProps {
+  problems: readonly ImportProblem[];
   /** Scrolls with the list, above it. */
   children: ReactNode;
 }
 
 /** Fills the screen with a virtualised list, since every row of a file can be refused. */
-export function RefusalList({ refusals, children }: RefusalListProps): ReactNode {
+export function ProblemList({ problems, children }: ProblemListProps): ReactNode {
   return (
     <FlashList
-      data={refusals}
-      renderItem={renderRefusal}
+      data={problems}
+      renderItem={renderProblem}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
@@ -42,5 +42,5 @@ export function RefusalList({ refusals, children }: RefusalListProps): ReactNode
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.screen },
   header: { gap: spacing.md, paddingBottom: spacing.xs },
-  refusal: { gap: 2, paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.border },
+  problem: { gap: 2, paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colors.border },
 });
