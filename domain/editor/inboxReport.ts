@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { photoPathSchema } from '../photos/photoPath';
+import { dogSchema } from '../dogs/dog';
 import { starsSchema } from '../ratings/rating';
 import { documentIdSchema, instantSchema } from '../records/fields';
 import { type ReportFields, reportFieldsSchema } from '../reports/report';
@@ -11,17 +11,21 @@ export const storedReportSchema = reportFieldsSchema.extend({
   createdAt: instantSchema,
 });
 
+const reportedDogSchema = dogSchema.pick({ id: true, name: true, breed: true, photoUrl: true });
+
 const subjectSummarySchema = z.object({
   /** For a review, the name of the reviewed place. */
   name: z.string(),
-  /** An address, a zone's rule, a review's comment, a breed or a user's dogs. */
+  /** An address, a zone's rule or a review's comment. */
   detail: z.string(),
   /** True when the subject is already unpublished or hidden. */
   isHidden: z.boolean(),
   stars: starsSchema.nullable().default(null),
   reviewedPlaceId: documentIdSchema.nullable().default(null),
-  /** The photo of a dog, or those of a user's dogs. */
-  photoPaths: z.array(photoPathSchema).default([]),
+  /** For a dog, the display name of its owner. */
+  ownerName: z.string().nullable().default(null),
+  /** The reported dog, or the reported user's dogs that are not hidden yet. */
+  dogs: z.array(reportedDogSchema).default([]),
 });
 
 export const inboxReportSchema = storedReportSchema.extend({
@@ -30,6 +34,7 @@ export const inboxReportSchema = storedReportSchema.extend({
 });
 
 export type StoredReport = z.infer<typeof storedReportSchema>;
+export type ReportedDogSummary = z.infer<typeof reportedDogSchema>;
 export type SubjectSummary = z.input<typeof subjectSummarySchema>;
 export type InboxReport = z.infer<typeof inboxReportSchema>;
 export type ReportAction = 'applyPolicy' | 'unpublishPlace' | 'hideReview' | 'hideDog' | 'hideUserDogs';
@@ -51,4 +56,13 @@ export function getReportAction({ subjectType, reason }: ReportFields): ReportAc
     case 'user':
       return 'hideUserDogs';
   }
+}
+
+/** Like `getReportAction`, but null when the action has nothing left to change. */
+export function getAvailableAction(report: InboxReport): ReportAction | null {
+  const { subjectType, subject } = report;
+  if (subject === null || subject.isHidden || (subjectType === 'user' && subject.dogs.length === 0)) {
+    return null;
+  }
+  return getReportAction(report);
 }

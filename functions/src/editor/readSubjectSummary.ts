@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 
-import { userProfileSchema } from '../../../domain/accounts/userProfile';
-import { type Dog, dogSchema } from '../../../domain/dogs/dog';
+import { dogSchema } from '../../../domain/dogs/dog';
 import type { SubjectSummary } from '../../../domain/editor/inboxReport';
 import { placeSchema } from '../../../domain/places/place';
 import { parseDocuments } from '../../../domain/records/parseDocuments';
 import type { ReportFields, ReportSubjectType } from '../../../domain/reports/report';
 import { redZoneSchema } from '../../../domain/zones/redZone';
+import { readDisplayNames } from '../accounts/readDisplayNames';
 import { readDogs } from '../dogs/readDogs';
 import { parseRating } from '../ratings/ratingDocuments';
 import { firestore } from '../runtime/firebaseAdmin';
@@ -16,8 +16,8 @@ async function readRecord<Output>(path: string, schema: z.ZodType<Output>): Prom
   return parseDocuments(schema, snapshot.exists ? [snapshot] : [])[0] ?? null;
 }
 
-function getPhotoPaths(dogs: readonly Dog[]): string[] {
-  return dogs.flatMap(({ photoUrl }) => photoUrl ?? []);
+async function readDisplayName(userId: string): Promise<string | null> {
+  return (await readDisplayNames([userId])).get(userId) ?? null;
 }
 
 const SUMMARY_READERS: Record<ReportSubjectType, (id: string) => Promise<SubjectSummary | null>> = {
@@ -46,26 +46,15 @@ const SUMMARY_READERS: Record<ReportSubjectType, (id: string) => Promise<Subject
   },
   async dog(id) {
     const dog = await readRecord(`dogs/${id}`, dogSchema);
-    return (
-      dog && {
-        name: dog.name,
-        detail: dog.breed,
-        isHidden: dog.isModerated,
-        photoPaths: getPhotoPaths([dog]),
-      }
-    );
+    if (dog === null) {
+      return null;
+    }
+    const ownerName = await readDisplayName(dog.ownerId);
+    return { name: dog.name, detail: '', isHidden: dog.isModerated, ownerName, dogs: [dog] };
   },
   async user(id) {
-    const profile = await readRecord(`users/${id}`, userProfileSchema.pick({ displayName: true }));
-    const dogs = await readDogs([id]);
-    return (
-      profile && {
-        name: profile.displayName,
-        detail: dogs.map(({ name }) => name).join(', '),
-        isHidden: false,
-        photoPaths: getPhotoPaths(dogs),
-      }
-    );
+    const [name, dogs] = await Promise.all([readDisplayName(id), readDogs([id])]);
+    return name === null ? null : { name, detail: '', isHidden: false, dogs };
   },
 };
 

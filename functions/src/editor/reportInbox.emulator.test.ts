@@ -9,6 +9,7 @@ import {
   readRecord,
 } from '../../../testing/emulator/admin';
 import { createSignedInClient } from '../../../testing/emulator/clients';
+import { insertDog } from '../../../testing/emulator/dogs';
 
 const POLICY = { inside: true, terraceOnly: false, waterBowl: true, maxSize: 'm' };
 
@@ -54,23 +55,9 @@ async function insertReview() {
   return { placeId, reviewId };
 }
 
-async function insertDog() {
+async function insertOwnerWithDog() {
   const { userId } = await insertUser({ displayName: 'Léo' });
-  const dogId = `${userId}_0`;
-  await adminFirestore.doc(`dogs/${dogId}`).set({
-    ownerId: userId,
-    name: 'Pixel',
-    breed: 'Beagle',
-    birthDate: '2022-03-01',
-    sex: 'm',
-    size: 'm',
-    energy: 2,
-    traits: [],
-    photoUrl: null,
-    matchable: false,
-    radiusKm: 5,
-  });
-  return { userId, dogId };
+  return { userId, dogId: await insertDog(userId, { name: 'Pixel', breed: 'Beagle' }) };
 }
 
 describe('listReports', () => {
@@ -83,21 +70,21 @@ describe('listReports', () => {
   });
 
   it('describes a user by name and dogs', async () => {
-    const { userId } = await insertDog();
+    const { userId } = await insertOwnerWithDog();
 
     const report = await findListedReport(await insertReport('user', userId, 'fakeProfile'));
 
-    expect(report.subject).toMatchObject({ name: 'Léo', detail: 'Pixel' });
+    expect(report.subject).toMatchObject({ name: 'Léo', dogs: [{ name: 'Pixel', breed: 'Beagle' }] });
   });
 
-  it('includes the photos of a reported user’s dogs', async () => {
-    const { userId, dogId } = await insertDog();
+  it('describes a dog by its owner and its photo', async () => {
+    const { dogId } = await insertOwnerWithDog();
     const photoUrl = `servePhoto/${'a'.repeat(20)}`;
     await adminFirestore.doc(`dogs/${dogId}`).update({ photoUrl });
 
-    const report = await findListedReport(await insertReport('user', userId, 'fakeProfile'));
+    const report = await findListedReport(await insertReport('dog', dogId, 'offensive'));
 
-    expect(report.subject.photoPaths).toEqual([photoUrl]);
+    expect(report.subject).toMatchObject({ ownerName: 'Léo', dogs: [{ photoUrl }] });
   });
 
   it('lists a report whose subject was deleted', async () => {
@@ -146,11 +133,21 @@ describe('closeReport', () => {
     ['dog', 'dogId'],
     ['user', 'userId'],
   ])('hides the dog of a %s report', async (subjectType, idKey) => {
-    const ids = await insertDog();
+    const ids = await insertOwnerWithDog();
 
     await closeReport(await insertReport(subjectType, ids[idKey], 'offensive'), true);
 
     expect(await readRecord(`dogs/${ids.dogId}`)).toMatchObject({ isModerated: true });
+  });
+
+  it('changes nothing when it is repeated after a lost response', async () => {
+    const { placeId, reviewId } = await insertReview();
+    const id = await insertReport('review', reviewId, 'spam');
+    await closeReport(id, true);
+
+    await expect(closeReport(id, true)).rejects.toMatchObject({ details: { reason: 'reportChanged' } });
+
+    expect(await readRecord(`places/${placeId}`)).toMatchObject({ ratingSum: 5, ratingCount: 1 });
   });
 
   it('refuses a report that its author replaced after the editor read it', async () => {

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 
 interface ConflictSheetProps {
@@ -13,6 +14,7 @@ interface ConflictSheetProps {
 }
 
 export function ConflictSheet({ onLoad, onOverwrite, onClose }: ConflictSheetProps): ReactNode {
+  const overwriteOnce = useSinglePress(onOverwrite);
   return (
     <Sheet
       title={translate('editor.conflict.title')}
@@ -32,7 +34,7 @@ export function ConflictSheet({ onLoad, onOverwrite, onClose }: ConflictSheetPro
           tone="orange"
           title={translate('editor.conflict.overwrite')}
           subtitle={translate('editor.conflict.overwriteHint')}
-          onPress={onOverwrite}
+          onPress={overwriteOnce}
         />
       </ListGroup>
       <Button label={translate('common.discard.cancel')} variant="secondary" onPress={onClose} />

@@ -17,10 +17,9 @@ import { ConflictSheet } from './ConflictSheet';
 import { SwitchField } from './fields/SwitchField';
 import { KIND_DEFINITIONS } from './kinds/kindDefinitions';
 
-function getEditedValues(values: FormValues, initialValues: FormValues): FormValues {
-  const entries = Object.entries(values);
-  return Object.fromEntries(
-    entries.filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[name])),
+function getEditedNames(values: FormValues, initialValues: FormValues): string[] {
+  return Object.keys(values).filter(
+    (name) => JSON.stringify(values[name]) !== JSON.stringify(initialValues[name]),
   );
 }
 
@@ -34,6 +33,8 @@ export function RecordForm({ kind, initialRecord }: RecordFormProps): ReactNode 
   const definition = KIND_DEFINITIONS[kind];
   const [initialValues] = useState(() => ({ ...(initialRecord ?? definition.createValues(Date.now())) }));
   const [expectedVersion, setExpectedVersion] = useState(initialRecord?.editVersion ?? null);
+  // Covers every attempt: after a lost response, restoring a field's initial value is an edit too.
+  const [submittedNames, setSubmittedNames] = useState<string[]>([]);
   const { save, isSaving, isSaved, conflictingRecord, dismissConflict } = useSaveRecord(
     kind,
     initialRecord?.id,
@@ -43,6 +44,7 @@ export function RecordForm({ kind, initialRecord }: RecordFormProps): ReactNode 
     validate: (values) => getFormErrors(EDITABLE_FIELD_SCHEMAS[kind], values, definition.getErrorMessages()),
     onSubmit: (values) => {
       Keyboard.dismiss();
+      setSubmittedNames([...submittedNames, ...getEditedNames(values, form.initialValues)]);
       save({ values, expectedVersion });
     },
   });
@@ -52,10 +54,12 @@ export function RecordForm({ kind, initialRecord }: RecordFormProps): ReactNode 
     dismissConflict();
     form.resetForm({ values: record, submitCount: form.submitCount });
     setExpectedVersion(record.editVersion);
+    setSubmittedNames([]);
   }
 
   function overwriteRecord(record: ContentMetadata): void {
-    const values = { ...record, ...getEditedValues(form.values, form.initialValues) };
+    const editedValues = Object.fromEntries(submittedNames.map((name) => [name, form.values[name]]));
+    const values = { ...record, ...editedValues };
     if (EDITABLE_FIELD_SCHEMAS[kind].safeParse(values).success) {
       save({ values, expectedVersion: record.editVersion });
     } else {

@@ -8,6 +8,7 @@ import { fetchEditableRecord, fetchUnpublishedRecords } from '@/services/editor/
 import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
 import { buildArticle } from '../../../testing/contentRecords';
+import { EDITOR } from '../../../testing/editorRecords';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.fn(jest.requireActual('node:crypto').randomUUID) }));
@@ -17,7 +18,6 @@ jest.mock('@/services/editor/editorRecords', () => ({
   fetchUnpublishedRecords: jest.fn(),
 }));
 
-const EDITOR = { ...TEST_USER, isEditor: true };
 const PARK = buildPlace({ verifiedAt: Date.now() });
 const BAR = buildPlace({ id: 'bar', category: 'bar', name: 'Le Zinc' });
 const CLOSED_BAR = buildPlace({ id: 'closed', category: 'bar', name: 'Chez Gaston', active: false });

@@ -66,8 +66,9 @@ export function useSaveRecord(kind: ContentKind, recordId: string | undefined): 
 
   const { mutate, data, isPending, reset } = useMutation({
     mutationFn: saveRecord,
-    onSuccess: () => refreshKind(kind),
     onError: showSaveError,
+    // A request whose response is lost has changed the record too.
+    onSettled: () => refreshKind(kind),
   });
   const isSaved = data === null;
 

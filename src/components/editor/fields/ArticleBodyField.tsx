@@ -79,7 +79,7 @@ export function ArticleBodyField(): ReactNode {
   const markdown = typedMarkdown ?? initialMarkdown;
   return (
     <>
-      <SectionTitle title={translate('editor.home.content')} />
+      <SectionTitle title={translate('editor.body.title')} />
       <MarkdownInput value={markdown} error={fieldError} onChange={handleChange} />
       <BodyPreview markdown={markdown} />
     </>

@@ -9,9 +9,9 @@ import { translate } from '@/locales/translate';
 
 const STATUS_TONES = { upcoming: 'blue', current: 'green', past: 'neutral' } as const;
 
-export function getPeriodTags(record: Period & { active: boolean }, now: number): TagProps[] {
-  const status = getPeriodStatus(record, now);
-  return record.active ? [{ label: translate(`editor.periods.${status}`), tone: STATUS_TONES[status] }] : [];
+export function getPeriodTags(period: Period, now: number): TagProps[] {
+  const status = getPeriodStatus(period, now);
+  return [{ label: translate(`editor.periods.${status}`), tone: STATUS_TONES[status] }];
 }
 
 export function countPeriods(periods: readonly Period[], status: PeriodStatus, now: number): number {

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getReportAction, type InboxReport } from '@domain/editor/inboxReport';
+import { getAvailableAction, type InboxReport } from '@domain/editor/inboxReport';
 
 import { getVenueTags } from '@/components/places/placeTags';
 import { AppText } from '@/components/ui/AppText';
@@ -16,13 +16,14 @@ import { formatRelativeDate } from '@/locales/formatRelativeDate';
 import { translate } from '@/locales/translate';
 import { colors, spacing } from '@/theme/theme';
 
+import { EscalateReportButton } from './EscalateReportButton';
 import { ReportSubject } from './ReportSubject';
 
 export function ReportCard({ report, now }: { report: InboxReport; now: number }): ReactNode {
   const { reason, message, proposedPolicy, createdAt, subject } = report;
   const { mutate: closeReport, isPending, variables: pendingOutcome } = useCloseReport(report);
   const [isConfirming, setIsConfirming] = useState(false);
-  const action = subject === null || subject.isHidden ? null : getReportAction(report);
+  const action = getAvailableAction(report);
   // A place's form can undo a change to it, whereas hiding is final.
   const needsConfirmation = report.subjectType !== 'place';
 
@@ -36,17 +37,12 @@ export function ReportCard({ report, now }: { report: InboxReport; now: number }
     };
   }
 
-  function confirmAction(): void {
-    setIsConfirming(false);
-    closeReport('applied');
-  }
-
   return (
     <Card hasPadding={false}>
       <ReportSubject report={report} />
       <View style={styles.body}>
         <Row isWrapping>
-          <AppText role="heading" variant="headline" style={styles.fill}>
+          <AppText role="heading" variant="headline" style={styles.reason}>
             {translate(`reports.reasons.${reason}`)}
           </AppText>
           {subject?.isHidden && (
@@ -65,19 +61,20 @@ export function ReportCard({ report, now }: { report: InboxReport; now: number }
             variant={action === 'applyPolicy' ? 'primary' : 'dangerTint'}
           />
         )}
-        <Row>
+        <EscalateReportButton report={report} />
+        <Row isWrapping>
           <Button
             {...getButtonProps('dismissed')}
             label={translate('editor.reports.dismiss')}
             variant="secondary"
-            style={styles.fill}
+            style={styles.closeButton}
           />
           <Button
             {...getButtonProps('resolved')}
             label={translate('editor.reports.resolve')}
             icon="checkmark"
             variant="secondary"
-            style={styles.fill}
+            style={styles.closeButton}
           />
         </Row>
       </View>
@@ -88,7 +85,8 @@ export function ReportCard({ report, now }: { report: InboxReport; now: number }
             action === 'hideReview' ? 'editor.reports.hideReviewWarning' : 'editor.reports.hideDogWarning',
           )}
           confirmLabel={translate('editor.reports.confirmHide')}
-          onConfirm={confirmAction}
+          isLoading={isPending}
+          onConfirm={() => closeReport('applied')}
           onCancel={() => setIsConfirming(false)}
         />
       )}
@@ -98,5 +96,6 @@ export function ReportCard({ report, now }: { report: InboxReport; now: number }
 
 const styles = StyleSheet.create({
   body: { gap: spacing.sm, padding: spacing.lg, borderTopWidth: 1, borderTopColor: colors.border },
-  fill: { flex: 1 },
+  reason: { flexGrow: 1, flexShrink: 1 },
+  closeButton: { flexGrow: 1 },
 });

@@ -1,17 +1,15 @@
-import { Image } from 'expo-image';
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { InboxReport } from '@domain/editor/inboxReport';
 import type { ReportSubjectType } from '@domain/reports/report';
 
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
-import { getPhotoUrl } from '@/services/backend/backend';
-import { radii, spacing, type Tone } from '@/theme/theme';
+import type { Tone } from '@/theme/theme';
+
+import { ReportedDog } from './ReportedDog';
 
 const SUBJECT_APPEARANCE: Record<ReportSubjectType, { icon: IconName; tone: Tone }> = {
   place: { icon: 'location-outline', tone: 'green' },
@@ -30,7 +28,6 @@ function getSubjectHref({ subjectType, subjectId, subject }: InboxReport): Href 
 }
 
 export function ReportSubject({ report }: { report: InboxReport }): ReactNode {
-  const { backend } = useServices();
   const { subjectType, subject } = report;
   const appearance = SUBJECT_APPEARANCE[subjectType];
   const typeLabel = translate(`editor.reports.subjects.${subjectType}`);
@@ -40,35 +37,26 @@ export function ReportSubject({ report }: { report: InboxReport }): ReactNode {
     );
   }
 
-  const { name, detail, stars, photoPaths } = subject;
+  const { name, detail, stars, ownerName, dogs } = subject;
   const href = getSubjectHref(report);
-  const starsText = stars === null ? '' : translate('ratings.stars', { count: stars });
+  const subtitleParts = [
+    typeLabel,
+    stars !== null && translate('ratings.stars', { count: stars }),
+    ownerName !== null && translate('editor.reports.owner', { name: ownerName }),
+    subjectType === 'user' && dogs.length === 0 && translate('editor.reports.noVisibleDog'),
+    detail,
+  ];
   return (
     <>
       <ListRow
         {...appearance}
         title={name}
-        subtitle={[typeLabel, starsText, detail].filter(Boolean).join(' · ')}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
         onPress={href === null ? undefined : () => router.navigate(href)}
       />
-      {photoPaths.map((photoPath) => (
-        <Image
-          key={photoPath}
-          source={getPhotoUrl(backend, photoPath)}
-          accessibilityLabel={name}
-          style={styles.photo}
-        />
+      {dogs.map((dog) => (
+        <ReportedDog key={dog.id} dog={dog} />
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: {
-    alignSelf: 'center',
-    width: 200,
-    height: 200,
-    marginBottom: spacing.lg,
-    borderRadius: radii.field,
-  },
-});

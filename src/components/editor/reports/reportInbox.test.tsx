@@ -1,29 +1,20 @@
 import { screen } from 'expo-router/testing-library';
+import { Share } from 'react-native';
 
 import { closeReportContract, listReportsContract } from '@domain/editor/editorContracts';
 
 import { stubCallable } from '../../../../testing/app/fakeServer';
-import { press, renderApp, TEST_USER } from '../../../../testing/app/renderApp';
-
-const REPORT = {
-  id: 'report-1',
-  createdAt: 1000,
-  subjectType: 'place',
-  subjectId: 'bar',
-  reason: 'policyProposal',
-  message: '',
-  proposedPolicy: { inside: true, terraceOnly: false, waterBowl: false, maxSize: null },
-  subject: { name: 'Le Zinc', detail: '', isHidden: false },
-};
+import { press, renderApp } from '../../../../testing/app/renderApp';
+import { buildInboxReport, EDITOR, REPORTED_DOG } from '../../../../testing/editorRecords';
 
 async function renderInbox(overrides = {}) {
-  let reports = [{ ...REPORT, ...overrides }];
+  let reports = [buildInboxReport(overrides)];
   stubCallable(listReportsContract, () => ({ reports, totalCount: reports.length }));
   const closeReport = stubCallable(closeReportContract, () => {
     reports = [];
     return {};
   });
-  await renderApp('/editor/reports', { user: { ...TEST_USER, isEditor: true } });
+  await renderApp('/editor/reports', { user: EDITOR });
   return closeReport;
 }
 
@@ -61,9 +52,53 @@ it('offers no action when the subject was deleted', async () => {
 });
 
 it('counts the reports that are not listed yet', async () => {
-  stubCallable(listReportsContract, () => ({ reports: [REPORT], totalCount: 13 }));
+  stubCallable(listReportsContract, () => ({ reports: [buildInboxReport()], totalCount: 13 }));
 
-  await renderApp('/editor/reports', { user: { ...TEST_USER, isEditor: true } });
+  await renderApp('/editor/reports', { user: EDITOR });
 
   expect(screen.getByText('12 signalements plus récents suivront.')).toBeOnTheScreen();
+});
+
+describe('a report on a dog or a user', () => {
+  const USER_SUBJECT = { name: 'Léo', detail: '', isHidden: false, dogs: [REPORTED_DOG] };
+  const USER_REPORT = {
+    subjectType: 'user',
+    subjectId: 'leo',
+    reason: 'spam',
+    proposedPolicy: null,
+    subject: USER_SUBJECT,
+  };
+  const DOG_REPORT = {
+    ...USER_REPORT,
+    subjectType: 'dog',
+    subjectId: 'leo_0',
+    subject: { ...USER_SUBJECT, name: 'Pixel', ownerName: 'Léo' },
+  };
+
+  it('shows the breed of each dog of the user', async () => {
+    await renderInbox(USER_REPORT);
+
+    expect(screen.getByText('Beagle')).toBeOnTheScreen();
+  });
+
+  it('names the owner of the dog', async () => {
+    await renderInbox(DOG_REPORT);
+
+    expect(screen.getByText('Chien · vit chez Léo')).toBeOnTheScreen();
+  });
+
+  it('does not offer to hide the dogs of a user who has none', async () => {
+    await renderInbox({ ...USER_REPORT, subject: { ...USER_SUBJECT, dogs: [] } });
+
+    expect(screen.queryByRole('button', { name: 'Masquer ses chiens' })).not.toBeOnTheScreen();
+  });
+
+  it.each([USER_REPORT, DOG_REPORT])('shares the account of a $subjectType with its id', async (report) => {
+    const share = jest.spyOn(Share, 'share').mockClear().mockResolvedValue({});
+    await renderInbox(report);
+
+    await press('Alerter l’administrateur');
+
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('Léo (leo)') });
+  });
 });
