@@ -1,6 +1,6 @@
 import { adminFirestore, insertPlace } from '../../testing/emulator/admin';
 import { createUser, openAppAs } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 async function openAsEditor(device, path) {
@@ -16,6 +16,9 @@ test('editor home and lists', async ({ page, device }) => {
   await expect(page.getByRole('button', { name: /\d\s*signalements/ })).toBeVisible();
   await expect(page.getByText('Chargement…')).toHaveCount(0);
   await captureScreen(page, 'editor-home');
+  await pressButton(page, 'Ajouter un contenu');
+  await captureWithText(page, 'Nouvel article', 'editor-create');
+  await page.getByRole('button', { name: 'Fermer' }).click({ position: { x: 10, y: 10 } });
   await pressButton(page, /lieux à vérifier/);
   await captureScreen(page, 'editor-places');
   await page.getByRole('searchbox').fill('zzz');
@@ -28,6 +31,28 @@ test('editor home and lists', async ({ page, device }) => {
   await captureScreen(page, 'editor-offer-errors');
   await page.getByRole('switch', { name: /^Publié/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-offer-dates');
+});
+
+test('editor offline', async ({ page, device }) => {
+  await openAsEditor(device, '/editor');
+  await expect(page.getByRole('button', { name: /\d\s*lieux à vérifier/ })).toBeVisible();
+  await expect(page.getByText('Chargement…')).toHaveCount(0);
+  await device.setOffline(true);
+  await pressButton(page, /^Événements/);
+  await captureWithText(page, 'n’a pas pu être mise à jour', 'editor-events-offline');
+  await page
+    .getByRole('button', { name: /À venir/ })
+    .first()
+    .click();
+  await captureWithText(page, 'Modifier l’événement', 'editor-form-offline');
+});
+
+test('editor event form', async ({ page, device }) => {
+  await openAsEditor(device, '/editor/events/new');
+  await captureWithText(page, 'Nouvel événement', 'editor-event');
+  await page.getByRole('textbox', { name: 'Titre' }).fill('Balade au bord de l’Arve');
+  await pressButton(page, 'Retour');
+  await captureWithText(page, 'Abandonner les modifications', 'editor-discard');
 });
 
 test('editor place form', async ({ page, device }) => {
@@ -62,16 +87,12 @@ test('editor article form', async ({ page, device }) => {
   await openAsEditor(device, '/editor/infoArticles/laisse-et-saisons');
   await expect(page.getByRole('heading', { name: 'Aperçu' })).toBeVisible();
   await captureScreen(page, 'editor-article');
+  await pressButton(page, 'Ajouter un lien');
+  await pressButton(page, 'Insérer');
+  await captureScreen(page, 'editor-article-link');
+  await page.getByRole('button', { name: 'Fermer' }).click({ position: { x: 10, y: 10 } });
   await page.getByRole('heading', { name: 'Selon la saison' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-article-preview');
-});
-
-test('editor reports', async ({ page, device }) => {
-  await openAsEditor(device, '/editor/reports');
-  await expect(page.getByRole('button', { name: 'Masquer l’avis' })).toBeVisible();
-  await captureScreen(page, 'editor-reports');
-  await page.getByRole('button', { name: 'Appliquer cet accueil' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'editor-reports-policy');
 });
 
 test('editor mode as a guest', async ({ page, device }) => {

@@ -1,11 +1,11 @@
-import { applyImportContract } from '../../domain/import/importContracts';
+import { applyImportContract, previewImportContract } from '../../domain/import/importContracts';
 import { createUser, openAppAs } from '../support/accounts';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { selectImportFile } from '../support/importFiles';
 
-const CSV = `nom;catégorie;adresse;latitude;longitude;gamelle
-Café de l’Exemple;restaurant;Rue des Bains 10;46,1996;6,1382;
+const CSV = `nom;catégorie;adresse;latitude;longitude;opening_hours
+Café de l’Exemple;restaurant;Rue des Bains 10;46,1996;6,1382;May-Sep Mo-Su 10:00-22:00
 Bar du Modèle;bar;Rue de Berne 20;46,2109;6,1462;
 Buvette à l’Envers;bar;Quai Wilson 3;6,1512;46,2141;
 Chez Personne;fleuriste;Rue Verte 2;46,1951;6,1441;
@@ -23,11 +23,19 @@ test('rejected files', async ({ page }) => {
   await captureWithText(page, 'Import impossible', 'import-rejected');
 });
 
+test('preview in progress, then failed', async ({ page }) => {
+  const previewRoute = new Promise((resolve) => void page.route(`**/${previewImportContract.name}`, resolve));
+  await selectImportFile(page, 'Restaurants_et_terrasses_du_canton_de_Genève_2027_version_finale.csv', CSV);
+  await captureWithText(page, 'Analyse en cours', 'import-loading');
+  await (await previewRoute).abort();
+  await captureWithText(page, 'Réessayer', 'import-error');
+});
+
 test('preview and job', async ({ page, device }) => {
   await selectImportFile(page, 'terrasses-2027.csv', CSV);
   await captureWithText(page, 'Premières fiches', 'import-preview');
-  await page.getByRole('radio', { name: 'Refus' }).click();
-  await captureWithText(page, 'Ligne 4', 'import-refusals');
+  await page.getByRole('radio', { name: 'À revoir' }).click();
+  await captureWithText(page, 'Ligne 4', 'import-problems');
   await page.getByRole('radio', { name: 'Réglages' }).click();
   await captureWithText(page, 'Catégorie par défaut', 'import-options');
   await page.getByRole('button', { name: 'Adresse adresse' }).click();

@@ -12,6 +12,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Screen } from '@/components/ui/Screen';
 import { type FormValues, useSaveRecord } from '@/hooks/editor/useSaveRecord';
 import { translate } from '@/locales/translate';
+import { getServerNow } from '@/services/serverClock';
 
 import { ConflictSheet } from './ConflictSheet';
 import { SwitchField } from './fields/SwitchField';
@@ -31,7 +32,7 @@ interface RecordFormProps {
 
 export function RecordForm({ kind, initialRecord }: RecordFormProps): ReactNode {
   const definition = KIND_DEFINITIONS[kind];
-  const [initialValues] = useState(() => ({ ...(initialRecord ?? definition.createValues(Date.now())) }));
+  const [initialValues] = useState(() => ({ ...(initialRecord ?? definition.createValues(getServerNow())) }));
   const [expectedVersion, setExpectedVersion] = useState(initialRecord?.editVersion ?? null);
   // Covers every attempt: after a lost response, restoring a field's initial value is an edit too.
   const [submittedNames, setSubmittedNames] = useState<string[]>([]);

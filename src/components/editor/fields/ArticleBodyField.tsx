@@ -10,11 +10,11 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useDebouncedValue } from '@/hooks/app/useDebouncedValue';
 import { useConvertedBody } from '@/hooks/editor/useConvertedBody';
+import { useFieldError } from '@/hooks/editor/useFieldError';
 import { translate } from '@/locales/translate';
 import { getErrorMessage } from '@/services/errorMessage';
 
 import { MarkdownInput } from './MarkdownInput';
-import { useFieldError } from './useFieldError';
 
 const PREVIEW_DELAY_MS = 500;
 

@@ -6,8 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { SectionTitle } from '@/components/ui/SectionTitle';
-
-import { useFieldError } from './useFieldError';
+import { useFieldError } from '@/hooks/editor/useFieldError';
 
 interface ChoiceFieldProps<Option> {
   name: string;

@@ -10,12 +10,12 @@ import type { SearchResult } from '@domain/search/searchAddressContract';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/SectionTitle';
+import { useFieldError } from '@/hooks/editor/useFieldError';
 import { translate } from '@/locales/translate';
 import { colors } from '@/theme/theme';
 
 import { MapDialog } from '../map/MapDialog';
 import { MapPreview } from '../map/MapPreview';
-import { useFieldError } from './useFieldError';
 
 interface PositionValues {
   lat: number | null;

@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { formatLongDate } from '@/locales/formatDates';
 import { translate } from '@/locales/translate';
+import { getServerNow } from '@/services/serverClock';
 
 export function VerificationField(): ReactNode {
   const [{ value }, { initialValue = null }, { setValue }] = useField<number | null>('verifiedAt');
@@ -20,7 +21,7 @@ export function VerificationField(): ReactNode {
             : translate('common.verifiedOn', { date: formatLongDate(value) })
         }
         isOn={value !== initialValue}
-        onChange={(isOn) => void setValue(isOn ? Date.now() : initialValue)}
+        onChange={(isOn) => void setValue(isOn ? getServerNow() : initialValue)}
       />
     </ListGroup>
   );
