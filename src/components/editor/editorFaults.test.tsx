@@ -123,7 +123,7 @@ describe('a photo upload', () => {
   const PHOTO_PATH = `servePhoto/${'a'.repeat(20)}`;
 
   async function openPhotoSheet(respond) {
-    ImagePicker.launchImageLibraryAsync.mockClear().mockResolvedValue({
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
       assets: [{ uri: 'file:///park.jpg', width: 9, height: 9 }],
     });
     const saveContent = await renderPlaceForm();
@@ -166,13 +166,12 @@ describe('a photo upload', () => {
     expect(saveContent.mock.lastCall).toMatchObject([{ fields: { name: 'Parc Bertrand', photos: [] } }]);
   });
 
-  it('adds the photo once when it is repeated after a dropped connection', async () => {
+  it('sends the same photo again after a dropped connection', async () => {
     const { saveContent, uploadPhoto } = await openPhotoSheet(() => ({ photoPath: PHOTO_PATH }));
     uploadPhoto.mockImplementationOnce(dropConnection);
     await press('Choisir dans la galerie');
-    await press('Ajouter une photo');
-    await press('Choisir dans la galerie');
 
+    await press(/Réessayer/);
     await press('Enregistrer');
 
     expect(saveContent.mock.lastCall).toMatchObject([{ fields: { photos: [PHOTO_PATH] } }]);

@@ -8,6 +8,7 @@ import { MAX_PLACE_PHOTO_COUNT, type Place } from '@domain/places/place';
 import { CameraDeniedNotice } from '@/components/photos/CameraDeniedNotice';
 import { PhotoProgressOverlay } from '@/components/photos/PhotoProgressOverlay';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
+import { UploadFailedNotice } from '@/components/photos/UploadFailedNotice';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -26,13 +27,18 @@ export function PhotosField(): ReactNode {
   const { values, setFieldValue, setStatus } = useFormikContext<Pick<Place, 'photos'>>();
   const { photos } = values;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { progress, isCameraDenied, startUpload } = usePhotoUpload(
+  const { progress, isCameraDenied, startUpload, retryUpload } = usePhotoUpload(
     'place',
     (photoPath) => void setFieldValue('photos', [...photos, photoPath]),
   );
   const isUploading = progress !== null;
 
   useEffect(() => setStatus(isUploading ? 'uploading' : undefined), [isUploading, setStatus]);
+
+  function removePhoto(photoPath: string): void {
+    const remainingPhotos = photos.filter((other) => other !== photoPath);
+    void setFieldValue('photos', remainingPhotos);
+  }
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -58,12 +64,7 @@ export function PhotosField(): ReactNode {
                 icon="trash-outline"
                 variant="surface"
                 label={translate('editor.photos.remove', { position: index + 1 })}
-                onPress={() =>
-                  void setFieldValue(
-                    'photos',
-                    photos.filter((other) => other !== photoPath),
-                  )
-                }
+                onPress={() => removePhoto(photoPath)}
               />
             </View>
           </View>
@@ -83,6 +84,7 @@ export function PhotosField(): ReactNode {
           </Touchable>
         )}
       </Row>
+      {retryUpload && <UploadFailedNotice onRetry={retryUpload} />}
       {isCameraDenied && <CameraDeniedNotice />}
       {isSheetOpen && <PhotoSourceSheet onSelect={startUpload} onClose={() => setIsSheetOpen(false)} />}
     </>
