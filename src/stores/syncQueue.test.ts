@@ -1,17 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { enqueueReport, killApp, listPendingSubjectIds, setUser } from '../../testing/app/syncQueue';
-import { discardUserItems, loadSyncQueue } from './syncQueue';
+import {
+  enqueueReport,
+  killApp,
+  listPendingSubjectIds,
+  restartApp,
+  setUser,
+} from '../../testing/app/syncQueue';
+import { discardUserItems } from './syncQueue';
 
 beforeEach(() => {
   jest.useFakeTimers();
   return setUser('alice');
 });
-
-async function restartApp() {
-  killApp();
-  await loadSyncQueue();
-}
 
 it('restores more than ten items in order after a restart', async () => {
   const subjectIds = [...'abcdefghijkl'];

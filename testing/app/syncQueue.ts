@@ -1,5 +1,5 @@
 import { useSessionStore } from '@/stores/session';
-import { enqueueAction, useSyncQueueStore } from '@/stores/syncQueue';
+import { enqueueAction, loadSyncQueue, useSyncQueueStore } from '@/stores/syncQueue';
 import { startSyncQueueRunner } from '@/stores/syncQueueRunner';
 
 let stopRunner;
@@ -13,6 +13,11 @@ export function startRunner() {
 export function killApp() {
   stopRunner?.();
   useSyncQueueStore.setState(useSyncQueueStore.getInitialState(), true);
+}
+
+export async function restartApp() {
+  killApp();
+  await loadSyncQueue();
 }
 
 export function setUser(id) {

@@ -3,9 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readContentCache, writeContentCache } from '@/services/content/contentCache';
 import { placeSource, redZoneSource } from '@/services/content/contentSource';
 import { loadSettings, useSettingsStore } from '@/stores/settings';
-import { loadSyncQueue } from '@/stores/syncQueue';
 
-import { enqueueReport, killApp, listPendingSubjectIds, setUser } from '../app/syncQueue';
+import { enqueueReport, listPendingSubjectIds, restartApp, setUser } from '../app/syncQueue';
 import { buildPlace, buildRedZone } from '../records';
 
 jest.useFakeTimers();
@@ -42,11 +41,6 @@ function setCapacity(capacityBytes) {
     }
     await setItem(key, json);
   });
-}
-
-async function restartApp() {
-  killApp();
-  await loadSyncQueue();
 }
 
 beforeEach(() => setUser('camille'));

@@ -7,7 +7,7 @@ import { colors, shadows, sizes, spacing } from '@/theme/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-const EQUALLY_SHARED_PERCENT = 96;
+const EQUALLY_SHARED_PERCENT = 84;
 const SEGMENT_HEIGHT = sizes.touchTarget - 2 * spacing.xs;
 
 interface SegmentedControlProps<Value> {
@@ -24,7 +24,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
-  // Segments share the width equally, and wrap when a label exceeds its share by more than the remainder.
+  // Most of the width is shared equally and the rest goes to the longer labels. Labels that need more wrap.
   const minWidth = `${EQUALLY_SHARED_PERCENT / options.length}%` as const;
 
   function handleSelect(nextValue: Value): void {
