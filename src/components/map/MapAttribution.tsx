@@ -35,7 +35,7 @@ export function MapAttribution({ bottomInset }: { bottomInset: number }): ReactN
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    alignSelf: 'center',
+    right: spacing.xs,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,

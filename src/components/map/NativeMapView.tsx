@@ -2,9 +2,17 @@ import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { type MapPressEvent, type Region, UrlTile } from 'react-native-maps';
 
-import { type Camera, getDegreesPerPoint, getZoom, MAX_ZOOM, MIN_ZOOM } from '@domain/map/viewport';
+import {
+  type Camera,
+  getDegreesPerPoint,
+  getViewport,
+  getZoom,
+  MAX_ZOOM,
+  MIN_ZOOM,
+} from '@domain/map/viewport';
 
 import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useIsScreenReaderEnabled } from '@/hooks/map/useIsScreenReaderEnabled';
 import type { MapViewProps } from '@/services/device/mapViewProps';
 import { prepareTileCache } from '@/services/device/tileCache';
 import type { TileSource } from '@/services/device/tileSource';
@@ -41,8 +49,9 @@ export function NativeMapView({
   const mapRef = useRef<MapView>(null);
   const isReady = useRef(false);
   const pendingRegion = useRef<Region>(null);
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isOnline = useIsOnline();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [tileCachePath] = useState(() => prepareTileCache(tileSource, isOnline));
 
   // The native map ignores camera commands until it is ready.
@@ -65,14 +74,10 @@ export function NativeMapView({
     applyPendingRegion();
   }
 
-  function handleRegionChange({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): void {
-    const bounds = {
-      west: longitude - longitudeDelta / 2,
-      south: latitude - latitudeDelta / 2,
-      east: longitude + longitudeDelta / 2,
-      north: latitude + latitudeDelta / 2,
-    };
-    onViewportChange?.({ bounds, zoom: getZoom(longitudeDelta, width) });
+  // The reported region leaves out `mapPadding`, where the map is visible too.
+  function handleRegionChange({ latitude, longitude, longitudeDelta }: Region): void {
+    const camera = { center: { lat: latitude, lon: longitude }, zoom: getZoom(longitudeDelta, width) };
+    onViewportChange?.(getViewport(camera, { width, height }));
   }
 
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
@@ -89,6 +94,8 @@ export function NativeMapView({
         style={StyleSheet.absoluteFill}
         initialRegion={toRegion(initialCamera, width)}
         mapType={Platform.OS === 'android' ? 'none' : 'standard'}
+        // Keeps Google's logo and Apple's legal link visible. An equal top padding keeps the camera centred.
+        mapPadding={{ top: bottomInset, right: 0, bottom: bottomInset, left: 0 }}
         userInterfaceStyle="light"
         minZoomLevel={MIN_ZOOM}
         maxZoomLevel={MAX_ZOOM}
@@ -118,7 +125,13 @@ export function NativeMapView({
           <NativePolygon key={polygon.id} polygon={polygon} onPress={onPolygonPress} />
         ))}
         {markers.map((marker) => (
-          <NativeMarker key={marker.id} marker={marker} onPress={onMarkerPress} onDragEnd={onMarkerDragEnd} />
+          <NativeMarker
+            key={marker.id}
+            marker={marker}
+            hasTitle={isScreenReaderEnabled}
+            onPress={onMarkerPress}
+            onDragEnd={onMarkerDragEnd}
+          />
         ))}
       </MapView>
       <MapAttribution bottomInset={bottomInset} />

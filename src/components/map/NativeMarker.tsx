@@ -15,6 +15,8 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface NativeMarkerProps {
   marker: MapMarker;
+  /** Screen readers announce only a marker's title, which also opens a callout on each tap. */
+  hasTitle: boolean;
   onPress: MapViewProps['onMarkerPress'];
   onDragEnd: MapViewProps['onMarkerDragEnd'];
 }
@@ -40,15 +42,18 @@ function Cluster({ count, ...markerProps }: MapMarkerProps & { count: number }):
 
 export const NativeMarker = memo(function NativeMarker({
   marker,
+  hasTitle,
   onPress,
   onDragEnd,
 }: NativeMarkerProps): ReactNode {
+  const label = getMarkerLabel(marker);
   const markerProps: MapMarkerProps = {
     coordinate: { latitude: marker.lat, longitude: marker.lon },
     anchor: CENTER_ANCHOR,
     accessible: true,
     accessibilityRole: 'button',
-    accessibilityLabel: getMarkerLabel(marker),
+    accessibilityLabel: label,
+    title: hasTitle ? label : undefined,
     stopPropagation: true,
     onPress: () => onPress?.(marker),
   };

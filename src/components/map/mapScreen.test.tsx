@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import MapView, { Polygon, UrlTile } from 'react-native-maps';
+import { AccessibilityInfo } from 'react-native';
+import MapView, { Marker, Polygon, UrlTile } from 'react-native-maps';
 
 import { queryClient } from '@/services/queryClient';
+import { setPosition } from '@/stores/position';
 
 import { press, renderApp } from '../../../testing/app/renderApp';
 import { buildPlace, buildRedZone, ZONE_CENTER } from '../../../testing/records';
@@ -66,6 +68,16 @@ describe('camera', () => {
     expect(animateToRegion.mock.lastCall[0]).toMatchObject({ latitude: 46.21, longitude: 6.13 });
   });
 
+  it('says when the locate button gets no position', async () => {
+    const { location } = await renderApp('/', { content });
+    jest.spyOn(location, 'getCurrentPosition').mockRejectedValue(new Error('Position request timed out'));
+    act(() => setPosition(null));
+
+    await press('Me localiser');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Votre position est introuvable/);
+  });
+
   it('opens the system settings from the locate button once the prompt can no longer be shown', async () => {
     const location = { access: { permission: 'denied', canAskAgain: false } };
     const { openSystemSettings } = await renderApp('/', { content, location });
@@ -83,6 +95,31 @@ describe('markers', () => {
     await press('Parc des Bastions');
 
     expect(screen.getByRole('heading', { name: 'Parc des Bastions' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [true, 'Parc des Bastions'],
+    [false, undefined],
+  ])('with the screen reader enabled: %s, gives a pin the title %s', async (isEnabled, expectedTitle) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(isEnabled);
+
+    await renderApp('/', { content: { places: [park] } });
+
+    expect(screen.UNSAFE_getByType(Marker).props.title).toBe(expectedTitle);
+  });
+
+  it('draws a pin that is under the padding of the map', async () => {
+    await renderApp('/', { content: { places: [park] } });
+    const region = {
+      latitude: park.lat + 0.004,
+      longitude: park.lon,
+      latitudeDelta: 0.006,
+      longitudeDelta: 0.01,
+    };
+
+    act(() => screen.UNSAFE_getByType(MapView).props.onRegionChangeComplete(region));
+
+    expect(screen.getByLabelText('Parc des Bastions')).toBeOnTheScreen();
   });
 
   it('adds the pins of a chip that is turned on', async () => {
