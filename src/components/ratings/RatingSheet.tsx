@@ -30,6 +30,7 @@ export function RatingSheet({ place, onClose }: { place: Place; onClose: () => v
         title={translate('ratings.deleteTitle')}
         message={translate('ratings.deleteMessage')}
         confirmLabel={translate('common.delete')}
+        isLoading={false}
         onConfirm={handleDelete}
         onCancel={() => setIsConfirmingDeletion(false)}
       />

@@ -11,37 +11,12 @@ import { setSessionUser } from '@/stores/session';
 
 import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { buildReview, OWN_RATING, RATED_VENUE, UNRATED_VENUE } from '../../../testing/ratingRecords';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('@/services/backend/ratings');
 
 const NETWORK_ERROR = new FirebaseError('unknown', 'Network request failed');
-const VENUE = buildPlace({ category: 'restaurant', name: 'Chez Marguerite' });
-const RATED_VENUE = { ...VENUE, ratingSum: 4, ratingCount: 1 };
-const OWN_RATING = {
-  placeId: 'place-1',
-  userId: 'camille',
-  stars: 4,
-  comment: 'Au calme.',
-  createdAt: 1,
-  status: 'published',
-  countedStars: 4,
-  reviewId: 'review-0',
-  publishedComment: 'Au calme.',
-  publishedAt: 1,
-};
-
-function buildReview(overrides = {}) {
-  return {
-    reviewId: 'review-1',
-    authorName: 'Aline',
-    stars: 5,
-    comment: '',
-    publishedAt: 1,
-    isOwn: false,
-    ...overrides,
-  };
-}
 
 function openPlace(place, { ownRatings = [], url = '/places/place-1', user = TEST_USER } = {}) {
   fetchOwnRatings.mockResolvedValue(ownRatings);
@@ -66,7 +41,7 @@ it('offers no rating on a park', async () => {
 });
 
 it('sends a guest to sign-in', async () => {
-  await openPlace(VENUE, { user: null });
+  await openPlace(UNRATED_VENUE, { user: null });
 
   await press('Noter');
 
@@ -74,7 +49,7 @@ it('sends a guest to sign-in', async () => {
 });
 
 it('requires stars', async () => {
-  await openPlace(VENUE);
+  await openPlace(UNRATED_VENUE);
   await press('Noter');
 
   await press('Publier mon avis');
@@ -83,7 +58,7 @@ it('requires stars', async () => {
 });
 
 it('shows an offline rating at once, marked as pending', async () => {
-  const { setOnline } = await openPlace(VENUE);
+  const { setOnline } = await openPlace(UNRATED_VENUE);
   await setOnline(false);
 
   await publishRating('4 étoiles');
@@ -101,7 +76,7 @@ it('replaces the published rating in the average', async () => {
 });
 
 it('does not count a rating twice when a refresh includes it before its response arrives', async () => {
-  await openPlace(VENUE);
+  await openPlace(UNRATED_VENUE);
   await publishRating('4 étoiles');
 
   setServerContent({ places: [RATED_VENUE] });
@@ -112,7 +87,7 @@ it('does not count a rating twice when a refresh includes it before its response
 });
 
 it('keeps a sent rating pending until the refreshed data has arrived', async () => {
-  await openPlace(VENUE);
+  await openPlace(UNRATED_VENUE);
   saveRating.mockResolvedValue(undefined);
   fetchOwnRatings.mockRejectedValue(NETWORK_ERROR);
   await publishRating('4 étoiles');
@@ -128,7 +103,7 @@ it('keeps a sent rating pending until the refreshed data has arrived', async () 
 
 it('restores the average after a refusal', async () => {
   saveRating.mockRejectedValue(new FirebaseError('functions/failed-precondition', ''));
-  await openPlace(VENUE);
+  await openPlace(UNRATED_VENUE);
 
   await publishRating('4 étoiles');
 
@@ -137,7 +112,7 @@ it('restores the average after a refusal', async () => {
 });
 
 it('keeps the form open with its text when storage fails', async () => {
-  await openPlace(VENUE);
+  await openPlace(UNRATED_VENUE);
   await press('Noter');
   await press('4 étoiles', 'radio');
   fireEvent.changeText(screen.getByLabelText('Commentaire (facultatif)'), 'Au calme.');
@@ -152,7 +127,7 @@ it('keeps the form open with its text when storage fails', async () => {
 });
 
 it('asks before discarding a changed form', async () => {
-  await openPlace(VENUE);
+  await openPlace(UNRATED_VENUE);
   await press('Noter');
   await press('4 étoiles', 'radio');
 
@@ -173,7 +148,7 @@ it('removes a deleted rating from the average at once', async () => {
 });
 
 it('tells the author of a hidden review, and does not count its edit', async () => {
-  await openPlace(VENUE, { ownRatings: [{ ...OWN_RATING, status: 'hidden', countedStars: null }] });
+  await openPlace(UNRATED_VENUE, { ownRatings: [{ ...OWN_RATING, status: 'hidden', countedStars: null }] });
 
   await publishRating('5 étoiles');
 
@@ -193,7 +168,7 @@ it('leaves nothing of the user’s rating on screen or in storage after sign-out
 
 it('refreshes the average when the account is deleted', async () => {
   await openPlace(RATED_VENUE, { ownRatings: [OWN_RATING] });
-  setServerContent({ places: [VENUE] });
+  setServerContent({ places: [UNRATED_VENUE] });
 
   act(() => setSessionUser(null));
   await advanceTime();
@@ -205,7 +180,7 @@ it('shows the user’s review once', async () => {
   const reviews = [buildReview({ reviewId: 'review-0', comment: 'Au calme.', isOwn: true }), buildReview()];
   stubCallable(listReviewsContract, () => ({ reviews, nextCursor: null }));
 
-  await openPlace({ ...VENUE, ratingSum: 9, ratingCount: 2 }, { ownRatings: [OWN_RATING] });
+  await openPlace({ ...UNRATED_VENUE, ratingSum: 9, ratingCount: 2 }, { ownRatings: [OWN_RATING] });
 
   expect(screen.getByText('Aline')).toBeOnTheScreen();
   expect(screen.getAllByText('Au calme.')).toHaveLength(1);

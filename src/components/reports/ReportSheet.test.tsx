@@ -6,6 +6,7 @@ import { sendReport } from '@/services/backend/reports';
 
 import { stubCallable } from '../../../testing/app/fakeServer';
 import { press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { buildReview } from '../../../testing/ratingRecords';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('@/services/backend/reports');
@@ -107,15 +108,7 @@ it('sends no policy with "Chiens refusés"', async () => {
 });
 
 it('reports a review by its public id', async () => {
-  const review = {
-    reviewId: 'review-1',
-    authorName: 'Aline',
-    stars: 5,
-    comment: '',
-    publishedAt: 1,
-    isOwn: false,
-  };
-  stubCallable(listReviewsContract, () => ({ reviews: [review], nextCursor: null }));
+  stubCallable(listReviewsContract, () => ({ reviews: [buildReview()], nextCursor: null }));
   await openPlace({ category: 'bar', ratingSum: 5, ratingCount: 1 });
   await press(/^Signaler.: Avis signé Aline$/);
   await press('Publicité', 'radio');
