@@ -25,7 +25,7 @@ interface SearchResultsProps {
 }
 
 export function SearchResults({ text, onSelect }: SearchResultsProps): ReactNode {
-  const { status, results } = useAddressSearch(text);
+  const { status, results, retry } = useAddressSearch(text);
   const { records: places } = usePlaces();
   const position = useCityPosition();
   const { inForceIndex } = useRedZones();
@@ -59,8 +59,16 @@ export function SearchResults({ text, onSelect }: SearchResultsProps): ReactNode
   }
   return (
     <>
-      {status === 'cached' && (
-        <Notice icon="cloud-offline-outline" message={translate('map.search.cachedOnly')} />
+      {status === 'offline' && (
+        <Notice icon="cloud-offline-outline" message={translate('map.search.offline')} />
+      )}
+      {status === 'failed' && (
+        <Notice
+          icon="alert-circle-outline"
+          message={translate('map.search.failed')}
+          actionLabel={translate('common.retry')}
+          onPress={retry}
+        />
       )}
       {results.length === 0 && (
         <EmptyState

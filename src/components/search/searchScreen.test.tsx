@@ -52,6 +52,24 @@ it('finds stored places while offline', async () => {
   expect(screen.getByRole('button', { name: /Parc des Bastions/ })).toBeOnTheScreen();
 });
 
+it('finds stored places when the request fails', async () => {
+  await renderApp('/search', { content });
+
+  await typeQuery('bastion');
+
+  expect(screen.getByRole('button', { name: /Parc des Bastions/ })).toBeOnTheScreen();
+});
+
+it('finds a street on a retry after a failed request', async () => {
+  await renderApp('/search', { content });
+  await typeQuery('carouge');
+  stubCallable(searchAddressContract, () => ({ results: [street] }));
+
+  await press(/Réessayer/);
+
+  expect(screen.getByRole('button', { name: /Rue de Carouge/ })).toBeOnTheScreen();
+});
+
 it('marks a result inside a red zone as forbidden', async () => {
   const result = { ...street, ...ZONE_CENTER, kind: 'place', label: 'Parc Gourgas', placeId: 'gourgas' };
   stubCallable(searchAddressContract, () => ({ results: [result] }));

@@ -19,9 +19,10 @@ const DEBOUNCE_DELAY_MS = 200;
 const SEARCH_TIMEOUT_MS = 8000;
 
 interface AddressSearch {
-  /** "cached" means that the server is unreachable and that `results` holds stored places only. */
-  status: 'idle' | 'loading' | 'complete' | 'cached';
+  /** With "offline" and "failed", `results` holds stored places only. */
+  status: 'idle' | 'loading' | 'complete' | 'offline' | 'failed';
   results: readonly SearchResult[];
+  retry: () => void;
 }
 
 export function useAddressSearch(text: string): AddressSearch {
@@ -31,7 +32,7 @@ export function useAddressSearch(text: string): AddressSearch {
   const query = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);
   const isSearchable = query.length >= MIN_QUERY_LENGTH;
 
-  const { data, isError } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ['searchAddress', query],
     queryFn: () => callFunction(backend, searchAddressContract, { query }, SEARCH_TIMEOUT_MS),
     enabled: isSearchable && isOnline,
@@ -45,11 +46,15 @@ export function useAddressSearch(text: string): AddressSearch {
   );
   const cachedResults = useMemo(() => searchCachedPlaces?.(query), [searchCachedPlaces, query]);
 
+  function retry(): void {
+    void refetch();
+  }
+
   if (!isSearchable) {
-    return { status: 'idle', results: [] };
+    return { status: 'idle', results: [], retry };
   }
   if (cachedResults !== undefined) {
-    return { status: 'cached', results: cachedResults };
+    return { status: isOnline ? 'failed' : 'offline', results: cachedResults, retry };
   }
-  return { status: data === undefined ? 'loading' : 'complete', results: data?.results ?? [] };
+  return { status: data === undefined ? 'loading' : 'complete', results: data?.results ?? [], retry };
 }

@@ -73,6 +73,7 @@ export const map = {
     idleMessage: 'Search for a park, a restaurant, a street or a commune.',
     emptyTitle: 'No results',
     emptyMessage: 'Try fewer words, or the name of the street.',
-    cachedOnly: 'Without a connection, search covers stored places, not streets.',
+    failed: 'Street search is not responding. Only stored places are shown.',
+    offline: 'Without a connection, search covers stored places, not streets.',
   },
 };

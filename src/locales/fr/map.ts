@@ -73,6 +73,7 @@ export const map = {
     idleMessage: 'Cherchez un parc, un restaurant, une rue ou une commune.',
     emptyTitle: 'Aucun résultat',
     emptyMessage: 'Essayez avec moins de mots, ou avec le nom de la rue.',
-    cachedOnly: 'Sans connexion, la recherche porte sur les lieux enregistrés, pas sur les rues.',
+    failed: 'La recherche des rues ne répond pas. Seuls les lieux enregistrés s’affichent.',
+    offline: 'Sans connexion, la recherche porte sur les lieux enregistrés, pas sur les rues.',
   },
 };
