@@ -3,11 +3,8 @@ import { subDays } from 'date-fns/subDays';
 import { cityConfig } from '../../domain/cityConfig';
 import { DOG_SEXES, DOG_TRAITS, type DogFields, type DogTrait, ENERGY_LEVELS } from '../../domain/dogs/dog';
 import { toIsoDate } from '../../domain/dogs/dogAge';
-import {
-  type Coordinates,
-  getMetersPerLongitudeDegree,
-  METERS_PER_LATITUDE_DEGREE,
-} from '../../domain/geo/coordinates';
+import type { Coordinates } from '../../domain/geo/coordinates';
+import { movePosition } from './geometry';
 import type { Random } from './random';
 
 const NAMES = {
@@ -61,11 +58,9 @@ export function generateDog(random: Random, now: number): DogFields {
 
 /** Returns a position within `maxDistanceMeters` of the city centre. Positions are denser near the centre. */
 export function generateHomePosition(random: Random, maxDistanceMeters: number): Coordinates {
-  const { lat, lon } = cityConfig.center;
-  const distanceMeters = random.getNumber(0, maxDistanceMeters);
-  const angle = random.getNumber(0, 2 * Math.PI);
-  return {
-    lat: lat + (distanceMeters * Math.sin(angle)) / METERS_PER_LATITUDE_DEGREE,
-    lon: lon + (distanceMeters * Math.cos(angle)) / getMetersPerLongitudeDegree(lat),
-  };
+  return movePosition(
+    cityConfig.center,
+    random.getNumber(0, maxDistanceMeters),
+    random.getNumber(0, 2 * Math.PI),
+  );
 }

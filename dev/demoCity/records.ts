@@ -1,4 +1,5 @@
 import type { PlaceFields } from '../../domain/places/place';
+import { normalizeText } from '../../domain/search/normalizeText';
 
 /** A place before it gets its id and metadata. Omitted fields are empty or unknown. */
 export type PlaceDraft = Pick<PlaceFields, 'category' | 'name' | 'lat' | 'lon' | 'address' | 'description'> &
@@ -12,10 +13,5 @@ export const CITY_RULES_URL =
 
 /** Returns a readable document id: "Parc de l’Ariana" becomes "parc-de-l-ariana". */
 export function createSlug(name: string): string {
-  return name
-    .toLowerCase()
-    .replaceAll('œ', 'oe')
-    .normalize('NFD')
-    .replace(/\p{Diacritic}/gu, '')
-    .replace(/[^a-z0-9]+/g, '-');
+  return normalizeText(name).replace(/[^a-z0-9]+/g, '-');
 }

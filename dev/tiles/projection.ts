@@ -1,6 +1,5 @@
 import type { Coordinates } from '../../domain/geo/coordinates';
-
-export const TILE_SIZE = 256;
+import { TILE_SIZE } from '../../domain/map/viewport';
 
 export interface TileCoordinates {
   zoom: number;

@@ -1,8 +1,9 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 
+import { TILE_SIZE } from '../../domain/map/viewport';
 import { type Label, layOutLabels } from './labels';
 import { applyLabelFont } from './labelStyles';
-import { areBoxesOverlapping, type Box, getTileBox, TILE_SIZE, type TileCoordinates } from './projection';
+import { areBoxesOverlapping, type Box, getTileBox, type TileCoordinates } from './projection';
 import { LAND_COLOR, projectShapes, type Shape } from './shapes';
 
 const PIXEL_RATIO = 2;
