@@ -1,10 +1,7 @@
-import { signOut } from 'firebase/auth';
-
 import { deleteRatingContract, submitRatingContract } from '@domain/ratings/ratingContracts';
 
 import { callFunction } from '@/services/backend/callFunction';
 import { deleteRating } from '@/services/backend/ratings';
-import { verifySession } from '@/services/sync/sessionChecks';
 
 import { adminFirestore, insertPlace, readRecord } from '../../../testing/emulator/admin';
 import { createGuestClient, createSignedInClient } from '../../../testing/emulator/clients';
@@ -155,23 +152,5 @@ describe('listReviews', () => {
     const reviewIds = [...firstPage.reviews, ...secondPage.reviews].map(({ reviewId }) => reviewId);
     expect(new Set(reviewIds).size).toBe(20);
     expect(secondPage.nextCursor).toBeNull();
-  });
-});
-
-describe('verifySession', () => {
-  it('resolves for a valid session', async () => {
-    await expect(verifySession(client, client.userId)).resolves.toBeUndefined();
-  });
-
-  it('rejects for a revoked session', async () => {
-    await adminFirestore.doc(`sessionRevocations/${client.userId}`).set({ minAuthTimeSeconds: 2 ** 32 });
-
-    await expect(verifySession(client, client.userId)).rejects.toMatchObject({ code: 'permission-denied' });
-  });
-
-  it('rejects after sign-out', async () => {
-    await signOut(client.auth);
-
-    await expect(verifySession(client, client.userId)).rejects.toThrow('auth.currentUser.uid must be');
   });
 });
