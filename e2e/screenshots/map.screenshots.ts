@@ -1,4 +1,6 @@
-import { captureScreen } from '../support/captureScreen';
+import { POSITIONS } from '../../dev/web/positions';
+import { insertPlace } from '../../testing/emulator/admin';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 test('map and list', async ({ page, device }) => {
@@ -33,6 +35,26 @@ test('map without data', async ({ page, device }) => {
   await captureScreen(page, 'map-list-offline');
 });
 
+test('map while loading', async ({ page, device }) => {
+  await page.route('**/documents:runQuery*', () => undefined);
+  await device.openApp();
+  await captureWithText(page, 'Chargement des lieux…', 'map-loading');
+
+  await page.getByRole('button', { name: 'Liste' }).click();
+  await captureScreen(page, 'map-list-loading');
+});
+
+test('stored data while offline', async ({ page, device }) => {
+  await device.openApp();
+  await expect(page.getByRole('button', { name: /^Groupe de/ }).first()).toBeVisible();
+  await device.setOffline(true);
+  await captureWithText(page, /^Hors ligne/, 'map-stored');
+
+  await page.getByRole('button', { name: 'Un lieu, une adresse…' }).click();
+  await page.getByRole('searchbox').fill('bastions');
+  await captureWithText(page, /^Sans connexion/, 'search-offline');
+});
+
 test('search', async ({ page, device }) => {
   await device.openApp('/search');
   await expect(page.getByRole('searchbox')).toBeVisible();
@@ -40,6 +62,13 @@ test('search', async ({ page, device }) => {
   await page.getByRole('searchbox').fill('carouge');
   await expect(page.getByText('Rue de Carouge', { exact: true })).toBeVisible();
   await captureScreen(page, 'search-results');
+
+  await page.getByRole('searchbox').fill('xylophone');
+  await captureWithText(page, 'Aucun résultat', 'search-empty');
+
+  await page.route('**/searchAddress', (route) => route.abort());
+  await page.getByRole('searchbox').fill('tilleuls');
+  await captureWithText(page, 'Réessayer', 'search-failed');
 });
 
 for (const placeId of [
@@ -54,6 +83,18 @@ for (const placeId of [
     await captureScreen(page, `place-${placeId}`);
   });
 }
+
+test('place inside a red zone, with a long name', async ({ page, device }) => {
+  const { lat, lon } = POSITIONS.insideRedZone;
+  const name = 'Buvette associative de la Maison de quartier de la Jonction et de Plainpalais';
+  await device.openApp(`/places/${await insertPlace({ category: 'bar', name, lat, lon })}`);
+  await captureWithText(page, /^Interdit aux chiens/, 'place-forbidden');
+});
+
+test('missing place', async ({ page, device }) => {
+  await device.openApp('/places/removed');
+  await captureWithText(page, 'Ce lieu n’est plus sur la carte', 'place-missing');
+});
 
 test('unknown link', async ({ page, device }) => {
   await device.openApp('/unknown');

@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 test('onboarding', async ({ page, device }) => {
@@ -10,4 +10,10 @@ test('onboarding', async ({ page, device }) => {
     await continueButton.click();
     await captureScreen(page, `onboarding-${name}`);
   }
+});
+
+test('onboarding with location denied', async ({ page, device }) => {
+  await device.openApp('/', { isNewInstall: true, device: { locationPermission: 'denied' } });
+  await page.getByRole('button', { name: 'Continuer', exact: true }).click();
+  await captureWithText(page, 'Refusé', 'onboarding-location-denied');
 });

@@ -1,7 +1,12 @@
 import { createUser, openAppAs } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { pressLastButton } from '../support/pressLastButton';
+import { insertVenue, submitRatingForm, waitUntilSynced } from '../support/ratings';
+
+const LONGEST_COMMENT = 'Une place au calme pour Nala, et la gamelle est arrivée avant la carte. '
+  .repeat(7)
+  .slice(0, 500);
 
 test('reviews and an offline rating', async ({ page, device }) => {
   await openAppAs(device, await createUser(), '/places/le-comptoir-des-tilleuls');
@@ -30,6 +35,36 @@ test('reviews and an offline rating', async ({ page, device }) => {
   await pressLastButton(page, /^Abandonner/);
   await pressLastButton(page, 'Abandonner l’envoi');
   await captureScreen(page, 'sync-empty');
+});
+
+test('a review of 500 characters and its deletion', async ({ page, device }) => {
+  const placeId = await insertVenue({ name: 'La Table des Longues Soirées' });
+  await openAppAs(device, await createUser(), `/places/${placeId}`);
+  await submitRatingForm(page, '5 étoiles', LONGEST_COMMENT);
+  await waitUntilSynced(page);
+  await page.goto(`/reviews/${placeId}`);
+  await captureWithText(page, 'Votre avis', 'ratings-long-comment');
+
+  await pressLastButton(page, 'Modifier');
+  await captureScreen(page, 'ratings-long-edit');
+
+  await pressLastButton(page, 'Supprimer mon avis');
+  await captureScreen(page, 'ratings-delete');
+
+  await device.setOffline(true);
+  await pressLastButton(page, 'Supprimer');
+  await captureWithText(page, 'Sera synchronisé', 'ratings-delete-pending');
+});
+
+test('reviews that fail to load', async ({ page, device }) => {
+  await page.route('**/listReviews', (route) => route.abort());
+  await device.openApp('/reviews/le-comptoir-des-tilleuls');
+  await captureWithText(page, 'Réessayer', 'ratings-error');
+});
+
+test('reviews of an unrated venue', async ({ page, device }) => {
+  await device.openApp('/reviews/chez-marguerite');
+  await captureWithText(page, /Laissez le premier avis/, 'ratings-empty');
 });
 
 test('reports', async ({ page, device }) => {

@@ -4,22 +4,39 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import emptyIllustration from '@assets/illustrations/state-search.webp';
 import type { Place } from '@domain/places/place';
 
 import { RatingSummary } from '@/components/places/RatingSummary';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 import { useReviews } from '@/hooks/ratings/useReviews';
 import type { ReportSubject } from '@/hooks/reports/useReportForm';
+import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/theme';
 
 import { OwnReview } from './OwnReview';
+import { RateButton } from './RateButton';
 import { ReviewRow } from './ReviewRow';
 import { ReviewsStatus } from './ReviewsStatus';
 
 function ReviewSeparator(): ReactNode {
   return <Divider style={styles.separator} />;
+}
+
+function NoReviewsState({ place }: { place: Place }): ReactNode {
+  return (
+    <>
+      <EmptyState
+        illustration={emptyIllustration}
+        title={translate('places.noRatings')}
+        message={translate('ratings.empty')}
+      />
+      <RateButton place={place} label={translate('ratings.rate')} icon="star-outline" />
+    </>
+  );
 }
 
 export function ReviewList({ place }: { place: Place }): ReactNode {
@@ -53,6 +70,7 @@ export function ReviewList({ place }: { place: Place }): ReactNode {
             <OwnReview place={place} />
           </View>
         }
+        ListEmptyComponent={place.ratingCount === 0 ? <NoReviewsState place={place} /> : null}
         ListFooterComponent={<ReviewsStatus query={query} />}
         ListFooterComponentStyle={styles.footer}
         onEndReached={handleEndReached}
