@@ -92,8 +92,8 @@ describe('the zone sheet', () => {
     expect(openURL).toHaveBeenCalledWith(expect.stringContaining('=46.1994,6.14'));
   });
 
-  it('opens the report form for a signed-in user', async () => {
-    await renderApp('/zones/zone-1', { content, user: TEST_USER });
+  it('opens the report form for a guest', async () => {
+    await renderApp('/zones/zone-1', { content });
 
     await press('Signaler');
 
@@ -213,6 +213,15 @@ describe('the shield', () => {
     await press('Mode balade');
 
     expect(screen.getByRole('button', { name: /Mode balade en cours/ })).toBeOnTheScreen();
+  });
+
+  it('hides the toast of a walk when its sheet opens', async () => {
+    await renderApp('/', { content });
+    await press('Mode balade');
+
+    await press(/Mode balade en cours/);
+
+    expect(screen.queryByText(/Bonne promenade/, { includeHiddenElements: true })).toBeNull();
   });
 
   it('reports a walk that the system refuses', async () => {

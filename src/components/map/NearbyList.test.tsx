@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import MapView from 'react-native-maps';
 
-import { press, renderApp } from '../../../testing/app/renderApp';
+import { advanceTime, press, renderApp } from '../../../testing/app/renderApp';
 import { buildPlace } from '../../../testing/records';
 
 const policy = { inside: true, terraceOnly: false, waterBowl: true, maxSize: null };
@@ -37,4 +37,18 @@ it('restores the results from the empty state', async () => {
   await press('Réinitialiser les filtres');
 
   expect(screen.getByText('2 lieux')).toBeOnTheScreen();
+});
+
+it('opens one screen for a double tap on a row', async () => {
+  const row = screen.getByRole('button', { name: /^Lieu proche/ });
+
+  act(() => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await advanceTime();
+
+  expect(screen.getAllByRole('heading', { name: 'Lieu proche', includeHiddenElements: true })).toHaveLength(
+    1,
+  );
 });

@@ -79,6 +79,7 @@ export function OnboardingPage({
         <Button
           label={translate('common.continue')}
           trailingIcon="arrow-forward"
+          isLoading={false}
           onPress={onComplete}
           {...action}
           style={styles.action}

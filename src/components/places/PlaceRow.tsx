@@ -29,7 +29,7 @@ export const PlaceRow = memo(function PlaceRow({ place, distance }: PlaceRowProp
         )
       }
       tags={getPlaceTags(place)}
-      onPress={() => router.push(`/places/${place.id}`)}
+      onPress={() => router.navigate(`/places/${place.id}`)}
     />
   );
 });

@@ -17,7 +17,6 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { Sheet } from '@/components/ui/Sheet';
 import { SourceLink } from '@/components/ui/SourceLink';
 import { Tag } from '@/components/ui/Tag';
-import { requireAccount } from '@/hooks/account/requireAccount';
 import { useAlternativePlace } from '@/hooks/alerts/useAlternativePlace';
 import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { openDirections } from '@/hooks/map/directions';
@@ -34,7 +33,7 @@ function AlternativeRow({ place, distanceMeters }: AlternativePlace): ReactNode 
       {...CATEGORY_APPEARANCE[place.category]}
       title={place.name}
       subtitle={`${translate(`places.categories.${place.category}`)} · ${formatDistance(distanceMeters)}`}
-      onPress={() => router.push(`/places/${place.id}`)}
+      onPress={() => router.navigate(`/places/${place.id}`)}
     />
   );
 }
@@ -82,7 +81,7 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
           icon="flag-outline"
           label={translate('zones.report')}
           style={!alternative && styles.fill}
-          onPress={() => requireAccount(() => setIsReporting(true))}
+          onPress={() => setIsReporting(true)}
         />
         {alternative && (
           <Button
