@@ -15,7 +15,7 @@ export const MAX_RADIUS_KM = 20;
 export const DOG_SEXES = ['m', 'f'] as const;
 export const ENERGY_LEVELS = [1, 2, 3] as const;
 
-/** firestore.rules repeats this list. The match index stores a trait by position: append only. */
+/** firestore.rules repeats this list. The match index stores a trait by index: append only. */
 export const DOG_TRAITS = [
   'playful',
   'calm',

@@ -1,10 +1,20 @@
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/seed/testLogins';
+import { insertDog } from '../../testing/emulator/dogs';
+import { insertFriendship } from '../../testing/emulator/friends';
 import { createUser, openAppAs } from '../support/accounts';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { chooseDogPhoto, createDogOwner, createIsolatedPosition } from '../support/dogs';
 import { expect, test } from '../support/fixtures';
+import { holdCallable } from '../support/holdCallable';
 
 const CAMILLE = { ...TEST_LOGINS.camille, password: TEST_PASSWORD };
+const LONG_USER_NAME = 'Marie-Hélène de la Tour-Saint-Gervais';
+const LONG_NAMED_DOG = {
+  name: 'Sir Archibald de Champel-Plage',
+  breed: 'Retriever de la Nouvelle-Écosse',
+  sex: 'm',
+  traits: ['playful', 'independent', 'protective', 'sociable', 'curious'],
+};
 
 test('matches', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/friends');
@@ -65,4 +75,66 @@ test('matches without a result', async ({ page, device }) => {
   await page.getByRole('button', { name: 'Activer la position' }).click();
   await expect(page.getByRole('button', { name: /^Élargir/ })).toBeVisible();
   await captureScreen(page, 'matches-empty');
+});
+
+test('five dogs and long names', async ({ page, device }) => {
+  const position = createIsolatedPosition();
+  await createDogOwner({ displayName: LONG_USER_NAME, position, dog: LONG_NAMED_DOG });
+  const owner = await createDogOwner({ position, dog: LONG_NAMED_DOG });
+  for (const [index, name] of ['Pixel', 'Moka', 'Gaston', 'Plume'].entries()) {
+    await insertDog(owner.userId, {
+      index: index + 1,
+      name,
+      breed: 'Caniche',
+      isModerated: name === 'Plume',
+    });
+  }
+  await openAppAs(device, owner, '/friends', { device: { position } });
+  await expect(page.getByRole('button', { name: /^Inviter/ })).toBeEnabled();
+  await captureScreen(page, 'matches-long-names');
+
+  await page.getByRole('button', { name: /compatible à/ }).click();
+  await captureWithText(page, /^Affinité avec/, 'match-detail-long-names');
+
+  await page.getByRole('button', { name: 'Retour' }).click();
+  await device.setOffline(true);
+  await page.getByRole('button', { name: /^Inviter/ }).click();
+  await captureWithText(page, 'Sera synchronisé', 'matches-pending-sync');
+
+  await page.getByRole('radio', { name: 'Plume' }).click();
+  await page.getByRole('radio', { name: 'Mon réseau' }).click();
+  await page.getByRole('radio', { name: 'Rencontres' }).click();
+  await expect(page.getByRole('radio', { name: 'Plume' })).toBeInViewport();
+  await captureWithText(page, 'Profil masqué par la modération', 'matches-moderated');
+});
+
+test('matches after a decline', async ({ page, device }) => {
+  const position = createIsolatedPosition();
+  const owner = await createDogOwner({ position });
+  await insertFriendship(owner, await createDogOwner({ displayName: 'Inès', position }), 'declined');
+  await openAppAs(device, owner, '/friends', { device: { position } });
+  await page.getByText(/^Possible dès le/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'matches-declined');
+});
+
+test('loading and failed matches', async ({ page, device }) => {
+  const failRequests = await holdCallable(page, 'computeMatches');
+  await openAppAs(device, CAMILLE, '/friends');
+  await captureWithText(page, 'Pixel', 'matches-loading');
+
+  failRequests();
+  await captureWithText(page, 'Il y a un os', 'matches-error');
+});
+
+test('failed photo upload and missing dog', async ({ page, device }) => {
+  const failRequests = await holdCallable(page, 'uploadPhoto');
+  await openAppAs(device, CAMILLE, '/dogs/camille_4');
+  await captureWithText(page, 'Profil introuvable', 'dog-missing');
+
+  await page.goto('/dogs/camille_1');
+  await chooseDogPhoto(page);
+  await captureWithText(page, 'Envoi…', 'dog-photo-uploading');
+
+  failRequests();
+  await captureWithText(page, 'La photo n’a pas été envoyée.', 'dog-photo-failed');
 });

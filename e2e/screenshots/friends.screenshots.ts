@@ -5,10 +5,13 @@ import { captureScreen, captureWithText } from '../support/captureScreen';
 import { createDogOwner, createIsolatedPosition } from '../support/dogs';
 import { FAKE_CAMERA_OPTIONS, pointCameraAtQrCode } from '../support/fakeCamera';
 import { expect, test } from '../support/fixtures';
+import { holdCallable } from '../support/holdCallable';
 
 const CAMILLE = { ...TEST_LOGINS.camille, password: TEST_PASSWORD };
 const NETWORK_PATH = '/friends?section=network';
 const LONG_NAME = 'Marie-Hélène de la Tour-Saint-Gervais';
+const LONG_NOTE =
+  'Rendez-vous à l’entrée de l’enclos, côté fontaine. J’apporte les balles et une gamelle ; prenez des bottes, le terrain est encore détrempé.';
 
 test.use(FAKE_CAMERA_OPTIONS);
 
@@ -45,12 +48,22 @@ test('long names and walks of a host', async ({ page, device }) => {
   });
   await insertFriendship(host, friend);
   await insertFriendship(await createUser({ displayName: LONG_NAME }), host, 'pending');
-  await insertWalk(host, [friend]);
+  await insertWalk(host, [friend], { note: LONG_NOTE });
   await insertWalk(friend, [host], { isCancelled: true });
   await openAppAs(device, host, NETWORK_PATH);
   await captureWithText(page, 'Mes amis', 'network-long-names');
   await page.getByRole('button', { name: /Vous y serez/ }).click();
   await captureWithText(page, 'Proposée par vous', 'walk-host');
+
+  await page.getByRole('button', { name: 'Retour' }).click();
+  await page.getByRole('button', { name: /Annulée/ }).click();
+  await captureWithText(page, 'Balade annulée', 'walk-cancelled');
+
+  await page.goto(`/friends/${friend.userId}`);
+  await captureWithText(page, 'Son chien', 'friend-long-names');
+
+  await page.goto('/walks/unknown');
+  await captureWithText(page, 'Balade introuvable', 'walk-missing');
 });
 
 test('signed-out, empty and offline network', async ({ page, device }) => {
@@ -60,12 +73,39 @@ test('signed-out, empty and offline network', async ({ page, device }) => {
   await createDogOwner({ displayName: 'Inès', position });
   await openAppAs(device, await createDogOwner({ position }), NETWORK_PATH, { device: { position } });
   await captureWithText(page, 'Votre meute commence ici', 'network-empty');
+
+  await page.goto('/walks/new');
+  await captureWithText(page, 'Il vous faut d’abord un ami', 'walk-form-no-friends');
+
+  await page.goto('/account/blocked');
+  await captureWithText(page, 'Personne n’est bloqué', 'blocked-empty');
+
+  await page.goto(NETWORK_PATH);
+  await expect(page.getByText('Votre meute commence ici')).toBeVisible();
   await page.getByRole('radio', { name: 'Rencontres' }).click();
   await expect(page.getByRole('button', { name: 'Inviter Inès' })).toBeEnabled();
   await device.setOffline(true);
   await page.getByRole('button', { name: 'Inviter Inès' }).click();
   await page.getByRole('radio', { name: 'Mon réseau' }).click();
   await captureWithText(page, 'Sera synchronisé', 'network-offline');
+});
+
+test('loading and failed network', async ({ page, device }) => {
+  const failRequests = await holdCallable(page, 'listNetwork');
+  await openAppAs(device, await createUser(), NETWORK_PATH);
+  await captureWithText(page, 'Mon QR', 'network-loading');
+
+  failRequests();
+  await captureWithText(page, 'Il y a un os', 'network-error');
+});
+
+test('loading and failed QR code', async ({ page, device }) => {
+  const failRequests = await holdCallable(page, 'createQrPayload');
+  await openAppAs(device, CAMILLE, '/friends/qr');
+  await captureWithText(page, 'avec Nala et Pixel', 'my-qr-loading');
+
+  failRequests();
+  await captureWithText(page, 'Il y a un os', 'my-qr-error');
 });
 
 test('my QR and the scanner', async ({ page, device }) => {
@@ -80,7 +120,15 @@ test('new friend', async ({ page, device, secondDevice }) => {
   const leo = await createDogOwner({ displayName: 'Léo', dog: { name: 'Biscotte', breed: 'Beagle' } });
   await openAppAs(secondDevice, leo, '/friends/qr');
   await pointCameraAtQrCode(secondDevice.page);
+  const failRequests = await holdCallable(page, 'acceptQr');
   await openAppAs(device, await createUser(), '/friends/scan');
+  await captureWithText(page, 'Vérification du code…', 'scan-checking');
+
+  failRequests();
+  await captureWithText(page, 'Le code n’a pas pu être vérifié', 'scan-failed');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Scanner à nouveau' }).click();
   await captureWithText(page, 'Voir mon réseau', 'scan-new-friend');
 });
 

@@ -103,7 +103,7 @@ it('follows an owner who moves into another geohash', async () => {
   expect(await fetchNames()).toEqual(['Oslo']);
 });
 
-it('gives the same reply for an exact position as for the centre of its cell', async () => {
+it('gives the same response for an exact position as for the centre of its cell', async () => {
   await insertNeighbour({ position: getPositionNorth(5) });
   const expectedPage = await fetchPage();
 

@@ -4,7 +4,8 @@ import { firestore } from '../runtime/firebaseAdmin';
 
 /**
  * `matchExclusions/{userId}.ownerIds` repeats the user's friends and blocks in either direction, so that
- * a page of matches reads one document for all of them. It is written in the transaction that changes them.
+ * `computeMatches` and `listRelations` read one document for all of them. It is written in the transaction
+ * that changes them.
  */
 const exclusions = firestore.collection('matchExclusions');
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { AppText } from '@/components/ui/AppText';
@@ -20,6 +20,9 @@ import { colors, spacing } from '@/theme/theme';
 import { ContactCard } from './ContactCard';
 import { NewFriendScreen } from './NewFriendScreen';
 import { TintedScreen } from './TintedScreen';
+
+const MAX_CODE_SIZE = 244;
+const CODE_HEIGHT_RATIO = 0.3;
 
 /** Memoised because the countdown renders the screen every second. */
 const QrImage = memo(function QrImage({ payload, size }: { payload: string; size: number }): ReactNode {
@@ -41,7 +44,7 @@ export function MyQrScreen({ user }: { user: SessionUser }): ReactNode {
   const newFriend = useScannedBy(user.id, code?.issuedAt);
   const dogs = useMyDogs().data ?? [];
   const isShortScreen = useIsShortScreen();
-  const codeSize = isShortScreen ? 200 : 244;
+  const codeSize = Math.min(MAX_CODE_SIZE, Math.round(useWindowDimensions().height * CODE_HEIGHT_RATIO));
   const title = translate('friends.qr.title');
 
   if (newFriend !== null) {
@@ -73,7 +76,7 @@ export function MyQrScreen({ user }: { user: SessionUser }): ReactNode {
         />
       }
     >
-      <ContactCard displayName={user.displayName} dogs={dogs} avatarSize={isShortScreen ? 56 : 96}>
+      <ContactCard displayName={user.displayName} dogs={dogs} avatarSize={isShortScreen ? 48 : 96}>
         {code === undefined ? (
           <View style={{ width: codeSize }}>
             <Skeleton cardHeight={codeSize} count={1} />

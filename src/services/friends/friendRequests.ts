@@ -11,7 +11,7 @@ import { withTimeout } from '../withTimeout';
 
 interface FriendRequest {
   toUserId: string;
-  /** When the user asked. A queued request can be sent much later. */
+  /** When the user asked, on the server's clock. A queued request can be sent much later. */
   requestedAt: number;
 }
 

@@ -6,7 +6,7 @@ import type { Backend } from '../backend/backend';
 import { getEndCutoff } from '../backend/endCutoff';
 import { fetchRecords } from '../backend/fetchRecords';
 
-/** Returns the walks of `userId`, soonest first. Some may have ended recently. */
+/** Returns the upcoming and the recently ended walks of `userId`, soonest first. */
 export function fetchUpcomingWalks(backend: Backend, userId: string): Promise<Walk[]> {
   const walksQuery = query(
     collection(backend.firestore, 'walks'),
