@@ -4,6 +4,7 @@ import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 const LONG_TEXT = 'Le profil vante une boutique de croquettes dans chaque champ. '.repeat(9).slice(0, 500);
+const PHOTO_PATH = `servePhoto/${'a'.repeat(20)}`;
 const OWNER_NAME = 'Marie-Charlotte de la Rive-Saint-Georges';
 
 const DOGS = [
@@ -43,7 +44,10 @@ test('seeded reports', async ({ page, device }) => {
 });
 
 test('report on a dog', async ({ page, device }) => {
-  const subject = { name: 'Pixel', ownerName: 'Léo', dogs: [DOGS[1]] };
+  const subject = { name: 'Pixel', ownerName: 'Léo', dogs: [{ ...DOGS[1], photoUrl: PHOTO_PATH }] };
+  await page.route(`**/${PHOTO_PATH}`, (route) =>
+    route.fulfill({ path: 'assets/illustrations/dog-terrier.webp' }),
+  );
   await page.route(`**/${closeReportContract.name}`, (route) => route.abort());
   await openInboxWith(
     device,

@@ -45,7 +45,7 @@ export function TaskCards({ now }: { now: number }): ReactNode {
   const { records, status } = usePlaces();
   const unverifiedCount = records.filter((place) => getVerificationNeed(place, now) !== null).length;
   return (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" isWrapping style={styles.row}>
       <TaskCard
         icon="flag-outline"
         tone="red"
@@ -66,5 +66,6 @@ export function TaskCards({ now }: { now: number }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  card: { flex: 1, gap: spacing.sm },
+  // Half a row each, until a large font makes a label wider.
+  card: { flexGrow: 1, minWidth: '47%', gap: spacing.sm },
 });

@@ -5,7 +5,6 @@ import type { ImportOptions } from '@domain/import/importContracts';
 import type { ContentImportKind } from '@domain/import/importFields';
 
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -56,8 +55,11 @@ export function PreviewStep({ kind, file, onConfirm, onChangeFile }: PreviewStep
         />
       );
     }
-    const job = preview && createJob(kind, file.fileName, preview);
-    if (!job) {
+    if (preview === undefined) {
+      return null;
+    }
+    const job = createJob(kind, file.fileName, preview);
+    if (job === null) {
       return (
         <Button
           label={translate('editorImport.preview.changeFile')}
@@ -79,7 +81,8 @@ export function PreviewStep({ kind, file, onConfirm, onChangeFile }: PreviewStep
           tone="purple"
           title={file.fileName}
           subtitle={preview || !isFetching ? getKindLabel(kind) : translate('editorImport.preview.loading')}
-          trailing={<AppText variant="captionStrong">{translate('editorImport.preview.change')}</AppText>}
+          value={translate('editorImport.preview.change')}
+          trailing={null}
           onPress={onChangeFile}
         />
       </ListGroup>

@@ -31,7 +31,6 @@ export function ProgressStep({ job, isRunning, error, onResume, onDismiss }: Pro
   const stoppedStatus = getRefusalReason(error) === 'importExpired' ? 'expired' : 'interrupted';
   const status = isRunning ? 'running' : stoppedStatus;
   const percent = Math.round((100 * job.appliedSliceCount) / job.sliceCount);
-  const abandonLabel = translate('editorImport.progress.abandon');
 
   const footers = {
     running: null,
@@ -40,7 +39,6 @@ export function ProgressStep({ job, isRunning, error, onResume, onDismiss }: Pro
       <>
         {error !== null && <Notice icon="alert-circle-outline" tone="red" message={getErrorMessage(error)} />}
         <Button label={translate('editorImport.progress.resume')} onPress={onResume} />
-        <Button label={abandonLabel} variant="secondary" onPress={() => setIsConfirming(true)} />
       </>
     ),
   };
@@ -65,6 +63,13 @@ export function ProgressStep({ job, isRunning, error, onResume, onDismiss }: Pro
         <View style={[styles.bar, { width: `${percent}%` }]} />
       </View>
       <CountCards counts={job.counts} />
+      {status === 'interrupted' && (
+        <Button
+          label={translate('editorImport.progress.abandon')}
+          variant="secondary"
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       {isConfirming && (
         <ConfirmSheet
           title={translate('editorImport.progress.abandonTitle')}

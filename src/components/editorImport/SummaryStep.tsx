@@ -26,16 +26,7 @@ export function SummaryStep({ job, onDismiss }: { job: ImportJob; onDismiss: () 
     <Screen
       title={translate('editorImport.title')}
       isScrollable={false}
-      footer={
-        <>
-          <Button label={translate('editorImport.summary.openList')} onPress={openRecordList} />
-          <Button
-            label={translate('editorImport.summary.importAnother')}
-            variant="secondary"
-            onPress={onDismiss}
-          />
-        </>
-      }
+      footer={<Button label={translate('editorImport.summary.openList')} onPress={openRecordList} />}
     >
       <ProblemList problems={problems}>
         <EmptyState
@@ -44,6 +35,11 @@ export function SummaryStep({ job, onDismiss }: { job: ImportJob; onDismiss: () 
           message={translate('editorImport.summary.message', { fileName: job.fileName })}
         />
         <CountCards counts={job.counts} />
+        <Button
+          label={translate('editorImport.summary.importAnother')}
+          variant="secondary"
+          onPress={onDismiss}
+        />
         {job.refusals.length < job.counts.refused && (
           <Notice
             icon="information-circle-outline"

@@ -225,7 +225,7 @@ export const editor = {
       dog: 'Dog',
       user: 'Member',
     },
-    owner: 'lives with %{name}',
+    owner: 'Lives with %{name}',
     noVisibleDog: 'no visible dog',
     noPhoto: 'No photo',
     hasPhoto: 'With a photo',

@@ -105,7 +105,7 @@ export const editorImport = {
   },
   summary: {
     title: 'Import complete',
-    message: 'The content of “%{fileName}” is in Cabot.',
+    message: 'The valid rows of “%{fileName}” are in Cabot.',
     problems: 'Rows to review',
     refusalsOmitted: 'Choose this file again to see all the refused rows.',
     openList: 'See the list',

@@ -167,7 +167,7 @@ export const editor = {
     title: 'Position',
     set: 'Placer sur la carte',
     change: 'Déplacer le repère',
-    hint: 'Cherchez une adresse, ou touchez la carte à l’endroit exact.',
+    hint: 'Cherchez une adresse ou touchez la carte.',
   },
   shape: {
     draw: 'Dessiner la zone',
@@ -226,7 +226,7 @@ export const editor = {
       dog: 'Chien',
       user: 'Membre',
     },
-    owner: 'vit chez %{name}',
+    owner: 'Vit chez %{name}',
     noVisibleDog: 'aucun chien visible',
     noPhoto: 'Sans photo',
     hasPhoto: 'Avec photo',

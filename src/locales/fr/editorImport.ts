@@ -109,7 +109,7 @@ export const editorImport = {
   },
   summary: {
     title: 'Import terminé',
-    message: 'Le contenu de « %{fileName} » est dans Cabot.',
+    message: 'Les lignes valides de « %{fileName} » sont dans Cabot.',
     problems: 'Lignes à revoir',
     refusalsOmitted: 'Choisissez à nouveau ce fichier pour revoir toutes les lignes refusées.',
     openList: 'Voir la liste',

@@ -20,7 +20,12 @@ function ArticleFields(): ReactNode {
   return (
     <>
       <FormTextField name="title" label={translate('editor.fields.title')} />
-      <FormTextField name="summary" label={translate('editor.fields.summary')} />
+      <FormTextField
+        name="summary"
+        label={translate('editor.fields.summary')}
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
       <ChoiceField
         name="section"
         label={translate('editor.fields.section')}

@@ -42,7 +42,7 @@ function PlaceFields(): ReactNode {
       <PhotosField />
       <SectionTitle title={translate('editor.fields.details')} />
       <FormTextField name="description" label={translate('editor.fields.description')} multiline />
-      <FormTextField name="openingNotes" label={translate('editor.fields.openingNotes')} />
+      <FormTextField name="openingNotes" label={translate('editor.fields.openingNotes')} multiline />
       <PhoneField />
       <SourceUrlField />
       <VerificationField />

@@ -1,7 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { framePoints } from '@domain/editor/framePoints';
@@ -11,8 +10,8 @@ import { MAX_QUERY_LENGTH, type SearchResult } from '@domain/search/searchAddres
 
 import { SearchResults } from '@/components/search/SearchResults';
 import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { SearchField } from '@/components/ui/SearchField';
-import { useBackButton } from '@/hooks/app/useBackButton';
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
 import type { MapViewHandle, MapViewProps } from '@/services/device/mapViewProps';
@@ -45,7 +44,6 @@ export function MapDialog({
   const mapRef = useRef<MapViewHandle>(null);
   const [initialCamera] = useState(() => framePoints(initialPoints, width - 2 * spacing.screen));
   const [searchText, setSearchText] = useState('');
-  useBackButton(onClose);
 
   function selectResult(result: SearchResult): void {
     Keyboard.dismiss();
@@ -55,8 +53,8 @@ export function MapDialog({
   }
 
   return (
-    <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={styles.dialog} onAccessibilityEscape={onClose}>
+    <Dialog label={title} onClose={onClose}>
+      <View style={styles.opaqueLayer}>
         <View style={[styles.panel, { paddingTop: insets.top + spacing.sm }]}>
           <SearchField
             placeholder={translate('map.search.placeholder')}
@@ -68,7 +66,7 @@ export function MapDialog({
         <View style={styles.map}>
           <MapView {...mapProps} ref={mapRef} initialCamera={initialCamera} />
           {searchText !== '' && (
-            <View style={styles.dialog}>
+            <View style={styles.opaqueLayer}>
               <KeyboardAwareScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.panel}
@@ -83,12 +81,12 @@ export function MapDialog({
           <Button label={translate('editor.form.done')} onPress={onClose} />
         </View>
       </View>
-    </Portal>
+    </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
+  opaqueLayer: { position: 'absolute', inset: 0, backgroundColor: colors.surface },
   panel: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
   map: { flex: 1 },
 });

@@ -39,8 +39,10 @@ export function ReportSubject({ report }: { report: InboxReport }): ReactNode {
 
   const { name, detail, stars, ownerName, dogs } = subject;
   const href = getSubjectHref(report);
+  // A dog's name stands beside its picture.
+  const isDog = subjectType === 'dog';
   const subtitleParts = [
-    typeLabel,
+    !isDog && typeLabel,
     stars !== null && translate('ratings.stars', { count: stars }),
     ownerName !== null && translate('editor.reports.owner', { name: ownerName }),
     subjectType === 'user' && dogs.length === 0 && translate('editor.reports.noVisibleDog'),
@@ -50,7 +52,7 @@ export function ReportSubject({ report }: { report: InboxReport }): ReactNode {
     <>
       <ListRow
         {...appearance}
-        title={name}
+        title={isDog ? typeLabel : name}
         subtitle={subtitleParts.filter(Boolean).join(' · ')}
         onPress={href === null ? undefined : () => router.navigate(href)}
       />

@@ -9,18 +9,21 @@ import { Row } from '@/components/ui/Row';
 import { translate } from '@/locales/translate';
 import { colors, radii, spacing } from '@/theme/theme';
 
-const PICTURE_SIZE = 120;
+const PHOTO_SIZE = 128;
+const PORTRAIT_SIZE = 64;
 
 /** Shows all that an owner can write or upload for a dog. */
 export function ReportedDog({ dog }: { dog: ReportedDogSummary }): ReactNode {
+  const hasPhoto = dog.photoUrl !== null;
+  const size = hasPhoto ? PHOTO_SIZE : PORTRAIT_SIZE;
   return (
-    <Row gap="md" isWrapping style={styles.row}>
-      <DogPicture dog={dog} style={styles.picture} />
+    <Row gap="md" style={styles.row}>
+      <DogPicture dog={dog} style={{ width: size, height: size, borderRadius: radii.field }} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{dog.name}</AppText>
         <AppText variant="caption">{dog.breed}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {translate(dog.photoUrl === null ? 'editor.reports.noPhoto' : 'editor.reports.hasPhoto')}
+          {translate(hasPhoto ? 'editor.reports.hasPhoto' : 'editor.reports.noPhoto')}
         </AppText>
       </View>
     </Row>
@@ -29,6 +32,5 @@ export function ReportedDog({ dog }: { dog: ReportedDogSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.field },
-  texts: { flex: 1, minWidth: 100 },
+  texts: { flex: 1 },
 });

@@ -84,7 +84,7 @@ describe('a report on a dog or a user', () => {
   it('names the owner of the dog', async () => {
     await renderInbox(DOG_REPORT);
 
-    expect(screen.getByText('Chien · vit chez Léo')).toBeOnTheScreen();
+    expect(screen.getByText('Vit chez Léo')).toBeOnTheScreen();
   });
 
   it('does not offer to hide the dogs of a user who has none', async () => {
