@@ -14,8 +14,8 @@ import {
   dropConnection,
   hangUntilTimeout,
   pressTwice,
-  TIMEOUT_MS,
-} from '../../../testing/faults/requestFaults';
+  FAULT_TIMEOUT_MS,
+} from '../../../testing/app/connectionFaults';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('expo-image-picker');
@@ -58,7 +58,7 @@ describe.each([
     await togglePublication(hangUntilTimeout);
     await press('Enregistrer');
 
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(FAULT_TIMEOUT_MS);
 
     expect(screen.getByText(/Cabot ne répond pas/)).toBeOnTheScreen();
   });
@@ -152,7 +152,7 @@ describe('a photo upload', () => {
     await openPhotoSheet(hangUntilTimeout);
     await press('Choisir dans la galerie');
 
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(FAULT_TIMEOUT_MS);
 
     expect(screen.getByText(/Cabot ne répond pas/)).toBeOnTheScreen();
   });

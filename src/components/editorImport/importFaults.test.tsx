@@ -22,8 +22,8 @@ import {
   dropConnection,
   hangUntilTimeout,
   pressTwice,
-  TIMEOUT_MS,
-} from '../../../testing/faults/requestFaults';
+  FAULT_TIMEOUT_MS,
+} from '../../../testing/app/connectionFaults';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'file-1' }));
 
@@ -46,7 +46,7 @@ describe('preview', () => {
   it('says that the server does not answer after a timeout', async () => {
     await renderFailingPreview(hangUntilTimeout);
 
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(FAULT_TIMEOUT_MS);
 
     expect(screen.getByText(/Cabot ne répond pas/)).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('job', () => {
   it('says that the server does not answer after a timeout', async () => {
     await renderInterruptedImport(hangUntilTimeout);
 
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(FAULT_TIMEOUT_MS);
 
     expect(screen.getByText(/Cabot ne répond pas/)).toBeOnTheScreen();
   });

@@ -10,8 +10,8 @@ import {
   dropConnection,
   hangUntilTimeout,
   pressTwice,
-  TIMEOUT_MS,
-} from '../../../../testing/faults/requestFaults';
+  FAULT_TIMEOUT_MS,
+} from '../../../../testing/app/connectionFaults';
 
 const DOG_SUBJECT = { name: 'Pixel', detail: '', isHidden: false, dogs: [REPORTED_DOG] };
 
@@ -65,7 +65,7 @@ describe.each(ACTIONS)('$name', (action) => {
     await prepareAction(action, hangUntilTimeout);
     await press(action.submitName);
 
-    await advanceTime(TIMEOUT_MS);
+    await advanceTime(FAULT_TIMEOUT_MS);
 
     expect(screen.getByText(/Cabot ne répond pas/)).toBeOnTheScreen();
   });
