@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { MissingRecordScreen } from '@/components/app/MissingRecordScreen';
 import { PlaceDetail } from '@/components/places/PlaceDetail';
+import { useWatchPosition } from '@/hooks/location/useWatchPosition';
 import { usePlaces } from '@/hooks/places/usePlaces';
 import { useRedZones } from '@/hooks/zones/useRedZones';
 import { translate } from '@/locales/translate';
@@ -12,6 +13,8 @@ export default function PlaceScreen(): ReactNode {
   const places = usePlaces();
   const zones = useRedZones();
   const place = places.records.find(({ id }) => id === placeId);
+
+  useWatchPosition();
 
   // Without the zones, a place inside one could be shown as allowing dogs.
   if (place === undefined || zones.status !== 'ready') {

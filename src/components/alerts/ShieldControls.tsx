@@ -5,7 +5,6 @@ import { useMonitoringStatus } from '@/hooks/alerts/useMonitoringStatus';
 import { useStartWalk } from '@/hooks/alerts/useStartWalk';
 import { translate } from '@/locales/translate';
 import { canStartWalk } from '@/services/zoneAlerts/monitoringStatus';
-import { hideToast } from '@/stores/toast';
 import { tones } from '@/theme/theme';
 
 import { ShieldSheet } from './ShieldSheet';
@@ -21,13 +20,6 @@ export function ShieldControls(): ReactNode {
     return null;
   }
   const { icon, tone } = getStatusAppearance(status);
-
-  function openSheet(): void {
-    // The toast of a walk that has just started would cover the button that ends it.
-    hideToast();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       {canStartWalk(status) && (
@@ -44,7 +36,7 @@ export function ShieldControls(): ReactNode {
         iconColor={status === 'walk' ? undefined : tones[tone].strong}
         label={translate('alerts.shield', { status: translate(`alerts.status.${status}.title`) })}
         variant={status === 'walk' ? 'primary' : 'surface'}
-        onPress={openSheet}
+        onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
         <ShieldSheet status={status} onStartWalk={startWalk} onClose={() => setIsSheetOpen(false)} />

@@ -58,7 +58,7 @@ export function FilterSheet({ placeCount, onClose }: { placeCount: number; onClo
           onChange={(requiresFence) => updateFilters({ requiresFence })}
         />
       </ListGroup>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <Button
           label={translate('common.clear')}
           variant="secondary"
@@ -75,5 +75,5 @@ export function FilterSheet({ placeCount, onClose }: { placeCount: number; onClo
 }
 
 const styles = StyleSheet.create({
-  submit: { flex: 1 },
+  submit: { flexGrow: 1 },
 });

@@ -9,12 +9,13 @@ import { useTabBarInset } from '@/hooks/app/useTabBarInset';
 import { useLocateUser } from '@/hooks/map/useLocateUser';
 import { translate } from '@/locales/translate';
 import { toggleMapMode, useMapStore } from '@/stores/map';
-import { shadows, sizes, spacing } from '@/theme/theme';
+import { colors, shadows, sizes, spacing } from '@/theme/theme';
 
 export function MapControls(): ReactNode {
   const isMapShown = useMapStore((state) => state.mode === 'map');
   const locateUser = useLocateUser();
-  const bottom = useTabBarInset() + spacing.xl;
+  // Over the map, the controls leave room for the attribution.
+  const bottom = useTabBarInset() + (isMapShown ? spacing.xl : spacing.xs);
 
   return (
     <Row style={[styles.controls, { bottom }]}>
@@ -50,5 +51,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   side: { width: sizes.touchTarget, gap: spacing.sm, pointerEvents: 'box-none' },
-  toggle: { boxShadow: shadows.floating },
+  // The ring sets the button apart from the black clusters under it.
+  toggle: { borderWidth: 2, borderColor: colors.surface, boxShadow: shadows.floating },
 });

@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { translate } from '@/locales/translate';
 import { clearAddress, useMapStore } from '@/stores/map';
 import { colors, radii, shadows, sizes, spacing } from '@/theme/theme';
@@ -21,6 +22,9 @@ export function MapSearchBar({ placeCount }: { placeCount: number }): ReactNode 
   const searchedAddress = useMapStore((state) => state.searchedAddress);
   const filterCount = useMapStore((state) => countActiveFilters(state.filters));
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const placeholder = translate(
+    useIsShortScreen() ? 'map.search.shortPlaceholder' : 'map.search.placeholder',
+  );
 
   return (
     <Row gap="xs" style={[styles.bar, isOverMap && styles.floatingBar]}>
@@ -30,9 +34,10 @@ export function MapSearchBar({ placeCount }: { placeCount: number }): ReactNode 
           variant="bodyLarge"
           color={searchedAddress === null ? colors.textSecondary : colors.text}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
           style={styles.text}
         >
-          {searchedAddress?.label ?? translate('map.search.placeholder')}
+          {searchedAddress?.label ?? placeholder}
         </AppText>
       </Touchable>
       {searchedAddress !== null && (

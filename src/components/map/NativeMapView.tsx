@@ -12,7 +12,7 @@ import {
 } from '@domain/map/viewport';
 
 import { useIsOnline } from '@/hooks/app/useIsOnline';
-import { useIsScreenReaderEnabled } from '@/hooks/map/useIsScreenReaderEnabled';
+import { useAccessibilitySetting } from '@/hooks/map/useAccessibilitySetting';
 import type { MapViewProps } from '@/services/device/mapViewProps';
 import { prepareTileCache } from '@/services/device/tileCache';
 import type { TileSource } from '@/services/device/tileSource';
@@ -51,13 +51,14 @@ export function NativeMapView({
   const pendingRegion = useRef<Region>(null);
   const { width, height } = useWindowDimensions();
   const isOnline = useIsOnline();
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isMotionReduced = useAccessibilitySetting('reduceMotion');
+  const isScreenReaderEnabled = useAccessibilitySetting('screenReader');
   const [tileCachePath] = useState(() => prepareTileCache(tileSource, isOnline));
 
   // The native map ignores camera commands until it is ready.
   function applyPendingRegion(): void {
     if (isReady.current && pendingRegion.current !== null) {
-      mapRef.current?.animateToRegion(pendingRegion.current, motion.slowMs);
+      mapRef.current?.animateToRegion(pendingRegion.current, isMotionReduced ? 0 : motion.slowMs);
       pendingRegion.current = null;
     }
   }

@@ -66,7 +66,7 @@ export function NearbyList({ results }: { results: MapResults }): ReactNode {
     JSON.stringify([state.layers, state.filters, state.searchedAddress]),
   );
   const pullToRefreshProps = usePullToRefresh(refresh);
-  const paddingBottom = useTabBarInset() + sizes.touchTarget + spacing.xxl;
+  const paddingBottom = useTabBarInset() + sizes.touchTarget + spacing.lg;
 
   const origin = searchedAddress ?? position ?? cityConfig.center;
   const rows = useMemo(

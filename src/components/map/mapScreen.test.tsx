@@ -51,6 +51,18 @@ describe('camera', () => {
     expect(animateToRegion).not.toHaveBeenCalled();
   });
 
+  it('moves without an animation under reduced motion', async () => {
+    await renderApp('/', { content });
+    const [, setReducedMotion] = AccessibilityInfo.addEventListener.mock.calls.findLast(
+      ([eventName]) => eventName === 'reduceMotionChanged',
+    );
+    act(() => setReducedMotion(true));
+
+    await press('Me localiser');
+
+    expect(animateToRegion.mock.lastCall[1]).toBe(0);
+  });
+
   it('does not follow the user after the first position', async () => {
     const { location } = await renderApp('/', { content });
 

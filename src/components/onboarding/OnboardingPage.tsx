@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,9 +10,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { PageDots } from '@/components/ui/PageDots';
 import { Row } from '@/components/ui/Row';
-import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { translate } from '@/locales/translate';
 import { colors, motion, radii, spacing } from '@/theme/theme';
+
+/** A cover that a short screen or large text makes lower has no room for the logo above its subject. */
+const MIN_FULL_COVER_HEIGHT = 400;
 
 export interface OnboardingStepProps {
   stepIndex: number;
@@ -22,7 +24,7 @@ export interface OnboardingStepProps {
 
 interface OnboardingPageProps extends OnboardingStepProps {
   cover: number;
-  /** The vertical position of the cover's subject, kept in view on a short screen. */
+  /** The vertical position of the cover's subject, kept in view on a low cover. */
   coverFocus?: `${number}%`;
   title: string;
   message: string;
@@ -43,12 +45,14 @@ export function OnboardingPage({
   children,
 }: OnboardingPageProps): ReactNode {
   const insets = useSafeAreaInsets();
-  // A short screen has no room for the logo above the cover's subject.
-  const isCompact = useIsShortScreen();
+  const [isCompact, setIsCompact] = useState(false);
   return (
     <Animated.View entering={FadeIn.duration(motion.slowMs)} style={styles.page}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.cover, { paddingTop: insets.top + spacing.screen }]}>
+        <View
+          style={[styles.cover, { paddingTop: insets.top + spacing.screen }]}
+          onLayout={({ nativeEvent }) => setIsCompact(nativeEvent.layout.height < MIN_FULL_COVER_HEIGHT)}
+        >
           <Image
             source={cover}
             accessibilityLabel=""

@@ -71,6 +71,18 @@ it('replaces the rules of a park inside a red zone with the ban', async () => {
   expect(screen.queryByText('En laisse, sur les allées')).toBeNull();
 });
 
+it('offers no rating for a venue inside a red zone', async () => {
+  await openPlace({ ...ZONE_CENTER, category: 'bar' });
+
+  expect(screen.queryByRole('button', { name: 'Noter' })).toBeNull();
+});
+
+it('shows the distance when a link opens the place', async () => {
+  await openPlace();
+
+  expect(screen.getByText(/^230\sm/)).toBeOnTheScreen();
+});
+
 it('hands the coordinates to the maps app', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openPlace();

@@ -66,8 +66,8 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
         />
       }
       footer={
-        <Row gap="md">
-          {isVenue(place) && (
+        <Row gap="md" isWrapping>
+          {isAllowed && isVenue(place) && (
             <RateButton
               place={place}
               label={translate('ratings.rate')}
@@ -100,7 +100,9 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
       )}
       <PlaceFacts place={place} />
       <ProposeWalkButton place={place} />
-      {isVenue(place) && <ReviewSection place={place} onReport={setReportSubject} />}
+      {isVenue(place) && (isAllowed || place.ratingCount > 0) && (
+        <ReviewSection place={place} onReport={setReportSubject} />
+      )}
       <Button
         label={translate('reports.title')}
         icon="flag-outline"
@@ -115,5 +117,5 @@ export function PlaceDetail({ place, enclosingZone }: PlaceDetailProps): ReactNo
 }
 
 const styles = StyleSheet.create({
-  mainAction: { flex: 1 },
+  mainAction: { flexGrow: 1 },
 });

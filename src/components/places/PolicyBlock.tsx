@@ -10,6 +10,9 @@ import { Row } from '@/components/ui/Row';
 import { translate } from '@/locales/translate';
 import { colors, radii, spacing, type Tone, tones } from '@/theme/theme';
 
+/** A larger scale breaks words in a half-width tile. */
+const MAX_TILE_FONT_SCALE = 1.5;
+
 interface PolicyTileProps {
   icon: IconName;
   label: string;
@@ -27,10 +30,12 @@ function PolicyTile({ icon, label, value, tone }: PolicyTileProps): ReactNode {
     >
       <Icon name={icon} color={tones[tone].strong} />
       <View style={styles.texts}>
-        <AppText variant="caption" color={colors.textSecondary}>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} color={colors.textSecondary}>
           {label}
         </AppText>
-        <AppText variant="bodyStrong">{value}</AppText>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
+          {value}
+        </AppText>
       </View>
     </Row>
   );

@@ -22,7 +22,7 @@ export function RatingSummary({
 }: RatingSummaryProps): ReactNode {
   const isRated = ratingCount > 0;
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row gap="xs" style={variant === 'body' && styles.multilineRow}>
       {isRated && <Icon name="star" size={variant === 'body' ? 18 : 15} color={colors.star} />}
       <AppText
         variant={variant}
@@ -46,6 +46,6 @@ export function RatingSummary({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  multilineRow: { alignItems: 'flex-start' },
   text: { flex: 1 },
 });

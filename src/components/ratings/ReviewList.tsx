@@ -4,39 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import emptyIllustration from '@assets/illustrations/state-search.webp';
 import type { Place } from '@domain/places/place';
 
 import { RatingSummary } from '@/components/places/RatingSummary';
 import { ReportSheet } from '@/components/reports/ReportSheet';
 import { AppText } from '@/components/ui/AppText';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 import { useReviews } from '@/hooks/ratings/useReviews';
 import type { ReportSubject } from '@/hooks/reports/useReportForm';
-import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/theme';
 
+import { EmptyReviewList } from './EmptyReviewList';
 import { OwnReview } from './OwnReview';
-import { RateButton } from './RateButton';
 import { ReviewRow } from './ReviewRow';
 import { ReviewsStatus } from './ReviewsStatus';
 
 function ReviewSeparator(): ReactNode {
   return <Divider style={styles.separator} />;
-}
-
-function NoReviewsState({ place }: { place: Place }): ReactNode {
-  return (
-    <>
-      <EmptyState
-        illustration={emptyIllustration}
-        title={translate('places.noRatings')}
-        message={translate('ratings.empty')}
-      />
-      <RateButton place={place} label={translate('ratings.rate')} icon="star-outline" />
-    </>
-  );
 }
 
 export function ReviewList({ place }: { place: Place }): ReactNode {
@@ -70,8 +54,8 @@ export function ReviewList({ place }: { place: Place }): ReactNode {
             <OwnReview place={place} />
           </View>
         }
-        ListEmptyComponent={place.ratingCount === 0 ? <NoReviewsState place={place} /> : null}
-        ListFooterComponent={<ReviewsStatus query={query} />}
+        ListEmptyComponent={<EmptyReviewList place={place} query={query} />}
+        ListFooterComponent={query.isLoadingError ? null : <ReviewsStatus query={query} />}
         ListFooterComponentStyle={styles.footer}
         onEndReached={handleEndReached}
       />
@@ -81,7 +65,7 @@ export function ReviewList({ place }: { place: Place }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.screen },
+  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.screen },
   separator: { marginVertical: spacing.md },
   footer: { paddingVertical: spacing.screen },
 });

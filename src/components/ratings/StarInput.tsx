@@ -49,7 +49,11 @@ export function StarInput({ value, error, onChange }: StarInputProps): ReactNode
         })}
       </Row>
       {value === null ? (
-        <AppText role={error ? 'alert' : undefined} color={error ? colors.danger : colors.textSecondary}>
+        <AppText
+          isCentered
+          role={error ? 'alert' : undefined}
+          color={error ? colors.danger : colors.textSecondary}
+        >
           {error ?? translate('ratings.starsHint')}
         </AppText>
       ) : (

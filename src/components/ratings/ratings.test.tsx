@@ -194,3 +194,11 @@ it('loads the reviews on a retry after a failure', async () => {
 
   expect(screen.getByText('Aline')).toBeOnTheScreen();
 });
+
+it('offers to write the first review on the reviews screen', async () => {
+  await openPlace(UNRATED_VENUE, { url: '/reviews/place-1' });
+
+  await press('Noter');
+
+  expect(screen.getByRole('button', { name: 'Publier mon avis' })).toBeOnTheScreen();
+});

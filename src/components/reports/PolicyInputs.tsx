@@ -33,8 +33,8 @@ export function PolicyInputs({ value, onChange }: PolicyInputsProps): ReactNode 
       <SegmentedControl<DogPolicy['maxSize']>
         label={sizeLabel}
         options={[
-          { value: 's', label: translate('places.maxSizes.s') },
-          { value: 'm', label: translate('places.maxSizes.m') },
+          { value: 's', label: translate('common.dogSizes.s') },
+          { value: 'm', label: translate('common.dogSizes.m') },
           { value: null, label: translate('places.maxSizes.l') },
         ]}
         value={value.maxSize === 'l' ? null : value.maxSize}

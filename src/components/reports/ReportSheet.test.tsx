@@ -86,7 +86,7 @@ it('sends the proposed policy of a venue that has none', async () => {
   await openPlace({ category: 'bar' });
   await press(/Vous connaissez cette adresse/);
   await press('Terrasse seule', 'radio');
-  await press('Petits chiens', 'radio');
+  await press('Petite', 'radio');
   await press('Gamelle d’eau', 'switch');
 
   await press('Envoyer');

@@ -70,7 +70,7 @@ export function SearchResults({ text, onSelect }: SearchResultsProps): ReactNode
           onPress={retry}
         />
       )}
-      {results.length === 0 && (
+      {results.length === 0 && status !== 'failed' && (
         <EmptyState
           illustration={searchIllustration}
           title={translate('map.search.emptyTitle')}

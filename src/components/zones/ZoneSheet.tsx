@@ -74,13 +74,13 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
         </>
       )}
       <PendingReportNotice subjectId={zone.id} />
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <Button
           isSmall={isShortScreen}
           variant="secondary"
           icon="flag-outline"
           label={translate('zones.report')}
-          style={!alternative && styles.fill}
+          style={!alternative && styles.mainAction}
           onPress={() => setIsReporting(true)}
         />
         {alternative && (
@@ -88,7 +88,7 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
             isSmall={isShortScreen}
             icon="navigate-outline"
             label={translate('zones.navigate')}
-            style={styles.fill}
+            style={styles.mainAction}
             onPress={() => openDirections(alternative.place)}
           />
         )}
@@ -99,4 +99,5 @@ export function ZoneSheet({ zone, onClose }: { zone: DatedZone; onClose: () => v
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  mainAction: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import { redZoneSource } from '@/services/content/contentSource';
 import { getMonitoringStatus, type MonitoringStatus } from '@/services/zoneAlerts/monitoringStatus';
 
-import { useNow } from '../app/useNow';
+import { usePhoneNow } from '../app/useNow';
 import { useContent } from '../content/useContent';
 import { useLocationAccess } from '../location/useLocationAccess';
 import { useAlertSettings } from './useAlertSettings';
@@ -15,7 +15,7 @@ export function useMonitoringStatus(): MonitoringStatus | undefined {
   const { access } = useLocationAccess();
   const { permission: notificationPermission } = useNotificationPermission('zoneAlerts');
   const areZonesMissing = useContent(redZoneSource).status === 'error';
-  const now = useNow(EXPIRY_CHECK_INTERVAL_MS);
+  const now = usePhoneNow(EXPIRY_CHECK_INTERVAL_MS);
 
   if (settings === undefined || access === undefined || notificationPermission === undefined) {
     return undefined;

@@ -4,7 +4,7 @@ import { createZoneIndex, type ZoneIndex } from '@domain/zones/zoneIndex';
 
 import { redZoneSource } from '@/services/content/contentSource';
 
-import { useNow } from '../app/useNow';
+import { usePhoneNow } from '../app/useNow';
 import { type ContentState, useContent } from '../content/useContent';
 
 const SEASON_CHECK_INTERVAL_MS = 60_000;
@@ -33,6 +33,7 @@ function getDatedZones(zones: readonly RedZone[], monthDay: string): DatedZones 
 
 export function useRedZones(): ContentState<DatedZone> & DatedZones {
   const content = useContent(redZoneSource);
-  const monthDay = getCityMonthDay(useNow(SEASON_CHECK_INTERVAL_MS));
+  // The monitor, which must agree with the map, has only the phone's clock in a headless launch.
+  const monthDay = getCityMonthDay(usePhoneNow(SEASON_CHECK_INTERVAL_MS));
   return { ...content, ...getDatedZones(content.records, monthDay) };
 }

@@ -61,6 +61,7 @@ export const map = {
   },
   search: {
     placeholder: 'A place, an address…',
+    shortPlaceholder: 'Place, address…',
     clearAddress: 'Clear the address',
     forbidden: 'Red zone · no dogs',
     kinds: {

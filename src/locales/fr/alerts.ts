@@ -20,7 +20,7 @@ export const alerts = {
     },
     whileUsing: {
       title: 'Quand l’app est ouverte',
-      message: 'Pour vous prévenir app fermée, Cabot a besoin de votre position en arrière-plan.',
+      message: 'Pour recevoir les alertes quand l’app est fermée, autorisez la position en arrière-plan.',
       remedy: 'Autoriser « Toujours »',
     },
     walk: {

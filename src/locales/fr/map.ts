@@ -61,6 +61,7 @@ export const map = {
   },
   search: {
     placeholder: 'Un lieu, une adresse…',
+    shortPlaceholder: 'Lieu, adresse…',
     clearAddress: 'Effacer l’adresse',
     forbidden: 'Zone rouge · interdit aux chiens',
     kinds: {
