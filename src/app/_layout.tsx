@@ -1,15 +1,15 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
-import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { AlertEffects } from '@/components/alerts/AlertEffects';
+import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { CrashScreen } from '@/components/app/CrashScreen';
+import { STACK_SCREEN_OPTIONS } from '@/components/app/stackScreenOptions';
 import { UiProviders } from '@/components/app/UiProviders';
 import { useProfileAlertsSync } from '@/hooks/account/useProfileAlertsSync';
 import { useIsAppReady } from '@/hooks/app/useIsAppReady';
 import { useSyncQueueRunner } from '@/hooks/sync/useSyncQueueRunner';
-import { colors } from '@/theme/theme';
 
 export const ErrorBoundary = CrashScreen;
 
@@ -20,25 +20,25 @@ export const unstable_settings = {
   screenErrorBoundary: CrashScreen,
 };
 
-const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.surface } };
-
 export default function RootLayout(): ReactNode {
   useSyncQueueRunner();
   useProfileAlertsSync();
-  if (!useIsAppReady()) {
+  const isReady = useIsAppReady();
+  const isFirstScreenRendered = useDeferredValue(isReady);
+  if (!isReady) {
     return null;
   }
   return (
     <UiProviders>
       <StatusBar style="dark" />
-      <BackgroundTasks />
-      <Stack screenOptions={SCREEN_OPTIONS}>
+      {isFirstScreenRendered && <BackgroundTasks />}
+      <Stack screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         <Stack.Screen name="onboarding" options={{ animation: 'none', gestureEnabled: false }} />
         <Stack.Screen name="search" options={{ animation: 'fade' }} />
         <Stack.Screen name="zones/[zoneId]" options={{ animation: 'none' }} />
       </Stack>
-      <AlertEffects />
+      {isFirstScreenRendered && <AlertEffects />}
     </UiProviders>
   );
 }

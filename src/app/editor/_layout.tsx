@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { STACK_SCREEN_OPTIONS } from '@/components/app/stackScreenOptions';
 import { EditorsOnlyScreen } from '@/components/editor/EditorsOnlyScreen';
 import { useUser } from '@/stores/session';
 
@@ -10,5 +11,5 @@ export default function EditorLayout(): ReactNode {
   if (!user?.isEditor) {
     return <EditorsOnlyScreen isGuest={user === null} />;
   }
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={STACK_SCREEN_OPTIONS} />;
 }

@@ -5,6 +5,9 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { getSnapshotQuery } from '@/services/content/contentQueries';
+import { placeSource, redZoneSource } from '@/services/content/contentSource';
+import { queryClient } from '@/services/queryClient';
 import { loadNotificationPreferences } from '@/stores/notificationPreferences';
 import { useSessionStore } from '@/stores/session';
 import { loadSettings } from '@/stores/settings';
@@ -16,15 +19,25 @@ const FONT_SOURCES = {
   ...Ionicons.font,
 };
 
+async function loadStoredData(): Promise<void> {
+  await Promise.all([
+    loadSettings(),
+    loadNotificationPreferences(),
+    // With these in memory, the map's first frame has its pins.
+    queryClient.prefetchQuery(getSnapshotQuery(placeSource)),
+    queryClient.prefetchQuery(getSnapshotQuery(redZoneSource)),
+  ]);
+}
+
 /** Loads what the first screen needs from the device, never from the network, then hides the splash. */
 export function useIsAppReady(): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  const [isStoredDataLoaded, setIsStoredDataLoaded] = useState(false);
   const isRestoringSession = useSessionStore((state) => state.isRestoring);
-  const isReady = areStoresLoaded && !isRestoringSession && (areFontsLoaded || fontError !== null);
+  const isReady = isStoredDataLoaded && !isRestoringSession && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void Promise.all([loadSettings(), loadNotificationPreferences()]).then(() => setAreStoresLoaded(true));
+    void loadStoredData().then(() => setIsStoredDataLoaded(true));
   }, []);
 
   useEffect(() => {
