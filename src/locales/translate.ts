@@ -3,7 +3,6 @@ import { I18n } from 'i18n-js';
 
 import type { Locale } from '@domain/accounts/userProfile';
 
-import { en } from './en';
 import { fr } from './fr';
 
 type KeyPaths<Node> = {
@@ -14,14 +13,14 @@ type KeyPaths<Node> = {
 
 export type TranslationKey = KeyPaths<typeof fr>;
 
-/** The English catalogue is complete, but dates, numbers and content exist only in French. */
+/** The catalogue in `./en` is complete, and is not bundled until dates, numbers and content exist in English. */
 export const SELECTABLE_LOCALES: readonly Locale[] = ['fr'];
 
 const deviceLanguage = getLocales()[0].languageCode;
 
 export const currentLocale: Locale = SELECTABLE_LOCALES.find((locale) => locale === deviceLanguage) ?? 'fr';
 
-const i18n = new I18n({ fr, en }, { locale: currentLocale });
+const i18n = new I18n({ fr }, { locale: currentLocale });
 
 // French uses the singular for 0 as well as 1.
 i18n.pluralization.register('fr', (_i18n, count) => [count < 2 ? 'one' : 'other']);
