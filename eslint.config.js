@@ -23,7 +23,9 @@ const importZones = [
 
 const apisMissingFromHermes = [
   { property: 'toSorted' },
-  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'].map((property) => ({
     object: 'Intl',
     property,
   })),
