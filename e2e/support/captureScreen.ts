@@ -7,6 +7,7 @@ import { enlargeText } from './enlargeText';
 import { findAccessibilityViolations } from './findAccessibilityViolations';
 
 const MAX_FRAME_COUNT = 10;
+const HIDDEN_REFRESH_BADGE_STYLE = '.__expo_fast_refresh { display: none; }';
 const HIDDEN_NOTIFICATIONS_STYLE = '[aria-label^="Notification :"] { visibility: hidden; }';
 
 async function waitForAssets(page) {
@@ -35,7 +36,7 @@ async function saveStableFrame(page, directoryName, name, style) {
  */
 export async function captureScreen(page, name, { showsNotifications = false } = {}) {
   const { width, height } = page.viewportSize();
-  const style = showsNotifications ? '' : HIDDEN_NOTIFICATIONS_STYLE;
+  const style = HIDDEN_REFRESH_BADGE_STYLE + (showsNotifications ? '' : HIDDEN_NOTIFICATIONS_STYLE);
 
   await waitForAssets(page);
   await saveStableFrame(page, `${width}x${height}`, name, style);
