@@ -10,7 +10,13 @@ import { assertExecutableRuns, assertPortsAreFree } from './prerequisites';
 const MAX_CONCURRENT_CALL_COUNT = 4;
 
 /** The functions behind the first screens. Any other takes a few seconds on its first call. */
-const WARMED_FUNCTION_NAMES = ['listReviews', 'listRelations', 'listNetwork', 'computeMatches'];
+const WARMED_FUNCTION_NAMES = [
+  'listReviews',
+  'getServerTime',
+  'listRelations',
+  'listNetwork',
+  'computeMatches',
+];
 
 /** Progress lines, the table of ports and start-up notices. Errors and the functions' own logs remain. */
 const EMULATOR_NOISE_PATTERN = new RegExp(

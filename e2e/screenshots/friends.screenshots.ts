@@ -18,6 +18,9 @@ test.use(FAKE_CAMERA_OPTIONS);
 test('network, friend and blocked list', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, NETWORK_PATH);
   await captureWithText(page, 'Léo et Sarah', 'network');
+
+  await page.getByRole('button', { name: /^Annuler la demande/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'network-bottom');
   await page.getByRole('button', { name: /^Sarah/ }).click();
   await captureWithText(page, 'Ses chiens', 'friend');
   await page.getByRole('button', { name: 'Bloquer' }).click();

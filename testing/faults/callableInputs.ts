@@ -23,6 +23,7 @@ export const VALID_INPUTS = {
   deleteRating: [{ placeId: 'unknown-place', expectedReviewId: 'unknown-review' }],
   exportAccountData: [null],
   exportPlaces: [{}],
+  getServerTime: [null],
   listNetwork: [null],
   listRelations: [null],
   listReports: [{}],

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
 import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isBannedBreed } from '@domain/dogs/breeds';
 import { DOG_SEXES, MAX_NAME_LENGTH } from '@domain/dogs/dog';
@@ -27,12 +27,15 @@ import { BreedSheet } from './BreedSheet';
 import { DogPhotoField } from './DogPhotoField';
 
 const MAX_AGE_YEARS = 30;
+/** With larger text, the name and the breed wrap under the photo. */
+const MIN_COLUMN_WIDTH = 150;
 
 /** Photo, name, breed, birth date and sex. */
 export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNode {
   const { values, errors, submitCount, setFieldValue } = useFormikContext<DogFormValues>();
   const [isBreedSheetOpen, setIsBreedSheetOpen] = useState(false);
   const [today] = useState(() => new Date(getServerNow()));
+  const { fontScale } = useWindowDimensions();
   const visibleErrors = submitCount > 0 ? errors : {};
 
   function openBreedSheet(): void {
@@ -47,9 +50,9 @@ export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNod
 
   return (
     <>
-      <Row gap="md" style={styles.row}>
+      <Row isWrapping gap="md" style={styles.row}>
         <DogPhotoField upload={upload} />
-        <View style={styles.column}>
+        <View style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}>
           <FormTextField
             name="name"
             label={translate('dogs.fields.name')}
@@ -105,7 +108,7 @@ export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNod
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  column: { flex: 1, gap: spacing.sm },
-  half: { flexGrow: 1, flexBasis: 160 },
+  column: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
+  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   sex: { paddingTop: 6 },
 });

@@ -36,16 +36,17 @@ export function ContactActionRow({
   children: ReactNode;
 }): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row isWrapping gap="xs" style={styles.row}>
       <View style={styles.contact}>
         <ContactRow contact={contact} trailing={null} />
       </View>
-      {children}
+      <Row style={styles.actions}>{children}</Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: spacing.lg },
-  contact: { flex: 1, marginRight: -spacing.sm },
+  row: { justifyContent: 'flex-end' },
+  actions: { paddingRight: spacing.lg, paddingVertical: spacing.sm },
+  contact: { flexGrow: 1, flexBasis: '56%', marginRight: -spacing.sm },
 });

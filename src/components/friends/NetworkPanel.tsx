@@ -30,7 +30,7 @@ export function NetworkPanel(): ReactNode {
         <SignInPrompt />
       ) : (
         <>
-          <Row gap="md">
+          <Row isWrapping gap="md">
             <Button
               label={translate('friends.qr.title')}
               icon="qr-code-outline"
@@ -54,5 +54,5 @@ export function NetworkPanel(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
-  button: { flex: 1, paddingHorizontal: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%', paddingHorizontal: spacing.md },
 });

@@ -20,11 +20,12 @@ export function NetworkSections({ onRetry }: { onRetry: () => void }): ReactNode
   const isOnline = useIsOnline();
 
   if (network === undefined) {
+    const isLoading = error === null && isOnline;
     return (
       <>
-        <UpcomingWalks canPropose={false} />
+        {!isLoading && <UpcomingWalks canPropose={false} />}
         <SentRequests recipients={[]} />
-        {error === null && isOnline ? <Skeleton /> : <ErrorState error={error} onRetry={onRetry} />}
+        {isLoading ? <Skeleton /> : <ErrorState error={error} onRetry={onRetry} />}
       </>
     );
   }

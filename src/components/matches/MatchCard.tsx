@@ -18,6 +18,9 @@ import { colors, radii, spacing } from '@/theme/theme';
 
 import { formatApproxDistance, formatScore } from './matchTexts';
 
+/** The height of a card whose texts each fit on one line. */
+export const MATCH_CARD_HEIGHT = 328;
+
 export function MatchCard({ match }: { match: Match }): ReactNode {
   const { dogId, name, score, sex, sharedTraits } = match;
   const details = formatBreedAndAge(match);
@@ -34,7 +37,7 @@ export function MatchCard({ match }: { match: Match }): ReactNode {
         <DogPicture dog={match} shape="wide" style={styles.picture} />
       </Touchable>
       <View aria-hidden style={[styles.picture, styles.inert]}>
-        <Row style={styles.badges}>
+        <Row isWrapping style={styles.badges}>
           <Row gap="xs" style={[styles.badge, styles.scoreBadge]}>
             <Icon name="sparkles-outline" size={14} color={colors.textInverse} />
             <AppText variant="captionStrong" color={colors.textInverse}>
@@ -47,7 +50,7 @@ export function MatchCard({ match }: { match: Match }): ReactNode {
         </Row>
       </View>
       <View style={styles.body}>
-        <Row style={styles.passThrough}>
+        <Row isWrapping style={styles.passThrough}>
           <View aria-hidden style={[styles.titles, styles.inert]}>
             <AppText variant="heading" numberOfLines={2}>
               {name}
@@ -88,6 +91,6 @@ const styles = StyleSheet.create({
   },
   scoreBadge: { backgroundColor: colors.primary },
   body: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md, pointerEvents: 'box-none' },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1, flexBasis: '52%' },
   traitsLabel: { marginRight: spacing.xs },
 });

@@ -33,7 +33,7 @@ export function MatchDetail({ dog, match }: { dog: Dog; match: Match }): ReactNo
       title={name}
       cover={<DogPicture dog={match} shape="wide" style={StyleSheet.absoluteFill} />}
       footer={
-        <Row>
+        <Row isWrapping>
           <View style={styles.owner}>
             <AppText variant="bodyStrong" numberOfLines={1}>
               {translate('matches.detail.owner', { name: ownerName })}
@@ -88,5 +88,5 @@ export function MatchDetail({ dog, match }: { dog: Dog; match: Match }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  owner: { flex: 1 },
+  owner: { flexGrow: 1, flexBasis: '40%' },
 });

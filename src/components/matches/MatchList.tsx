@@ -15,12 +15,11 @@ import { getRefusalReason } from '@/services/backend/backendErrors';
 import { getErrorMessage } from '@/services/errorMessage';
 import { spacing } from '@/theme/theme';
 
-import { MatchCard } from './MatchCard';
+import { MATCH_CARD_HEIGHT, MatchCard } from './MatchCard';
+import { MatchSkeleton } from './MatchSkeleton';
 import { MatchState } from './MatchState';
 import { NoMatchState } from './NoMatchState';
 import { NoPositionState } from './NoPositionState';
-
-export const MATCH_CARD_HEIGHT = 328;
 
 /** Loaded matches stay listed without a connection, so that a request can be queued from them. */
 export function MatchList({ dog }: { dog: Dog }): ReactNode {
@@ -36,9 +35,6 @@ export function MatchList({ dog }: { dog: Dog }): ReactNode {
     }
     if (error !== null || !isOnline) {
       return <ErrorState error={error} onRetry={refetch} />;
-    }
-    if (matches === undefined) {
-      return <Skeleton cardHeight={MATCH_CARD_HEIGHT} count={2} />;
     }
     return <NoMatchState dog={dog} isRefreshing={isFetching} onRefresh={refetch} />;
   }
@@ -63,6 +59,9 @@ export function MatchList({ dog }: { dog: Dog }): ReactNode {
     return hasNextPage && <Skeleton cardHeight={MATCH_CARD_HEIGHT} count={1} />;
   }
 
+  if (matches === undefined && error === null && isOnline) {
+    return <MatchSkeleton />;
+  }
   if (matches === undefined || matches.length === 0) {
     return <MatchState>{renderState()}</MatchState>;
   }

@@ -5,7 +5,6 @@ import { isVisibleForMatching } from '@domain/dogs/dog';
 
 import { CreateDogPrompt } from '@/components/dogs/CreateDogPrompt';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { requireAccount } from '@/hooks/account/requireAccount';
 import { useMyDogs } from '@/hooks/dogs/useMyDogs';
 import { useSelectedDog } from '@/hooks/dogs/useSelectedDog';
@@ -13,7 +12,8 @@ import { useUser } from '@/stores/session';
 
 import { HiddenDogState } from './HiddenDogState';
 import { MatchFilters } from './MatchFilters';
-import { MATCH_CARD_HEIGHT, MatchList } from './MatchList';
+import { MatchList } from './MatchList';
+import { MatchSkeleton } from './MatchSkeleton';
 import { MatchState } from './MatchState';
 
 export function MatchesPanel(): ReactNode {
@@ -29,13 +29,12 @@ export function MatchesPanel(): ReactNode {
     if (dogs !== undefined) {
       return <CreateDogPrompt onPress={() => router.navigate('/dogs/new')} />;
     }
-    return error === null ? (
-      <Skeleton cardHeight={MATCH_CARD_HEIGHT} count={2} />
-    ) : (
-      <ErrorState error={error} onRetry={refetch} />
-    );
+    return <ErrorState error={error} onRetry={refetch} />;
   }
 
+  if (user !== null && dogs === undefined && error === null) {
+    return <MatchSkeleton />;
+  }
   if (dogs === undefined || dog === undefined) {
     return <MatchState>{renderState()}</MatchState>;
   }

@@ -82,16 +82,18 @@ export function MyQrScreen({ user }: { user: SessionUser }): ReactNode {
             <Skeleton cardHeight={codeSize} count={1} />
           </View>
         ) : (
-          <>
-            <QrImage payload={code.payload} size={codeSize} />
-            <View>
-              <Tag
-                icon="sync-outline"
-                label={translate('friends.qr.renewal', { time: formatCountdown(code.msUntilRenewal) })}
-              />
-            </View>
-          </>
+          <QrImage payload={code.payload} size={codeSize} />
         )}
+        <View>
+          <Tag
+            icon="sync-outline"
+            label={
+              code === undefined
+                ? translate('common.loading')
+                : translate('friends.qr.renewal', { time: formatCountdown(code.msUntilRenewal) })
+            }
+          />
+        </View>
       </ContactCard>
       <AppText color={colors.textSecondary} isCentered>
         {translate('friends.qr.hint')}

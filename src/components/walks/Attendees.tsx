@@ -42,7 +42,7 @@ export function Attendees({ walk }: { walk: Walk }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1 },
+  row: { flexGrow: 1, flexBasis: '48%' },
   avatar: { padding: 2, borderRadius: radii.round, backgroundColor: colors.surface },
   overlapping: { marginLeft: -spacing.screen },
   names: { flex: 1 },

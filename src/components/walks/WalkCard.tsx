@@ -38,7 +38,7 @@ export function WalkCard({ walk }: { walk: UserWalk }): ReactNode {
         <Icon name="chevron-forward" size={18} color={tones[tone].strong} />
       </Touchable>
       {isActive && (
-        <Row style={styles.footer}>
+        <Row isWrapping style={styles.footer}>
           <Attendees walk={walk} />
           {status === 'unanswered' ? (
             <Button

@@ -1,5 +1,4 @@
 export const dogs = {
-  choose: 'Choose',
   myDogs: 'My dogs',
   add: 'Add',
   addLabel: 'Add a dog',
@@ -40,7 +39,7 @@ export const dogs = {
   errors: {
     name: 'Enter your dog’s name.',
     breed: 'Choose a breed, or “Croisé” for a mix.',
-    birthDate: 'Enter a date, even an approximate one.',
+    birthDate: 'Enter a date.',
     futureBirthDate: 'This date is in the future.',
     sex: 'Choose your dog’s sex.',
     size: 'Choose your dog’s size.',

@@ -41,7 +41,7 @@ export const walks = {
   form: {
     place: 'Place',
     placePlaceholder: 'A park or a beach',
-    placeSearch: 'Search for a park or a beach',
+    placeSearch: 'Park or beach',
     noPlaces: 'No park or beach has this name.',
     unverifiedPlace: 'Check on site that dogs are allowed.',
     date: 'Date',

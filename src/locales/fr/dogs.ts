@@ -1,5 +1,4 @@
 export const dogs = {
-  choose: 'Choisir',
   myDogs: 'Mes chiens',
   add: 'Ajouter',
   addLabel: 'Ajouter un chien',
@@ -40,7 +39,7 @@ export const dogs = {
   errors: {
     name: 'Indiquez son nom.',
     breed: 'Choisissez sa race, ou « Croisé ».',
-    birthDate: 'Indiquez une date, même approximative.',
+    birthDate: 'Indiquez une date.',
     futureBirthDate: 'Cette date est dans le futur.',
     sex: 'Indiquez son sexe.',
     size: 'Choisissez sa taille.',

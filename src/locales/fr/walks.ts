@@ -41,7 +41,7 @@ export const walks = {
   form: {
     place: 'Lieu',
     placePlaceholder: 'Un parc ou une plage',
-    placeSearch: 'Chercher un parc ou une plage',
+    placeSearch: 'Parc ou plage',
     noPlaces: 'Aucun parc ni plage ne porte ce nom.',
     unverifiedPlace: 'Vérifiez sur place que les chiens y sont admis.',
     date: 'Date',
