@@ -60,6 +60,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // `require` is the only synchronous way to load a module on demand.
+    files: ['functions/src/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off', '@typescript-eslint/no-unsafe-return': 'off' },
+  },
+  {
     files: ['src/**', 'domain/**'],
     ignores: TEST_FILES,
     rules: { 'no-restricted-properties': ['error', ...apisMissingFromHermes] },

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { photoPathSchema } from '../photos/photoPath';
 import { documentIdSchema } from '../records/fields';
-import { getAgeYears, getCityIsoDate } from './dogAge';
 import { dogSizeSchema } from './dogSize';
 
 export const MAX_DOG_COUNT = 5;
@@ -70,10 +69,6 @@ export type DogTrait = z.infer<typeof dogTraitSchema>;
 export type DogFields = z.infer<typeof dogFieldsSchema>;
 export type Dog = z.infer<typeof dogSchema>;
 export type PublicDog = z.infer<typeof publicDogSchema>;
-
-export function toPublicDog(dog: Dog, now: number): PublicDog {
-  return publicDogSchema.parse({ ...dog, ageYears: getAgeYears(dog.birthDate, getCityIsoDate(now)) });
-}
 
 /** Returns those of `fields` whose value differs in at least one of `versions`. */
 export function getChangedFields(

@@ -3,7 +3,8 @@ import {
   exportAccountDataContract,
   requestMagicLinkContract,
 } from '@domain/accounts/accountContracts';
-import { closeReportContract, saveContentContract } from '@domain/editor/editorContracts';
+import { closeReportContract } from '@domain/editor/editorContracts';
+import { saveContentContract } from '@domain/editor/saveContentContract';
 import {
   blockUserContract,
   cancelRequestContract,

@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
+import { createTransport } from 'nodemailer';
 
 import { requestMagicLinkContract } from '../../../domain/accounts/accountContracts';
 import { defineCallable } from '../runtime/defineCallable';
@@ -18,7 +19,6 @@ const IP_ADDRESS_LIMIT: RateLimit = { name: 'magicLinkByIpAddress', maxCount: 10
 const SMTP_TIMEOUTS_MS = { connectionTimeout: 8000, greetingTimeout: 8000, socketTimeout: 12_000 };
 
 async function sendMagicLink(email: string, token: string): Promise<void> {
-  const { createTransport } = await import('nodemailer');
   const { subject, actionLabel, ...content } = texts.magicLinkEmail;
   const url = `${publicFunctionsUrl.value()}/openMagicLink?token=${token}`;
   await createTransport({ url: smtpUrl.value(), ...SMTP_TIMEOUTS_MS }).sendMail({

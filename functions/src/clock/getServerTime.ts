@@ -4,5 +4,5 @@ import { allowAnyone, defineCallable } from '../runtime/defineCallable';
 export const getServerTime = defineCallable({
   contract: getServerTimeContract,
   authorize: allowAnyone,
-  handle: () => Promise.resolve({ now: Date.now() }),
+  handle: () => ({ now: Date.now() }),
 });

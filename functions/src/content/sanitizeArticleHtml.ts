@@ -10,7 +10,7 @@ const OPTIONS: sanitizeHtml.IOptions = {
   transformTags: { h1: 'h2', b: 'strong', i: 'em' },
 };
 
-/** Keeps only the markup that the app renders. Load this module with `await import()`. */
+/** Keeps only the markup that the app renders. */
 export function sanitizeArticleHtml(html: string): string {
   return sanitizeHtml(html, OPTIONS).trim();
 }

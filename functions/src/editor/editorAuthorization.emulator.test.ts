@@ -2,8 +2,8 @@ import {
   closeReportContract,
   convertArticleBodyContract,
   listReportsContract,
-  saveContentContract,
 } from '../../../domain/editor/editorContracts';
+import { saveContentContract } from '../../../domain/editor/saveContentContract';
 import { callFunction } from '../../../src/services/backend/callFunction';
 import { createId, insertContent } from '../../../testing/emulator/admin';
 import {

@@ -30,7 +30,7 @@ const parser = new Marked({
   },
 });
 
-/** Returns sanitised HTML. Load this module with `await import()`. */
+/** Returns sanitised HTML. */
 export function renderMarkdown(markdown: string): string {
   return sanitizeArticleHtml(parser.parse(markdown, { async: false }));
 }

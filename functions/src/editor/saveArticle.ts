@@ -1,12 +1,12 @@
 import { type InfoArticleFields, infoArticleFieldsSchema } from '../../../domain/articles/infoArticle';
 import type { BodyFormat } from '../../../domain/editor/contentKinds';
-import type { EditorRefusalReason, SaveTarget } from '../../../domain/editor/editorContracts';
+import type { EditorRefusalReason } from '../../../domain/editor/editorContracts';
+import type { SaveTarget } from '../../../domain/editor/saveContentContract';
 import { sanitizeArticleHtml } from '../content/sanitizeArticleHtml';
 import { createRefusal } from '../runtime/refusal';
 import { renderMarkdown } from './renderMarkdown';
 import { writeVersionedContent } from './writeVersionedContent';
 
-/** Load this module with `await import()`. */
 export async function saveArticle(
   target: SaveTarget,
   { bodyFormat, ...fields }: InfoArticleFields & { bodyFormat: BodyFormat },

@@ -1,4 +1,4 @@
-import { saveContentContract } from '../../../domain/editor/editorContracts';
+import { saveContentContract } from '../../../domain/editor/saveContentContract';
 import { callFunction } from '../../../src/services/backend/callFunction';
 import { placeSource } from '../../../src/services/content/contentSource';
 import { fetchContent } from '../../../src/services/content/fetchContent';

@@ -1,6 +1,7 @@
-import { saveContentContract } from '../../../domain/editor/editorContracts';
+import { saveContentContract } from '../../../domain/editor/saveContentContract';
 import { requireEditorId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
+import { saveArticle } from './saveArticle';
 import { savePlace } from './savePlace';
 import { writeVersionedContent } from './writeVersionedContent';
 
@@ -11,7 +12,6 @@ export const saveContent = defineCallable({
     if (kind === 'places') {
       await savePlace(target, fields);
     } else if (kind === 'infoArticles') {
-      const { saveArticle } = await import('./saveArticle');
       await saveArticle(target, fields);
     } else {
       await writeVersionedContent(kind, target, fields);

@@ -1,4 +1,4 @@
-import type { SaveTarget } from '../../../domain/editor/editorContracts';
+import type { SaveTarget } from '../../../domain/editor/saveContentContract';
 import { getPhotoId } from '../../../domain/photos/photoPath';
 import { type PlaceFields, placeFieldsSchema } from '../../../domain/places/place';
 import { deletePhotos, retainPhotos } from '../photos/photoStore';

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { ContentKind } from '../../../domain/editor/contentKinds';
-import type { EditorRefusalReason, SaveTarget } from '../../../domain/editor/editorContracts';
+import type { EditorRefusalReason } from '../../../domain/editor/editorContracts';
+import type { SaveTarget } from '../../../domain/editor/saveContentContract';
 import { toPlainRecord } from '../../../domain/records/toPlainRecord';
 import { type ContentFields, createContent, updateContent } from '../content/writeContent';
 import { firestore } from '../runtime/firebaseAdmin';

@@ -1,4 +1,5 @@
-import { isVisibleForMatching, toPublicDog } from '../../../domain/dogs/dog';
+import { isVisibleForMatching } from '../../../domain/dogs/dog';
+import { toPublicDog } from '../../../domain/dogs/toPublicDog';
 import type { Contact } from '../../../domain/friends/network';
 import { readDisplayNames } from '../accounts/readDisplayNames';
 import { readDogs } from '../dogs/readDogs';

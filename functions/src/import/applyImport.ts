@@ -2,13 +2,13 @@ import { applyImportContract } from '../../../domain/import/importContracts';
 import { requireEditorId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
+import { applyJobSlice } from './storage/importJobs';
 
 export const applyImport = defineCallable({
   contract: applyImportContract,
   authorize: requireEditorId,
   options: { memory: '512MiB' },
   handle: async ({ jobId, sliceIndex }) => {
-    const { applyJobSlice } = await import('./storage/importJobs');
     return applyJobSlice(firestore, jobId, sliceIndex);
   },
 });

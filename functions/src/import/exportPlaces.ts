@@ -4,13 +4,13 @@ import { parseDocuments } from '../../../domain/records/parseDocuments';
 import { requireEditorId } from '../runtime/authorization';
 import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
+import { formatPlacesCsv } from './formatPlacesCsv';
 
 export const exportPlaces = defineCallable({
   contract: exportPlacesContract,
   authorize: requireEditorId,
   options: { memory: '512MiB' },
   handle: async () => {
-    const { formatPlacesCsv } = await import('./formatPlacesCsv');
     const snapshot = await firestore.collection('places').where('active', '==', true).get();
     const places = parseDocuments(placeSchema, snapshot.docs);
     return { csv: formatPlacesCsv(places), placeCount: places.length };

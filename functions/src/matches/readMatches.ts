@@ -1,12 +1,7 @@
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import {
-  type Dog,
-  dogSchema,
-  getDogOwnerId,
-  isVisibleForMatching,
-  toPublicDog,
-} from '../../../domain/dogs/dog';
+import { type Dog, dogSchema, getDogOwnerId, isVisibleForMatching } from '../../../domain/dogs/dog';
+import { toPublicDog } from '../../../domain/dogs/toPublicDog';
 import type { Coordinates } from '../../../domain/geo/coordinates';
 import type { Match } from '../../../domain/matches/matchContracts';
 import { type Candidate, getRank, toCandidate } from '../../../domain/matches/ranking';

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { MAX_PHOTO_SIDE_PIXELS, type PhotoRefusalReason } from '../../../domain/photos/uploadPhotoContract';
 import { createRefusal } from '../runtime/refusal';
 
@@ -14,7 +16,6 @@ export async function reencodeJpeg(input: Buffer): Promise<Buffer> {
       'jpegBase64 does not start with the JPEG signature',
     );
   }
-  const { default: sharp } = await import('sharp');
   try {
     return await sharp(input, { limitInputPixels: MAX_INPUT_PIXELS })
       .autoOrient()

@@ -15,7 +15,7 @@ interface CallableDefinition<Input extends z.ZodType, Output extends z.ZodType, 
   /** Rejects a caller who may not use the function. Its result is the handler's second argument. */
   authorize: (request: CallableRequest<unknown>) => Promise<Caller>;
   options?: CallableOptions;
-  handle: (input: z.output<Input>, caller: Caller) => Promise<z.input<Output>>;
+  handle: (input: z.output<Input>, caller: Caller) => z.input<Output> | Promise<z.input<Output>>;
 }
 
 export function allowAnyone(): Promise<void> {

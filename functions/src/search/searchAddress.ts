@@ -1,23 +1,18 @@
 import { searchAddressContract } from '../../../domain/search/searchAddressContract';
 import { streetEntrySchema } from '../../../domain/search/street';
+import streets from '../../data/streets.json';
 import { allowAnyone, defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
-import type { AddressSearch } from './addressSearch';
+import { type AddressSearch, createAddressSearch } from './addressSearch';
 
-let addressSearch: Promise<AddressSearch> | undefined;
-
-async function loadAddressSearch(): Promise<AddressSearch> {
-  const { createAddressSearch } = await import('./addressSearch');
-  const { default: streets } = await import('../../data/streets.json');
-  return createAddressSearch(firestore, streetEntrySchema.array().parse(streets));
-}
+// Built by the first query, so that a deployment, which loads every function, does not build it.
+let search: AddressSearch | undefined;
 
 export const searchAddress = defineCallable({
   contract: searchAddressContract,
   authorize: allowAnyone,
   handle: async ({ query }) => {
-    addressSearch ??= loadAddressSearch();
-    const search = await addressSearch;
+    search ??= createAddressSearch(firestore, streetEntrySchema.array().parse(streets));
     return { results: await search(query, Date.now()) };
   },
 });

@@ -10,6 +10,7 @@ import { defineCallable } from '../runtime/defineCallable';
 import { firestore } from '../runtime/firebaseAdmin';
 import { consumeRateLimit } from '../runtime/rateLimit';
 import { createRefusal } from '../runtime/refusal';
+import { readWalkPlace } from './readWalkPlace';
 import { getWalkReference, readWalk, toParticipantFields } from './walkStore';
 
 const RATE_LIMIT = { name: 'proposeWalk', maxCount: 10, windowMs: millisecondsInDay };
@@ -47,7 +48,6 @@ export const proposeWalk = defineCallable({
       throw createRefusal<WalkRefusal>(startProblem, `startsAt is out of range, received ${startsAt}`);
     }
     await consumeRateLimit(RATE_LIMIT, hostId);
-    const { readWalkPlace } = await import('./readWalkPlace');
     const [place, participants] = await Promise.all([
       readWalkPlace(placeId, startsAt),
       readParticipants(hostId, inviteeIds),

@@ -2,7 +2,8 @@ import { FormikProvider, useFormik } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { type ContentKind, EDITABLE_FIELD_SCHEMAS } from '@domain/editor/contentKinds';
+import type { ContentKind } from '@domain/editor/contentKinds';
+import { EDITABLE_FIELD_SCHEMAS } from '@domain/editor/editableFields';
 import type { ContentMetadata } from '@domain/records/fields';
 
 import { DiscardGuard } from '@/components/forms/DiscardGuard';

@@ -2,7 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { screen } from 'expo-router/testing-library';
 import { FunctionsError } from 'firebase/functions';
 
-import { saveContentContract } from '@domain/editor/editorContracts';
+import { saveContentContract } from '@domain/editor/saveContentContract';
 import { uploadPhotoContract } from '@domain/photos/uploadPhotoContract';
 
 import { fetchEditableRecord, fetchUnpublishedRecords } from '@/services/editor/editorRecords';

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { FunctionsError } from 'firebase/functions';
 
-import { convertArticleBodyContract, saveContentContract } from '@domain/editor/editorContracts';
+import { convertArticleBodyContract } from '@domain/editor/editorContracts';
+import { saveContentContract } from '@domain/editor/saveContentContract';
 
 import { fetchEditableRecord, fetchUnpublishedRecords } from '@/services/editor/editorRecords';
 

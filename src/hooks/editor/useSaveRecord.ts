@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 
 import type { ContentKind } from '@domain/editor/contentKinds';
-import { saveContentContract } from '@domain/editor/editorContracts';
+import { saveContentContract } from '@domain/editor/saveContentContract';
 import type { ContentMetadata } from '@domain/records/fields';
 
 import { translate } from '@/locales/translate';

@@ -1,22 +1,16 @@
 import { type DocumentReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import {
-  applyImportContract,
-  type ImportOptions,
-  type ImportPreview,
-} from '../../../../domain/import/importContracts';
+import { applyImportContract, type ImportPreview } from '../../../../domain/import/importContracts';
 import { CONTENT_IMPORT_KINDS, type ContentImportKind } from '../../../../domain/import/importFields';
 import { toPlainRecord } from '../../../../domain/records/toPlainRecord';
 import { createRefusal } from '../../runtime/refusal';
 import { type ImportRecord, importRecordSchema } from '../importRecord';
 import { CONTENT_KINDS } from '../kinds/contentKinds';
-import { parseContentFile } from '../parseContentFile';
-import { compareWithStore, writeSlice } from './importStore';
-import { type ImportResult, splitIntoSlices } from './planImport';
+import { writeSlice } from './importStore';
+import type { ImportResult } from './planImport';
 
 const JOB_LIFETIME_MS = 24 * 60 * 60 * 1000;
-const SAMPLE_SIZE = 10;
 
 const sliceSchema = z.object({
   kind: z.enum(CONTENT_IMPORT_KINDS),
@@ -30,7 +24,7 @@ function getSliceReference(firestore: Firestore, jobId: string, sliceIndex: numb
 }
 
 /** Storing the parsed slices means that the file is uploaded and parsed once, however many there are. */
-async function createJob(
+export async function createJob(
   firestore: Firestore,
   kind: ContentImportKind,
   slices: ImportRecord[][],
@@ -47,31 +41,6 @@ async function createJob(
     ),
   );
   return { id, sliceCount: slices.length };
-}
-
-export async function previewFile(
-  firestore: Firestore,
-  bytes: Buffer,
-  kind: ContentImportKind,
-  options: ImportOptions,
-): Promise<ImportPreview> {
-  const file = await parseContentFile(bytes, kind, options);
-  const plan = await compareWithStore(firestore, CONTENT_KINDS[kind], file);
-  return {
-    fileProblem: file.fileProblem,
-    columns: file.columns,
-    mapping: file.mapping,
-    counts: plan.counts,
-    refusals: plan.refusals,
-    warnings: file.warnings,
-    sample: plan.writes.slice(0, SAMPLE_SIZE).map(({ record, status, summary }) => ({
-      row: record.row,
-      status,
-      label: summary.label,
-      detail: summary.detail,
-    })),
-    job: plan.writes.length === 0 ? null : await createJob(firestore, kind, splitIntoSlices(plan)),
-  };
 }
 
 export function applyJobSlice(

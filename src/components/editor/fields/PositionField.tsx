@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { type ReactNode, useState } from 'react';
 
 import { cityConfig } from '@domain/cityConfig';
-import { isPositionPublishable } from '@domain/editor/contentKinds';
+import { isPositionPublishable } from '@domain/editor/editableFields';
 import { type Coordinates, coordinatesSchema } from '@domain/geo/coordinates';
 import type { PinMarker } from '@domain/map/mapFeatures';
 import type { SearchResult } from '@domain/search/searchAddressContract';

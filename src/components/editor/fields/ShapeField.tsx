@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { cityConfig } from '@domain/cityConfig';
-import { isZonePublishable } from '@domain/editor/contentKinds';
+import { isZonePublishable } from '@domain/editor/editableFields';
 import { findShapeProblem, type ZoneShape } from '@domain/editor/zoneShape';
 
 import { SectionTitle } from '@/components/ui/SectionTitle';

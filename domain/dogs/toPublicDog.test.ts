@@ -1,5 +1,5 @@
 import { buildDog } from '../../testing/dogRecords';
-import { toPublicDog } from './dog';
+import { toPublicDog } from './toPublicDog';
 
 it('gives other users an age and none of the private fields', () => {
   expect(toPublicDog(buildDog({ birthDate: '2023-03-14' }), Date.parse('2027-01-10T12:00:00Z'))).toEqual({

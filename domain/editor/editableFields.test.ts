@@ -1,6 +1,6 @@
 import { buildEvent } from '../../testing/contentRecords';
 import { buildPlace, buildRedZone, buildSquare } from '../../testing/records';
-import { EDITABLE_FIELD_SCHEMAS } from './contentKinds';
+import { EDITABLE_FIELD_SCHEMAS } from './editableFields';
 
 const PARIS = { lat: 48.85, lon: 2.35 };
 

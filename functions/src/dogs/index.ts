@@ -1,1 +1,0 @@
-export { processDogWrite } from './processDogWrite';

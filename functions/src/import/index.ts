@@ -1,3 +1,0 @@
-export { applyImport } from './applyImport';
-export { exportPlaces } from './exportPlaces';
-export { previewImport } from './previewImport';

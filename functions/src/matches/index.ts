@@ -1,2 +1,0 @@
-export { computeMatches } from './computeMatches';
-export { indexOwnerPosition } from './indexOwnerPosition';

@@ -1,2 +1,0 @@
-export { servePhoto } from './servePhoto';
-export { uploadPhoto } from './uploadPhoto';

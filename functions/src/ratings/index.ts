@@ -1,3 +1,0 @@
-export { deleteRating } from './deleteRating';
-export { listReviews } from './listReviews';
-export { submitRating } from './submitRating';

@@ -1,1 +1,0 @@
-export { submitReport } from './submitReport';

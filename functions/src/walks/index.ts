@@ -1,3 +1,0 @@
-export { cancelWalk } from './cancelWalk';
-export { proposeWalk } from './proposeWalk';
-export { respondWalk } from './respondWalk';
