@@ -78,6 +78,15 @@ it('asks a signed-in user before switching accounts', async () => {
   expect(redeem).not.toHaveBeenCalled();
 });
 
+it('signs in when the connection returns', async () => {
+  stubRedemption();
+  const { setOnline } = await renderApp(LINK_PATH, { isOnline: false });
+
+  await setOnline(true);
+
+  expect(useSessionStore.getState().user).toEqual(TEST_USER);
+});
+
 it('says that the server does not answer after a timeout', async () => {
   stubRedemption().mockImplementation(() => withTimeout(new Promise(() => undefined), TIMEOUT_MS));
   await renderApp(LINK_PATH);

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import mailIllustration from '@assets/illustrations/state-mail.webp';
@@ -13,7 +13,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { useServices } from '@/hooks/app/useServices';
 import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
-import { getErrorCode, getRefusalReason } from '@/services/backend/backendErrors';
+import { getErrorCode, getRefusalReason, isConnectionError } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { useSessionStore } from '@/stores/session';
 import { signInWithRedemption } from '@/stores/sessionActions';
@@ -51,6 +51,11 @@ export function MagicLinkRedemption({ token }: { token: string }): ReactNode {
       redeem();
     }
   }, [initialUser, redeem]);
+
+  useEffect(
+    () => onlineManager.subscribe((isOnline) => isOnline && isConnectionError(error) && redeem()),
+    [error, redeem],
+  );
 
   if (isInvalidLinkError(error)) {
     return <InvalidMagicLink />;

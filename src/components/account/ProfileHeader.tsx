@@ -11,12 +11,12 @@ import { colors } from '@/theme/theme';
 
 export function ProfileHeader({ user }: { user: SessionUser }): ReactNode {
   return (
-    <Row gap="md">
+    <Row isWrapping gap="md">
       <View style={styles.texts}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title">
           {user.displayName}
         </AppText>
-        <AppText color={colors.textSecondary} numberOfLines={1}>
+        <AppText color={colors.textSecondary} numberOfLines={1} ellipsizeMode="middle">
           {user.email}
         </AppText>
       </View>
@@ -31,5 +31,5 @@ export function ProfileHeader({ user }: { user: SessionUser }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexBasis: '55%' },
 });

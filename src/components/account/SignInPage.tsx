@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { useIsShortScreen } from '@/hooks/app/useIsShortScreen';
 import { colors, radii, spacing } from '@/theme/theme';
 
 interface SignInPageProps {
@@ -16,6 +17,7 @@ interface SignInPageProps {
 }
 
 export function SignInPage({ portrait, title, message, children }: SignInPageProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
     <Screen>
       <View style={styles.introduction}>
@@ -23,7 +25,7 @@ export function SignInPage({ portrait, title, message, children }: SignInPagePro
           <AppText role="heading" variant="title" style={styles.title}>
             {title}
           </AppText>
-          <Image source={portrait} accessibilityLabel="" style={styles.portrait} />
+          {!isShortScreen && <Image source={portrait} accessibilityLabel="" style={styles.portrait} />}
         </Row>
         <AppText color={colors.textSecondary}>{message}</AppText>
       </View>

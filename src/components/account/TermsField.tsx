@@ -29,7 +29,7 @@ export function TermsField(): ReactNode {
         <AppText style={styles.label}>{translate('signIn.terms.accept')}</AppText>
       </Touchable>
       <FieldError message={touched && error ? translate('signIn.terms.required') : undefined} />
-      <Row gap="lg" style={styles.links}>
+      <Row isWrapping gap="lg" style={styles.links}>
         <TextLink
           label={translate('signIn.terms.readTerms')}
           onPress={() => router.navigate('/legal/terms')}
@@ -46,5 +46,5 @@ export function TermsField(): ReactNode {
 const styles = StyleSheet.create({
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touchTarget },
   label: { flex: 1 },
-  links: { paddingLeft: CHECKBOX_SIZE + spacing.md },
+  links: { rowGap: 0, paddingLeft: CHECKBOX_SIZE + spacing.md },
 });

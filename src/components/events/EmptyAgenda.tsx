@@ -34,7 +34,11 @@ export function EmptyAgenda({
       illustration={illustration}
       title={translate(`events.empty.${reason}.title`)}
       message={translate(`events.empty.${reason}.message`)}
-      action={{ label: translate(`events.empty.${reason}.action`), onPress }}
+      action={{
+        label: translate(`events.empty.${reason}.action`),
+        variant: reason === 'upcoming' ? 'secondary' : 'primary',
+        onPress,
+      }}
     />
   );
 }

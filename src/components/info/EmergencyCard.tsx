@@ -44,9 +44,9 @@ function EmergencyRow({ article: { id, title, summary, phone } }: { article: Inf
 export function EmergencyCard({ articles }: { articles: readonly InfoArticle[] }): ReactNode {
   return (
     <Card tone="red">
-      <Row>
+      <Row isWrapping>
         <Icon name={SECTION_APPEARANCE.emergency.icon} size={22} color={colors.danger} />
-        <AppText role="heading" variant="heading" color={colors.danger} style={styles.fill}>
+        <AppText role="heading" variant="heading" color={colors.danger} style={styles.title}>
           {translate('info.sections.emergency.title')}
         </AppText>
         <Touchable style={[styles.target, styles.seeAll]} onPress={() => router.navigate('/info/emergency')}>
@@ -66,6 +66,7 @@ export function EmergencyCard({ articles }: { articles: readonly InfoArticle[] }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  title: { flexGrow: 1 },
   target: { justifyContent: 'center', minHeight: sizes.touchTarget },
   seeAll: { marginVertical: -spacing.sm },
 });

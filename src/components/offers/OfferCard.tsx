@@ -40,8 +40,8 @@ export function OfferCard({ promotion, now }: { promotion: Promotion; now: numbe
         <Perforation />
       </View>
       <View style={styles.texts}>
-        <Row>
-          <AppText variant="caption" color={colors.textSecondary} numberOfLines={2} style={styles.fill}>
+        <Row isWrapping gap="xs">
+          <AppText variant="caption" color={colors.textSecondary} numberOfLines={2} style={styles.business}>
             {businessName}
           </AppText>
           {isExclusive && <Tag label={translate('offers.exclusive')} tone="inverse" />}
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   texts: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: 14 },
+  business: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
 });

@@ -9,6 +9,9 @@ import { playSuccessHaptic } from '@/services/device/haptics';
 import { showToast, toastError } from '@/stores/toast';
 import { colors, radii, spacing } from '@/theme/theme';
 
+/** A longer code does not fit one line of a small phone in the display size. */
+const MAX_LARGE_CODE_LENGTH = 9;
+
 async function copyCode(code: string): Promise<void> {
   await setStringAsync(code);
   playSuccessHaptic();
@@ -21,7 +24,13 @@ export function OfferCode({ code }: { code: string }): ReactNode {
       <AppText variant="caption" color={colors.textSecondary} isCentered>
         {translate('offers.codeHint')}
       </AppText>
-      <AppText selectable variant="display" maxFontSizeMultiplier={1.2} isCentered style={styles.code}>
+      <AppText
+        selectable
+        variant={code.length > MAX_LARGE_CODE_LENGTH ? 'heading' : 'display'}
+        maxFontSizeMultiplier={1.2}
+        isCentered
+        style={styles.code}
+      >
         {code}
       </AppText>
       <Button

@@ -39,7 +39,7 @@ export const events = {
       action: 'Browse events',
     },
     guest: {
-      title: 'Keep your outings at hand',
+      title: 'Keep your outings',
       message: 'With an account, your events follow you from one phone to another.',
       action: 'Sign in',
     },

@@ -21,7 +21,7 @@ export const info = {
   legalDisclaimer: 'The official texts and the signs on site prevail.',
   beachTitle: 'No dogs on public beaches',
   beachMessage: 'The canton’s beaches are closed to dogs. Read the rules before a swim.',
-  emptyMessage: 'Emergency numbers and rules will appear here.',
+  emptyMessage: 'Emergency numbers, rules and travel tips will appear here.',
   refresh: 'Refresh',
   emptySectionTitle: 'Nothing to read yet',
   emptySectionMessage: 'This section has no article yet.',

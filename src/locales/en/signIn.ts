@@ -2,7 +2,7 @@ export const signIn = {
   open: 'Sign in',
   benefits: 'With an account, rate venues, save events and find playmates for your dog.',
   nameVisibility:
-    'Your name signs your reviews and introduces you to other owners. Your address stays private.',
+    'Your name signs your reviews and introduces you to other owners. Your e-mail stays private.',
   sendLink: 'Send the link',
   sentTitle: 'Check your e-mail',
   onboarding: { title: 'Join the pack', skip: 'Continue without an account' },
@@ -15,7 +15,7 @@ export const signIn = {
     displayName: 'First name or nickname',
   },
   terms: {
-    accept: 'I accept Cabot’s terms of use.',
+    accept: 'I accept the terms of use.',
     required: 'Accept the terms to continue.',
     readTerms: 'Terms',
     readPrivacy: 'Privacy',

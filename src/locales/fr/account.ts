@@ -2,7 +2,7 @@ export const account = {
   name: { title: 'Mon prénom', saved: 'Prénom enregistré.' },
   verification: {
     title: 'Confirmez votre adresse',
-    message: 'Ouvrez le lien reçu par e-mail.',
+    message: 'Ouvrez le lien que nous vous avons envoyé.',
     resend: 'Renvoyer',
     sending: 'Envoi…',
   },

@@ -39,7 +39,7 @@ export const events = {
       action: 'Parcourir l’agenda',
     },
     guest: {
-      title: 'Gardez vos sorties sous la main',
+      title: 'Gardez vos sorties',
       message: 'Avec un compte, vos événements vous suivent d’un téléphone à l’autre.',
       action: 'Me connecter',
     },

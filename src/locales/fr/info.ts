@@ -21,7 +21,7 @@ export const info = {
   legalDisclaimer: 'Les textes officiels et la signalisation sur place font foi.',
   beachTitle: 'Plages publiques interdites',
   beachMessage: 'Celles du canton sont fermées aux chiens. Lisez les règles avant la baignade.',
-  emptyMessage: 'Les numéros d’urgence et les règles apparaîtront ici.',
+  emptyMessage: 'Les numéros d’urgence, les règles et les conseils de voyage apparaîtront ici.',
   refresh: 'Actualiser',
   emptySectionTitle: 'Rien à lire pour l’instant',
   emptySectionMessage: 'Cette rubrique n’a pas encore d’article.',

@@ -12,7 +12,7 @@ export const offers = {
   remainingDays: { one: 'Dernier jour', other: 'Plus que %{count} jours' },
   validUntilTime: '%{days}, jusqu’à %{time}',
   terms: 'Conditions',
-  codeHint: 'Votre code, à donner au moment de payer',
+  codeHint: 'Votre code, à donner en caisse',
   copyCode: 'Copier le code',
   codeCopied: 'Code copié.',
   noCodeTitle: 'Pas besoin de code',

@@ -1,8 +1,8 @@
 export const signIn = {
   open: 'Se connecter',
-  benefits: 'Avec un compte, notez vos adresses, gardez vos sorties et trouvez des copains à votre chien.',
+  benefits: 'Avec un compte, notez les restos, gardez vos sorties et trouvez des copains à votre chien.',
   nameVisibility:
-    'Votre prénom signe vos avis et vous présente aux autres maîtres. Votre adresse reste privée.',
+    'Votre prénom signe vos avis et vous présente aux autres maîtres. Votre e-mail reste privé.',
   sendLink: 'Envoyer le lien',
   sentTitle: 'Ouvrez vos e-mails',
   onboarding: { title: 'Rejoignez la meute', skip: 'Continuer sans compte' },
@@ -15,7 +15,7 @@ export const signIn = {
     displayName: 'Prénom ou pseudo',
   },
   terms: {
-    accept: 'J’accepte les conditions d’utilisation de Cabot.',
+    accept: 'J’accepte les conditions d’utilisation.',
     required: 'Acceptez les conditions pour continuer.',
     readTerms: 'Conditions',
     readPrivacy: 'Confidentialité',
@@ -39,11 +39,11 @@ export const signIn = {
     title: 'Sans mot de passe',
     message: 'Recevez un lien qui vous connecte d’un geste. Pas encore de compte ? Il le crée pour vous.',
     sentMessage:
-      'Un lien vient de partir à %{email}. Ouvrez-le sur ce téléphone dans les %{minutes} minutes.',
+      'Un lien vient de partir à %{email}. Ouvrez-le sur ce téléphone dans les %{minutes} minutes.',
     resend: 'Renvoyer le lien',
     resent: 'Un nouveau lien vient de partir.',
     paste: 'Coller le lien reçu',
-    pasteMessage: 'Si le lien n’ouvre pas Cabot, copiez-le et collez-le ici.',
+    pasteMessage: 'Si le lien n’ouvre pas Cabot, copiez-le depuis l’e-mail et collez-le ici.',
     pasteLabel: 'Lien de connexion',
     pasteInvalid: 'Collez le lien complet, tel qu’il figure dans l’e-mail.',
     redeem: 'Utiliser ce lien',
@@ -52,7 +52,7 @@ export const signIn = {
     switchTitle: 'Changer de compte ?',
     switchMessage: 'Le compte %{email} est déjà ouvert. Ce lien le remplacera par celui de son destinataire.',
     invalidTitle: 'Ce lien n’est plus valable',
-    invalidMessage: 'Un lien ne sert qu’une fois, pendant %{minutes} minutes.',
+    invalidMessage: 'Un lien ne sert qu’une fois, pendant %{minutes} minutes.',
     suspendedTitle: 'Connexion impossible',
     requestNew: 'Demander un nouveau lien',
   },

@@ -1,6 +1,6 @@
 import { MAGIC_LINK_LIFETIME_MINUTES } from '../../../../domain/accounts/magicLink';
 
-const LINK_VALIDITY = `Ce lien ne sert qu’une fois, pendant ${MAGIC_LINK_LIFETIME_MINUTES} minutes.`;
+const LINK_VALIDITY = `Ce lien ne sert qu’une fois, pendant ${MAGIC_LINK_LIFETIME_MINUTES}\u00a0minutes.`;
 
 export const texts = {
   magicLinkEmail: {
@@ -24,9 +24,10 @@ export const texts = {
   accountDeletionPage: {
     title: 'Supprimer votre compte',
     paragraphs: [
-      'Dans Cabot, touchez votre avatar en haut à droite, puis « Supprimer mon compte ». La suppression est immédiate et définitive.',
-      'Elle efface votre adresse e-mail, votre profil, vos chiens et leurs photos, votre position approximative, vos avis, vos signalements, vos amitiés, vos balades et vos événements enregistrés. Seul un identifiant technique subsiste quelques jours, pour refuser vos anciennes sessions.',
-      'Vous n’avez plus l’application ? Écrivez-nous depuis l’adresse de votre compte, et nous le supprimerons pour vous.',
+      'Dans Cabot, touchez le portrait de chien en haut à droite, puis, tout en bas, « Supprimer mon compte ». La suppression est immédiate et définitive.',
+      'Elle efface votre adresse e-mail, votre profil, vos chiens et leurs photos, votre position approximative, vos avis, vos signalements, vos amitiés, vos balades et vos événements enregistrés.',
+      'Seul un identifiant technique subsiste quelques jours, pour refuser vos anciennes sessions.',
+      'Vous n’avez plus l’application ? Écrivez-nous depuis l’adresse de votre compte, et nous le supprimerons dès que vous aurez répondu à notre message de confirmation.',
     ],
     actionLabel: 'Demander la suppression',
     mailSubject: 'Suppression de mon compte Cabot',
