@@ -47,9 +47,11 @@ it.each([
   expect(logError).toHaveBeenCalledTimes(1);
 });
 
-it('sends the link on a retry once the SMTP server is back', async () => {
+it('sends the link once the SMTP server is back, after as many failures as the limit allows', async () => {
   await startSmtpServer(refuseService);
-  await requestMagicLink().catch(() => undefined);
+  for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
+    await requestMagicLink().catch(() => undefined);
+  }
   process.env.SMTP_URL = `smtp://127.0.0.1:${PORTS.smtp}`;
 
   await requestMagicLink();
