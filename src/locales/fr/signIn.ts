@@ -2,7 +2,7 @@ export const signIn = {
   open: 'Se connecter',
   benefits: 'Avec un compte, notez les restos, gardez vos sorties et trouvez des copains à votre chien.',
   nameVisibility:
-    'Votre prénom signe vos avis et vous présente aux autres maîtres. Votre e-mail reste privé.',
+    'Votre e-mail reste privé. Votre prénom signe vos avis et vous présente aux autres maîtres.',
   sendLink: 'Envoyer le lien',
   sentTitle: 'Ouvrez vos e-mails',
   onboarding: { title: 'Rejoignez la meute', skip: 'Continuer sans compte' },
