@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -51,6 +51,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  // The library remounts the content when this changes, which would blur a field while the user types.
+  const [isContentDraggable] = useState(canSwipeToClose);
   const topInset = insets.top + spacing.sm;
   const scrollViewRef = useScrollToFocusedField(topInset + HANDLE_HEIGHT + KEYBOARD_CLEARANCE);
 
@@ -75,8 +77,10 @@ export function Sheet({
             topInset={topInset}
             animationConfigs={ANIMATION_CONFIG}
             enablePanDownToClose={canSwipeToClose}
-            enableContentPanningGesture={canSwipeToClose}
+            enableContentPanningGesture={isContentDraggable}
             enableOverDrag={false}
+            // Any other factor adds padding under the content, even without over-drag.
+            overDragResistanceFactor={0}
             backgroundComponent={null}
             handleComponent={SheetHandle}
             style={styles.sheet}
