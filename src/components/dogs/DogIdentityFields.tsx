@@ -80,7 +80,7 @@ export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNod
         />
       )}
       <Row isWrapping style={styles.row}>
-        <View style={styles.half}>
+        <View style={styles.birthDate}>
           <DateField
             label={translate('dogs.fields.birthDate')}
             value={values.birthDate === '' ? null : parseISO(values.birthDate)}
@@ -91,7 +91,7 @@ export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNod
             onChange={(date) => void setFieldValue('birthDate', toIsoDate(date))}
           />
         </View>
-        <View style={[styles.half, styles.sex]}>
+        <View style={styles.sex}>
           <SegmentedControl<DogFormValues['sex']>
             label={translate('dogs.fields.sex')}
             options={DOG_SEXES.map((value) => ({ value, label: translate(`dogs.sexes.${value}`) }))}
@@ -109,6 +109,6 @@ export function DogIdentityFields({ upload }: { upload: PhotoUpload }): ReactNod
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   column: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
-  half: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-  sex: { paddingTop: 6 },
+  birthDate: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  sex: { flexGrow: 1, flexBasis: '45%', paddingTop: 6 },
 });

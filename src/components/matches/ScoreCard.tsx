@@ -29,12 +29,12 @@ function ScorePart({ part, scoreParts, detail }: ScorePartProps): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}, ${detail}, ${points}`} style={styles.part}>
       <Row>
-        <Row isWrapping style={styles.partTexts}>
+        <View style={styles.partTexts}>
           <AppText variant="bodyStrong">{label}</AppText>
           <AppText variant="caption" color={colors.textSecondary}>
             {detail}
           </AppText>
-        </Row>
+        </View>
         <AppText variant="captionStrong">{points}</AppText>
       </Row>
       <View style={styles.track}>
@@ -74,7 +74,13 @@ export function ScoreCard({ dog, match }: { dog: Dog; match: Match }): ReactNode
 
 const styles = StyleSheet.create({
   part: { gap: spacing.xs },
-  partTexts: { flex: 1, rowGap: 0 },
+  partTexts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   flexible: { flex: 1 },
   track: { height: 6, borderRadius: radii.round, backgroundColor: colors.border },
   bar: { height: '100%', borderRadius: radii.round, backgroundColor: tones.green.strong },

@@ -43,7 +43,7 @@ export const dogs = {
     futureBirthDate: 'This date is in the future.',
     sex: 'Choose your dog’s sex.',
     size: 'Choose your dog’s size.',
-    incomplete: 'A few details about your dog are missing.',
+    incomplete: 'A few details are missing.',
     limit: 'You already have %{maximum} dogs. Delete a profile to create another.',
   },
   breedSearch: 'Search for a breed',

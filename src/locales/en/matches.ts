@@ -16,14 +16,13 @@ export const matches = {
   },
   hidden: {
     title: '%{name} is hidden',
-    message:
-      'To see playmates, show this profile to dogs nearby. Your position is rounded to 500 m, and never shown.',
+    message: 'Show this profile to see playmates. Position rounded to 500 m.',
     action: 'Turn on matches',
   },
   moderatedAction: 'See the profile',
   noPosition: {
     title: 'Where do you walk?',
-    message: 'Cabot looks for playmates around you. Your position is rounded to 500 m, and never shown.',
+    message: 'Cabot looks for playmates near you. Position rounded to 500 m.',
     action: 'Allow location',
     unavailable: 'Your position cannot be found. Check that the phone’s location is on.',
   },

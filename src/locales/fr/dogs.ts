@@ -43,7 +43,7 @@ export const dogs = {
     futureBirthDate: 'Cette date est dans le futur.',
     sex: 'Indiquez son sexe.',
     size: 'Choisissez sa taille.',
-    incomplete: 'Il manque quelques informations sur votre chien.',
+    incomplete: 'Il manque quelques informations.',
     limit: 'Vous avez déjà %{maximum} chiens. Supprimez un profil pour en créer un autre.',
   },
   breedSearch: 'Chercher une race',

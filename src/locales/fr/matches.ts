@@ -16,15 +16,13 @@ export const matches = {
   },
   hidden: {
     title: '%{name} est invisible',
-    message:
-      'Pour voir ses copains, montrez son profil aux chiens du quartier. Votre position est arrondie à 500 m, et jamais affichée.',
+    message: 'Montrez son profil pour voir ses copains. Position arrondie à 500 m.',
     action: 'Activer les rencontres',
   },
   moderatedAction: 'Voir son profil',
   noPosition: {
     title: 'Où vous promenez-vous ?',
-    message:
-      'Cabot cherche des copains autour de vous. Votre position est arrondie à 500 m, et jamais affichée.',
+    message: 'Cabot cherche des copains près de vous. Position arrondie à 500 m.',
     action: 'Activer la position',
     unavailable: 'Votre position est introuvable. Vérifiez que la localisation du téléphone est activée.',
   },
