@@ -1,7 +1,5 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore/lite';
 
-import { fetchDogs } from '@/services/dogs/dogRecords';
-
 import { DOG_TRAITS } from '../../domain/dogs/dog';
 import { buildDogFields } from '../dogRecords';
 import { createGuestClient, createSignedInClient } from '../emulator/clients';
