@@ -41,13 +41,7 @@ const nodeConfig = {
   ...sharedConfig,
   testEnvironment: 'node',
   transform: {
-    '\\.m?[jt]s$': [
-      'babel-jest',
-      {
-        caller: { name: 'babel-jest', platform: 'web', isServer: true },
-        plugins: [require.resolve('./testing/emulator/dynamicImportPlugin')],
-      },
-    ],
+    '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'babel-jest', platform: 'web', isServer: true } }],
   },
   transformIgnorePatterns: [
     '/node_modules/(?!supercluster|kdbush|flatbush|flatqueue|@exodus/bytes|marked|polylabel|tinyqueue)',
