@@ -1,5 +1,6 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Paper's plugin rewrites its imports so that only the components in use are bundled.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  // These rewrite the imports of Paper, and the HTML renderer's imports of Ramda, so that only the modules
+  // in use are bundled.
+  env: { production: { plugins: ['react-native-paper/babel', 'ramda'] } },
 };
