@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { ARTICLE_TAGS, isAllowedLink } from '@domain/articles/articleMarkup';
 
 import { openUrl } from '@/hooks/app/openUrl';
-import { colors, fonts, spacing, tones, typography } from '@/theme/theme';
+import { colors, fonts, MAX_FONT_SCALE, spacing, tones, typography } from '@/theme/theme';
 
 const LIST_STYLE = { marginTop: 0, marginBottom: spacing.sm, paddingLeft: spacing.xl };
 
@@ -30,7 +30,7 @@ const RENDERER_PROPS: Omit<RenderHTMLProps, 'source'> = {
   ignoreDomNode: isForbiddenNode,
   domVisitors: { onElement: removeForbiddenAttributes },
   systemFonts: Object.values(fonts),
-  defaultTextProps: { maxFontSizeMultiplier: 2 },
+  defaultTextProps: { maxFontSizeMultiplier: MAX_FONT_SCALE },
   baseStyle: { ...typography.bodyLarge, lineHeight: 26, color: colors.text },
   tagsStyles: {
     h2: { ...typography.heading, ...SEMIBOLD, marginTop: spacing.md, marginBottom: spacing.sm },
