@@ -11,9 +11,15 @@ import {
   dropConnection,
   FAULT_TIMEOUT_MS,
   hangUntilTimeout,
-  pressTwice,
 } from '../../../testing/app/connectionFaults';
-import { advanceTime, press, renderApp, TEST_USER, typeText } from '../../../testing/app/renderApp';
+import {
+  advanceTime,
+  press,
+  pressTwice,
+  renderApp,
+  TEST_USER,
+  typeText,
+} from '../../../testing/app/renderApp';
 import { buildDog } from '../../../testing/dogRecords';
 
 jest.mock('@/services/dogs/dogRecords');

@@ -6,9 +6,9 @@ import { uploadPhotoContract } from '@domain/photos/uploadPhotoContract';
 
 import { fetchDogs, updateDog } from '@/services/dogs/dogRecords';
 
-import { CONNECTION_FAULTS, FAULT_TIMEOUT_MS, pressTwice } from '../../../testing/app/connectionFaults';
+import { CONNECTION_FAULTS, FAULT_TIMEOUT_MS } from '../../../testing/app/connectionFaults';
 import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, pressTwice, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildDog } from '../../../testing/dogRecords';
 
 jest.mock('@/services/dogs/dogRecords');

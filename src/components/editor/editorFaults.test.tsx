@@ -8,14 +8,9 @@ import { uploadPhotoContract } from '@domain/photos/uploadPhotoContract';
 import { fetchEditableRecord, fetchUnpublishedRecords } from '@/services/editor/editorRecords';
 
 import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, typeText } from '../../../testing/app/renderApp';
 import { EDITOR } from '../../../testing/editorRecords';
-import {
-  dropConnection,
-  hangUntilTimeout,
-  pressTwice,
-  FAULT_TIMEOUT_MS,
-} from '../../../testing/app/connectionFaults';
+import { dropConnection, hangUntilTimeout, FAULT_TIMEOUT_MS } from '../../../testing/app/connectionFaults';
+import { advanceTime, press, pressTwice, renderApp, typeText } from '../../../testing/app/renderApp';
 import { buildPlace } from '../../../testing/records';
 
 jest.mock('expo-image-picker');

@@ -17,13 +17,8 @@ import {
   selectFile,
   SLICE_RESULT,
 } from '../../../testing/app/importScreen';
-import { advanceTime, press } from '../../../testing/app/renderApp';
-import {
-  dropConnection,
-  hangUntilTimeout,
-  pressTwice,
-  FAULT_TIMEOUT_MS,
-} from '../../../testing/app/connectionFaults';
+import { dropConnection, hangUntilTimeout, FAULT_TIMEOUT_MS } from '../../../testing/app/connectionFaults';
+import { advanceTime, press, pressTwice } from '../../../testing/app/renderApp';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'file-1' }));
 

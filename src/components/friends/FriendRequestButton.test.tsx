@@ -7,15 +7,10 @@ import { computeMatchesContract } from '@domain/matches/matchContracts';
 import { fetchDogs } from '@/services/dogs/dogRecords';
 import { sendFriendRequest } from '@/services/friends/friendRequests';
 
-import {
-  CONNECTION_FAULTS,
-  dropConnection,
-  FAULT_TIMEOUT_MS,
-  pressTwice,
-} from '../../../testing/app/connectionFaults';
+import { CONNECTION_FAULTS, dropConnection, FAULT_TIMEOUT_MS } from '../../../testing/app/connectionFaults';
 import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, pressTwice, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildDog, buildMatch } from '../../../testing/dogRecords';
 import { buildNetwork, LEO } from '../../../testing/friendRecords';
 

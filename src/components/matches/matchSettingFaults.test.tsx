@@ -9,10 +9,9 @@ import {
   dropConnection,
   FAULT_TIMEOUT_MS,
   hangUntilTimeout,
-  pressTwice,
 } from '../../../testing/app/connectionFaults';
 import { stubCallable } from '../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, pressTwice, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildDog } from '../../../testing/dogRecords';
 
 jest.mock('@/services/dogs/dogRecords');

@@ -4,14 +4,9 @@ import { FunctionsError } from 'firebase/functions';
 import { closeReportContract, listReportsContract } from '@domain/editor/editorContracts';
 
 import { stubCallable } from '../../../../testing/app/fakeServer';
-import { advanceTime, press, renderApp } from '../../../../testing/app/renderApp';
 import { buildInboxReport, EDITOR, REPORTED_DOG } from '../../../../testing/editorRecords';
-import {
-  dropConnection,
-  hangUntilTimeout,
-  pressTwice,
-  FAULT_TIMEOUT_MS,
-} from '../../../../testing/app/connectionFaults';
+import { dropConnection, hangUntilTimeout, FAULT_TIMEOUT_MS } from '../../../../testing/app/connectionFaults';
+import { advanceTime, press, pressTwice, renderApp } from '../../../../testing/app/renderApp';
 
 const DOG_SUBJECT = { name: 'Pixel', detail: '', isHidden: false, dogs: [REPORTED_DOG] };
 
