@@ -1,7 +1,7 @@
 import { scheduleNotificationAsync } from 'expo-notifications';
 
 import { writeContentCache } from '@/services/content/contentCache';
-import { redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
 
 import { resetSystem, sendEnterEvent, setSystemPosition } from './testing/alerts/fakeExpoLocation';
 import { buildSquareZone } from './testing/alerts/geometry';

@@ -6,7 +6,7 @@ import { type Rating, ratingSchema } from '@domain/ratings/rating';
 import type { Backend } from '@/services/backend/backend';
 import { fetchOwnRatings } from '@/services/backend/ratings';
 import { refreshContent } from '@/services/content/contentQueries';
-import { placeSource } from '@/services/content/contentSource';
+import { placeSource } from '@/services/content/placeSource';
 import { defineStoredValue } from '@/services/storage/storedValue';
 
 import { getUserQueryKey, useSessionStore } from './session';

@@ -1,7 +1,7 @@
 import { scheduleNotificationAsync } from 'expo-notifications';
 
 import { writeContentCache } from '@/services/content/contentCache';
-import { redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
 import { expoLocation } from '@/services/device/expoLocation';
 import { createExpoPush } from '@/services/device/expoPush';
 import { createZoneMonitor } from '@/services/zoneAlerts/zoneMonitor';

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readContentCache, writeContentCache } from '@/services/content/contentCache';
-import { placeSource, redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
+import { placeSource } from '@/services/content/placeSource';
 import { loadSettings, useSettingsStore } from '@/stores/settings';
 
 import { enqueueReport, listPendingSubjectIds, restartApp, setUser } from '../app/syncQueue';

@@ -1,6 +1,6 @@
 import { saveContentContract } from '../../../domain/editor/saveContentContract';
 import { callFunction } from '../../../src/services/backend/callFunction';
-import { placeSource } from '../../../src/services/content/contentSource';
+import { placeSource } from '../../../src/services/content/placeSource';
 import { fetchContent } from '../../../src/services/content/fetchContent';
 import { fetchUnpublishedRecords } from '../../../src/services/editor/editorRecords';
 import { adminFirestore, createId, insertPlace, readRecord } from '../../../testing/emulator/admin';

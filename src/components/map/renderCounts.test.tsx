@@ -5,7 +5,7 @@ import Supercluster from 'supercluster';
 
 import * as placeTags from '@/components/places/placeTags';
 import { refreshContent } from '@/services/content/contentQueries';
-import { placeSource } from '@/services/content/contentSource';
+import { placeSource } from '@/services/content/placeSource';
 import { enqueueAction } from '@/stores/syncQueue';
 
 import { setServerContent } from '../../../testing/app/fakeServer';

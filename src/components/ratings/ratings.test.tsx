@@ -6,7 +6,7 @@ import { listReviewsContract } from '@domain/ratings/ratingContracts';
 
 import { deleteRating, fetchOwnRatings, saveRating } from '@/services/backend/ratings';
 import { refreshContent } from '@/services/content/contentQueries';
-import { placeSource } from '@/services/content/contentSource';
+import { placeSource } from '@/services/content/placeSource';
 import { setSessionUser } from '@/stores/session';
 
 import { setServerContent, stubCallable } from '../../../testing/app/fakeServer';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
 import { isActiveStatus } from '@/services/zoneAlerts/monitoringStatus';
 import { usePositionStore } from '@/stores/position';
 

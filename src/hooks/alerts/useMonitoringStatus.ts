@@ -1,4 +1,4 @@
-import { redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
 import { getMonitoringStatus, type MonitoringStatus } from '@/services/zoneAlerts/monitoringStatus';
 
 import { usePhoneNow } from '../app/useNow';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { refreshContent } from '@/services/content/contentQueries';
-import { redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
 import { queryClient } from '@/services/queryClient';
 import type { MonitoringStatus } from '@/services/zoneAlerts/monitoringStatus';
 import { toastError } from '@/stores/toast';

@@ -6,7 +6,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { getSnapshotQuery } from '@/services/content/contentQueries';
-import { placeSource, redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
+import { placeSource } from '@/services/content/placeSource';
 import { queryClient } from '@/services/queryClient';
 import { loadNotificationPreferences } from '@/stores/notificationPreferences';
 import { useSessionStore } from '@/stores/session';

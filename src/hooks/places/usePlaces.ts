@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { Place } from '@domain/places/place';
 
-import { placeSource } from '@/services/content/contentSource';
+import { placeSource } from '@/services/content/placeSource';
 
 import { type ContentState, useContent } from '../content/useContent';
 import { usePendingRatings } from '../ratings/usePendingRatings';

@@ -2,7 +2,7 @@ import type { RedZone } from '@domain/zones/redZone';
 import { getCityMonthDay, isZoneInSeason } from '@domain/zones/season';
 import { createZoneIndex, type ZoneIndex } from '@domain/zones/zoneIndex';
 
-import { redZoneSource } from '@/services/content/contentSource';
+import { redZoneSource } from '@/services/content/redZoneSource';
 
 import { usePhoneNow } from '../app/useNow';
 import { type ContentState, useContent } from '../content/useContent';

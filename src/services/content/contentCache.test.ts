@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { buildPlace } from '../../../testing/records';
 import { readContentCache, writeContentCache } from './contentCache';
-import { placeSource } from './contentSource';
+import { placeSource } from './placeSource';
 
 const cursor = { seconds: 100, nanoseconds: 5 };
 const records = Array.from({ length: 40 }, (_place, index) => buildPlace({ id: `place-${index}` }));

@@ -1,6 +1,6 @@
 import { clearFirestore, insertPlace } from '../../../testing/emulator/admin';
 import { createGuestClient } from '../../../testing/emulator/clients';
-import { placeSource } from './contentSource';
+import { placeSource } from './placeSource';
 import { fetchContent } from './fetchContent';
 
 const backend = createGuestClient();

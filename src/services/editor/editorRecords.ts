@@ -7,7 +7,9 @@ import { documentIdSchema } from '@domain/records/fields';
 import type { Backend } from '../backend/backend';
 import { fetchRecord, fetchRecords } from '../backend/fetchRecords';
 import { articleSource } from '../content/articleSource';
-import { type ContentSource, placeSource, redZoneSource } from '../content/contentSource';
+import type { ContentSource } from '../content/contentSource';
+import { redZoneSource } from '../content/redZoneSource';
+import { placeSource } from '../content/placeSource';
 import { eventSource } from '../content/eventSource';
 
 export const CONTENT_SOURCES: { [Kind in ContentKind]: ContentSource<ContentByKind[Kind]> } = {

@@ -3,7 +3,7 @@ import { getCityMonthDay, isZoneInSeason } from '@domain/zones/season';
 import { createZoneIndex, type ZoneIndex } from '@domain/zones/zoneIndex';
 
 import { readContentCache } from '../content/contentCache';
-import { redZoneSource } from '../content/contentSource';
+import { redZoneSource } from '../content/redZoneSource';
 
 export interface ZonesInForce {
   index: ZoneIndex;

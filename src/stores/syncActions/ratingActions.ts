@@ -8,7 +8,7 @@ import { translate } from '@/locales/translate';
 import type { Backend } from '@/services/backend/backend';
 import { deleteRating, saveRating } from '@/services/backend/ratings';
 import { getRefreshQuery } from '@/services/content/contentQueries';
-import { placeSource } from '@/services/content/contentSource';
+import { placeSource } from '@/services/content/placeSource';
 import { refetchQuery } from '@/services/sync/refetchQuery';
 
 import { getOwnRatingsQuery } from '../ownRatings';
