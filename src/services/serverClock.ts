@@ -31,18 +31,25 @@ async function measureClockOffset(backend: Backend): Promise<number> {
 
 /**
  * The server's time minus the phone's, in milliseconds. It is measured at launch, on foreground and on
- * reconnection; when that fails, the last measurement applies.
+ * reconnection. Until a measurement succeeds, the previous one applies.
  */
 export function getClockOffsetQuery(backend: Backend): UseQueryOptions<number> {
   return queryOptions<number>({
     queryKey: QUERY_KEY,
-    queryFn: () => measureClockOffset(backend).catch(async () => (await storedOffset.read()) ?? 0),
+    queryFn: () => measureClockOffset(backend),
     // Staleness is computed on the phone's clock, so it cannot decide when to measure that clock.
     staleTime: Infinity,
     gcTime: Infinity,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
   });
+}
+
+/** Applies the offset of the previous launch. Call it before the first screen renders. */
+export async function restoreClockOffset(): Promise<void> {
+  queryClient.setQueryData(QUERY_KEY, (await storedOffset.read()) ?? 0);
+  // With an infinite `staleTime`, only an invalidated query is fetched on mount.
+  await queryClient.invalidateQueries({ queryKey: QUERY_KEY, refetchType: 'none' });
 }
 
 /** Returns the current instant on the server's clock. */

@@ -133,6 +133,17 @@ describe.each([
     expect(listTexts(/^Offre /)).toEqual(['Offre actuelle']);
   });
 
+  it('applies the stored offset while the server has not answered', async () => {
+    await openOffers();
+    screen.unmount();
+    queryClient.clear();
+    stubCallable(getServerTimeContract, () => new Promise(() => undefined));
+
+    await openOffers();
+
+    expect(listTexts(/^Offre /)).toEqual(['Offre actuelle']);
+  });
+
   it('measures the offset again on foreground, after the clock is corrected', async () => {
     await openOffers();
     setClockError(0);

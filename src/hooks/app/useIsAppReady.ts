@@ -9,6 +9,7 @@ import { getSnapshotQuery } from '@/services/content/contentQueries';
 import { redZoneSource } from '@/services/content/redZoneSource';
 import { placeSource } from '@/services/content/placeSource';
 import { queryClient } from '@/services/queryClient';
+import { restoreClockOffset } from '@/services/serverClock';
 import { loadNotificationPreferences } from '@/stores/notificationPreferences';
 import { useSessionStore } from '@/stores/session';
 import { loadSettings } from '@/stores/settings';
@@ -24,6 +25,7 @@ async function loadStoredData(): Promise<void> {
   await Promise.all([
     loadSettings(),
     loadNotificationPreferences(),
+    restoreClockOffset(),
     // With these in memory, the map's first frame has its pins.
     queryClient.prefetchQuery(getSnapshotQuery(placeSource)),
     queryClient.prefetchQuery(getSnapshotQuery(redZoneSource)),
