@@ -15,8 +15,8 @@ import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { shareText } from '@/hooks/app/shareText';
 import { usePeriodClock } from '@/hooks/app/usePeriodClock';
-import { setEventSaved } from '@/hooks/events/setEventSaved';
 import { useSavedEvents } from '@/hooks/events/useSavedEvents';
+import { useToggleEventSaved } from '@/hooks/events/useToggleEventSaved';
 import { getShareableMapUrl } from '@/hooks/map/directions';
 import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/theme';
@@ -38,6 +38,7 @@ export function EventDetail({ event }: { event: CityEvent }): ReactNode {
   const status = getEventStatus(event, now);
   const canAttend = isAttendable(status);
   const isSaved = eventsById.has(event.id);
+  const toggleSaved = useToggleEventSaved(event, isSaved);
 
   return (
     <CoverScreen
@@ -60,7 +61,7 @@ export function EventDetail({ event }: { event: CityEvent }): ReactNode {
             accessibilityLabel={translate(isSaved ? 'events.savedHint' : 'events.save')}
             icon={isSaved ? 'bookmark' : 'bookmark-outline'}
             variant={isSaved ? 'secondary' : 'primary'}
-            onPress={() => setEventSaved(event, !isSaved)}
+            onPress={toggleSaved}
           />
         )
       }

@@ -5,7 +5,7 @@ import { withTimeout } from '@/services/withTimeout';
 
 import { NETWORK_ERROR } from '../../../testing/app/fakeAccounts';
 import { stubSavedEvents } from '../../../testing/app/fakeSavedEvents';
-import { advanceTime, press, pressTwice, renderApp, TEST_USER } from '../../../testing/app/renderApp';
+import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
 import { buildEvent } from '../../../testing/contentRecords';
 
 jest.mock('@/services/backend/events');
@@ -39,7 +39,8 @@ describe.each([
   });
 
   it('applies the change for a double tap, without reverting it', async () => {
-    await pressTwice(label);
+    await press(label);
+    await press(expectedLabel);
 
     expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { CityEvent } from '@domain/events/event';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { setEventSaved } from '@/hooks/events/setEventSaved';
+import { useToggleEventSaved } from '@/hooks/events/useToggleEventSaved';
 import { translate } from '@/locales/translate';
 
 interface SaveEventButtonProps {
@@ -13,12 +13,13 @@ interface SaveEventButtonProps {
 }
 
 export function SaveEventButton({ event, isSaved, variant }: SaveEventButtonProps): ReactNode {
+  const toggleSaved = useToggleEventSaved(event, isSaved);
   return (
     <IconButton
       icon={isSaved ? 'bookmark' : 'bookmark-outline'}
       label={translate(isSaved ? 'events.unsaveLabel' : 'events.saveLabel', { title: event.title })}
       variant={variant}
-      onPress={() => setEventSaved(event, !isSaved)}
+      onPress={toggleSaved}
     />
   );
 }

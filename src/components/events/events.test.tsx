@@ -99,6 +99,7 @@ describe('saved', () => {
     const { setOnline } = await openAgenda([WALK]);
     await setOnline(false);
     await press('Enregistrer « Grande balade »');
+    await advanceTime(1000);
     await press('Retirer « Grande balade »');
 
     await setOnline(true);
