@@ -148,6 +148,12 @@ describe('after an earlier launch loaded an offer', () => {
     expect(screen.getByText('Premier toilettage')).toBeOnTheScreen();
   });
 
+  it('says offline that the list could not be refreshed', async () => {
+    await restartOffline('/offers');
+
+    expect(screen.getByText('Cette liste n’a pas pu être actualisée.')).toBeOnTheScreen();
+  });
+
   it('shows its code offline', async () => {
     await restartOffline('/offers/promotion-1');
 

@@ -53,6 +53,7 @@ export const common = {
   crashMessage: 'This screen could not be shown. Your data is safe.',
   offlineTitle: 'Connection needed',
   offlineMessage: 'You are offline. This screen will load when the network is back.',
+  staleList: 'This list could not be refreshed.',
   notFoundTitle: 'Wrong trail',
   notFoundMessage: 'This link leads nowhere in Cabot.',
   account: 'My account',
