@@ -1,25 +1,13 @@
 import { skipToken, type UseQueryOptions } from '@tanstack/react-query';
-import { z } from 'zod';
 
-import { type Dog, dogSchema } from '@domain/dogs/dog';
+import type { Dog } from '@domain/dogs/dog';
 
 import type { Backend } from '@/services/backend/backend';
 import { fetchDogs } from '@/services/dogs/dogRecords';
 import { queryClient } from '@/services/queryClient';
-import { defineStoredValue, type StoredValue } from '@/services/storage/storedValue';
+import { getStoredDogs } from '@/services/storage/userData';
 
-import { getUserQueryKey, useSessionStore } from './session';
-
-/** The copy that shows until the server answers. It is removed when its user signs out. */
-function getStoredDogs(userId: string): StoredValue<Dog[]> {
-  return defineStoredValue(`dogs/${userId}`, 1, z.array(dogSchema));
-}
-
-useSessionStore.subscribe(({ user }, { user: previousUser }) => {
-  if (previousUser !== null && previousUser.id !== user?.id) {
-    getStoredDogs(previousUser.id).remove().catch(console.warn);
-  }
-});
+import { getUserQueryKey } from './session';
 
 export function getDogsQueryKey(userId: string | undefined): unknown[] {
   return getUserQueryKey(userId, 'dogs');

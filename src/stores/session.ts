@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { refreshContent } from '@/services/content/contentQueries';
+import { placeSource } from '@/services/content/placeSource';
 import { queryClient } from '@/services/queryClient';
 import { defineStoredValue } from '@/services/storage/storedValue';
+import { removeUserData } from '@/services/storage/userData';
 
 const USER_QUERY_PREFIX = 'user';
 
@@ -56,8 +59,14 @@ export async function restoreSessionUser(): Promise<void> {
 }
 
 export function setSessionUser(user: SessionUser | null): void {
-  if (user?.id !== useSessionStore.getState().user?.id) {
+  const previousUserId = useSessionStore.getState().user?.id;
+  if (user?.id !== previousUserId) {
     queryClient.removeQueries({ queryKey: [USER_QUERY_PREFIX] });
+    if (previousUserId !== undefined) {
+      removeUserData(previousUserId).catch(console.warn);
+      // When the session ends with the account's deletion, its ratings have left the counters.
+      void refreshContent(placeSource);
+    }
   }
   useSessionStore.setState({ user, isProfileMissing: false });
   (user === null ? storedUser.remove() : storedUser.write(user)).catch(console.warn);

@@ -1,5 +1,4 @@
 import { useExportCleanup } from '@/hooks/account/useExportCleanup';
-import { useSavedEventsCleanup } from '@/hooks/events/useSavedEventsCleanup';
 import { useArticles } from '@/hooks/info/useArticles';
 import { useEventReminders } from '@/hooks/notifications/useEventReminders';
 import { useFriendNotices } from '@/hooks/notifications/useFriendNotices';
@@ -10,7 +9,6 @@ export function BackgroundTasks(): null {
   // Stores the emergency numbers at first launch, before the info tab is ever opened.
   useArticles();
   useExportCleanup();
-  useSavedEventsCleanup();
   useEventReminders();
   useWalkReminders();
   useFriendNotices();

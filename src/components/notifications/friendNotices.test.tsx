@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { queryClient } from '@/services/queryClient';
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 import { useNotificationPreferences } from '@/stores/notificationPreferences';
+import { setSessionUser } from '@/stores/session';
 
 import { stubNetwork } from '../../../testing/app/fakeNetwork';
 import { press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
@@ -62,19 +63,19 @@ it('does not repeat a notice after a restart', async () => {
   expect(notifications).toEqual([]);
 });
 
-it('does not repeat a notice after another account has used the phone', async () => {
+it('announces an unanswered request again after a sign-out', async () => {
   stubRequestFromAlex();
   await openApp();
-  stubNetwork(buildNetwork);
-  await restartApp({ user: { ...TEST_USER, id: 'leo' } });
-  stubRequestFromAlex();
+  screen.unmount();
+  queryClient.clear();
+  setSessionUser(null);
 
-  const notifications = await restartApp();
+  const notifications = await openApp();
 
-  expect(notifications).toEqual([]);
+  expect(notifications).toMatchObject([{ title: 'Nouvelle demande d’ami' }]);
 });
 
-it('does not repeat a notice for a request that an earlier release announced', async () => {
+it('does not repeat a notice for a request that is stored as announced', async () => {
   await AsyncStorage.setItem('cabot/announced/request/v1', JSON.stringify([`alex/${REQUESTED_AT}`]));
   stubRequestFromAlex();
 

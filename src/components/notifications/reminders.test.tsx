@@ -4,7 +4,7 @@ import { refreshContent } from '@/services/content/contentQueries';
 import { queryClient } from '@/services/queryClient';
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
 import { useNotificationPreferences } from '@/stores/notificationPreferences';
-import * as savedEventsStore from '@/stores/savedEvents';
+import * as userData from '@/services/storage/userData';
 import { setSessionUser } from '@/stores/session';
 
 import { stubSavedEvents } from '../../../testing/app/fakeSavedEvents';
@@ -92,7 +92,7 @@ describe('event reminder', () => {
 
   it('stays scheduled while an offline launch reads the saved events from storage', async () => {
     const storageSpy = jest
-      .spyOn(savedEventsStore, 'getStoredSavedEvents')
+      .spyOn(userData, 'getStoredSavedEvents')
       .mockReturnValue({ read: () => new Promise(() => undefined) });
     const push = { permission: 'granted', scheduled: [{ id: 'eventReminder/event-1' }] };
 

@@ -4,7 +4,8 @@ import { useMemo } from 'react';
 import type { CityEvent } from '@domain/events/event';
 import { applySaveChanges } from '@domain/events/savedEvent';
 
-import { getSavedEventsQuery, getStoredSavedEvents } from '@/stores/savedEvents';
+import { getStoredSavedEvents } from '@/services/storage/userData';
+import { getSavedEventsQuery } from '@/stores/savedEvents';
 import { getUserQueryKey, useUser } from '@/stores/session';
 import { usePendingItems } from '@/stores/syncQueue';
 

@@ -22,7 +22,7 @@ export function useFriendNotices(): void {
         key: `${senderId}/${createdAt}`,
         senderName: displayName,
       }));
-      announceNewItems(push, { userId, kind: 'request', items, isEnabled });
+      announceNewItems(push, { kind: 'request', items, isEnabled });
     }
   }, [push, userId, requests, isEnabled]);
 
@@ -35,7 +35,7 @@ export function useFriendNotices(): void {
           senderName: host?.displayName ?? '',
           url: `/walks/${id}`,
         }));
-      announceNewItems(push, { userId, kind: 'invitation', items, isEnabled });
+      announceNewItems(push, { kind: 'invitation', items, isEnabled });
     }
   }, [push, userId, walks, isEnabled]);
 }

@@ -1,15 +1,11 @@
-import { z } from 'zod';
-
 import { formatNames } from '@/locales/formatNames';
 import { translate } from '@/locales/translate';
 
 import type { PushGateway } from '../device/pushGateway';
-import { defineStoredValue } from '../storage/storedValue';
+import { type AnnouncementKind, getAnnouncedKeys } from '../storage/userData';
 import { runInOrder } from './runInOrder';
 
 const NETWORK_URL = '/friends?section=network';
-
-const keysSchema = z.array(z.string());
 
 interface UnansweredItem {
   key: string;
@@ -19,23 +15,19 @@ interface UnansweredItem {
 }
 
 interface Announcement {
-  userId: string;
-  kind: 'request' | 'invitation';
+  kind: AnnouncementKind;
   items: readonly UnansweredItem[];
   /** When false, the items are only recorded as known, so that enabling notices later shows no backlog. */
   isEnabled: boolean;
 }
 
-/** Shows one notification for those of `items` that the previous call for `userId` did not include. */
-export function announceNewItems(push: PushGateway, { userId, kind, items, isEnabled }: Announcement): void {
-  const storedKeys = defineStoredValue(`announced/${kind}/${userId}`, 1, keysSchema);
-  // Earlier releases stored one list for the device.
-  const legacyKeys = defineStoredValue(`announced/${kind}`, 1, keysSchema);
+/** Shows one notification for those of `items` that the previous call did not include. */
+export function announceNewItems(push: PushGateway, { kind, items, isEnabled }: Announcement): void {
+  const storedKeys = getAnnouncedKeys(kind);
 
   runInOrder(async () => {
-    const knownKeys = (await storedKeys.read()) ?? (await legacyKeys.read()) ?? [];
+    const knownKeys = (await storedKeys.read()) ?? [];
     await storedKeys.write(items.map(({ key }) => key));
-    await legacyKeys.remove();
 
     const newItems = items.filter(({ key }) => !knownKeys.includes(key));
     if (isEnabled && newItems.length > 0) {
