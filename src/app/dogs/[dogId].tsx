@@ -13,10 +13,10 @@ export default function DogScreen(): ReactNode {
   const { dogId } = useLocalSearchParams<{ dogId: string }>();
   const user = useUser();
   const dogsQuery = useMyDogs();
-  // The editor keeps the dog that it opened with, so that a refresh or the deletion does not unmount it.
+  // The editor keeps the last version of the dog, so that the deletion does not unmount it.
   const [dog, setDog] = useState<Dog>();
   const storedDog = dogsQuery.data?.find(({ id }) => id === dogId);
-  if (storedDog !== undefined && storedDog.id !== dog?.id) {
+  if (storedDog !== undefined && storedDog !== dog) {
     setDog(storedDog);
   }
 

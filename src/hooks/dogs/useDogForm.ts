@@ -43,9 +43,11 @@ export function useDogForm(
   const { creation, update } = useDogMutations(ownerId);
   // The server holds one of these if only the response was lost.
   const [failedAttempts, setFailedAttempts] = useState<DogFields[]>([]);
+  const [initialDog, setInitialDog] = useState(dog);
 
-  return useFormik<DogFormValues>({
-    initialValues: dog ?? NEW_DOG_VALUES,
+  const form = useFormik<DogFormValues>({
+    initialValues: initialDog ?? NEW_DOG_VALUES,
+    enableReinitialize: true,
     validate,
     onSubmit: (values, { setSubmitting }) => {
       const fields = dogFieldsSchema.parse(values);
@@ -56,13 +58,19 @@ export function useDogForm(
           setSubmitting(false);
         },
       };
-      if (dog === undefined) {
+      if (initialDog === undefined) {
         creation.mutate({ fields, failedAttempts }, callbacks);
       } else {
         // Only edited fields are written, so that a change made meanwhile on another device is kept.
-        const changes = getChangedFields(fields, [dog, ...failedAttempts]);
-        update.mutate({ dogId: dog.id, changes }, callbacks);
+        const changes = getChangedFields(fields, [initialDog, ...failedAttempts]);
+        update.mutate({ dogId: initialDog.id, changes }, callbacks);
       }
     },
   });
+
+  // The form may open on the device's copy. A newer version replaces it unless the user has started editing.
+  if (dog !== initialDog && !form.dirty && !form.isSubmitting && failedAttempts.length === 0) {
+    setInitialDog(dog);
+  }
+  return form;
 }

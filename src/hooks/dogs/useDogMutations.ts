@@ -7,6 +7,7 @@ import { DogLimitError } from '@/services/dogs/dogLimitError';
 import { createDog, deleteDog, updateDog } from '@/services/dogs/dogRecords';
 import { getErrorMessage } from '@/services/errorMessage';
 import { saveApproxLocation } from '@/services/matches/approxLocation';
+import { getStoredDogs } from '@/services/storage/userData';
 import { selectDog } from '@/stores/dogSelection';
 import { getDogsQueryKey } from '@/stores/ownDogs';
 import { getUserQueryKey } from '@/stores/session';
@@ -34,8 +35,12 @@ export function useDogMutations(ownerId: string): DogMutations {
       queryKey: getUserQueryKey(ownerId, 'matches'),
       refetchType: 'none',
     });
+    if (dogs === undefined) {
+      return;
+    }
+    getStoredDogs(ownerId).write(dogs).catch(console.warn);
     // The position is stored for matching only, so it is erased with the last visible dog.
-    if (dogs !== undefined && !dogs.some(isVisibleForMatching)) {
+    if (!dogs.some(isVisibleForMatching)) {
       saveApproxLocation(backend, ownerId, null).catch(console.warn);
     }
   }
