@@ -23,7 +23,7 @@ export const legal = {
     },
     device: {
       title: 'On your phone',
-      text: 'Places, zones, offers, events, info, your settings, the time of recent alerts and your waiting changes are kept on it to work offline. Your name, e-mail address, reviews and saved events stay on it until you sign out. Notifications are created by the phone itself.',
+      text: 'Places, zones, offers, events, info, your settings, the time of recent alerts and your waiting changes are kept on it to work offline. Your name, e-mail address, dogs, reviews and saved events stay on it until you sign out. With background location, two recent positions are kept on it for the alerts. Notifications are created by the phone itself.',
     },
     providers: {
       title: 'Our providers',

@@ -23,7 +23,7 @@ export const legal = {
     },
     device: {
       title: 'Sur votre téléphone',
-      text: 'Les lieux, les zones, les offres, l’agenda, les infos, vos réglages, l’heure des dernières alertes et vos envois en attente y sont gardés pour fonctionner sans réseau. Votre prénom, votre adresse e-mail, vos avis et vos événements enregistrés y restent jusqu’à la déconnexion. Les notifications sont créées par le téléphone lui-même.',
+      text: 'Les lieux, les zones, les offres, l’agenda, les infos, vos réglages, l’heure des dernières alertes et vos envois en attente y sont gardés pour fonctionner sans réseau. Votre prénom, votre adresse e-mail, vos chiens, vos avis et vos événements enregistrés y restent jusqu’à la déconnexion. Avec la position en arrière-plan, deux positions récentes y sont gardées pour les alertes. Les notifications sont créées par le téléphone lui-même.',
     },
     providers: {
       title: 'Nos prestataires',
