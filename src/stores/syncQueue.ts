@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { instantSchema } from '@domain/records/fields';
 
+import { createSerialQueue } from '@/services/serialQueue';
 import {
   readStoredItems,
   removeStoredItem,
@@ -50,14 +51,8 @@ export const useSyncQueueStore = create<SyncQueueState>(() => ({
   retryRequestCount: 0,
 }));
 
-let lastOperation: Promise<unknown> = Promise.resolve();
-
 /** Runs storage operations one at a time, so that memory and storage keep the same order. */
-function runExclusively(operation: () => Promise<void>): Promise<void> {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => undefined);
-  return result;
-}
+const runExclusively = createSerialQueue();
 
 /** An unreadable item is skipped but stays in storage, where another release may be able to read it. */
 function parseStoredItem({ id, userId, json }: StoredItem): PendingItem[] {

@@ -4,12 +4,13 @@ import type { Position } from '@domain/geo/position';
 import type { RedZone } from '@domain/zones/redZone';
 
 import type { AppServices } from '../appServices';
+import { createSerialQueue } from '../serialQueue';
 import { showWalkEnded, showZoneAlert } from './alertNotifications';
 import { applyUpdateMode, stopTracking, updateTracking } from './backgroundTracking';
+import { coalesceCalls } from './coalesceCalls';
 import { getMonitoringStatus, isActiveStatus, type MonitoringStatus } from './monitoringStatus';
 import { createMonitorStateStore } from './monitorState';
 import { readAlertSettings, writeAlertSettings } from './storedAlertSettings';
-import { coalesceCalls, createSerialQueue } from './taskScheduling';
 import { createZoneCache } from './zonesInForce';
 
 const GEOFENCE_BURST_DURATION_MS = 5000;
