@@ -17,7 +17,7 @@ export function createVenueIndex(places: readonly PinnedPlace[]): ClusterIndex {
 }
 
 /** Moves `marker` directly away from `obstacle` until the two no longer overlap on screen. */
-function moveAway(
+function separateMarker(
   marker: MapMarker,
   obstacle: MapMarker,
   spacingDegrees: number,
@@ -49,7 +49,7 @@ export function getPlaceMarkers(
     let marker = venueMarker;
     if (marker.type === 'cluster') {
       for (const obstacle of outdoorMarkers) {
-        marker = moveAway(marker, obstacle, spacingDegrees, latitudeScale);
+        marker = separateMarker(marker, obstacle, spacingDegrees, latitudeScale);
       }
     }
     return marker;

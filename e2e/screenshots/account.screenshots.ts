@@ -7,7 +7,7 @@ import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { pressLastButton } from '../support/pressLastButton';
 
-test('password sign-in', async ({ page, device }) => {
+test('captures password sign-in', async ({ page, device }) => {
   await device.openApp('/account');
   await captureWithText(page, 'Rejoignez la meute', 'account-guest');
   await pressLastButton(page, 'Se connecter');
@@ -25,7 +25,7 @@ test('password sign-in', async ({ page, device }) => {
   await captureWithText(page, 'Acceptez les conditions', 'sign-up-invalid');
 });
 
-test('magic link', async ({ page, device }) => {
+test('captures magic link', async ({ page, device }) => {
   const email = `noa.${createId().slice(0, 4)}@example.org`;
   await device.openApp(`/request-link?email=${email}`);
   await captureWithText(page, 'Sans mot de passe', 'magic-link-request');
@@ -49,7 +49,7 @@ test('magic link', async ({ page, device }) => {
   await captureScreen(page, 'email-magic-link');
 });
 
-test('magic link redemption', async ({ page, device }) => {
+test('captures magic link redemption', async ({ page, device }) => {
   const linkPath = `/magic-link?token=${'a'.repeat(64)}`;
   await device.openApp(linkPath, { device: { isOffline: true } });
   await captureWithText(page, 'Connexion nécessaire', 'magic-link-offline');
@@ -65,7 +65,7 @@ test('magic link redemption', async ({ page, device }) => {
   await captureWithText(page, 'Ce compte est suspendu', 'magic-link-suspended');
 });
 
-test('account', async ({ page, device }) => {
+test('captures account', async ({ page, device }) => {
   await openAppAs(device, { ...TEST_LOGINS.camille, password: TEST_PASSWORD }, '/account');
   await captureWithText(page, TEST_LOGINS.camille.email, 'account');
   for (const [label, name] of [
@@ -90,7 +90,7 @@ test('account', async ({ page, device }) => {
   }
 });
 
-test('unverified account with a long name', async ({ page, device }) => {
+test('captures unverified account with a long name', async ({ page, device }) => {
   const user = await createUser({ displayName: 'Marie-Charlotte de la Tour-de-Peilz' });
   await adminAuth.updateUser(user.userId, { emailVerified: false });
   await openAppAs(device, user, '/account');

@@ -2,7 +2,7 @@ import { POSITIONS } from '../../dev/web/positions';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-test('inside a zone', async ({ page, device }) => {
+test('captures inside a zone', async ({ page, device }) => {
   await device.openApp('/', { device: { position: POSITIONS.insideRedZone } });
   await expect.poll(device.readNotifications).toHaveLength(1);
   await captureScreen(page, 'alerts-notification', { showsNotifications: true });
@@ -14,7 +14,7 @@ test('inside a zone', async ({ page, device }) => {
   await captureScreen(page, 'alerts-zone-sheet');
 });
 
-test('shield', async ({ page, device }) => {
+test('captures shield', async ({ page, device }) => {
   await device.openApp();
   await page.getByRole('button', { name: /^Alertes\s:/ }).click();
   await captureScreen(page, 'alerts-shield-while-using');
@@ -29,7 +29,7 @@ test('shield', async ({ page, device }) => {
   await captureScreen(page, 'alerts-shield-walk');
 });
 
-test('alerts off', async ({ page, device }) => {
+test('captures alerts off', async ({ page, device }) => {
   await device.openApp('/', { device: { locationPermission: 'denied' } });
   await expect(page.getByRole('button', { name: /^Groupe de/ }).first()).toBeVisible();
   await captureScreen(page, 'alerts-off');
@@ -38,7 +38,7 @@ test('alerts off', async ({ page, device }) => {
   await captureScreen(page, 'alerts-settings-off');
 });
 
-test('settings', async ({ page, device }) => {
+test('captures settings', async ({ page, device }) => {
   await device.openApp('/account/alerts');
   await expect(page.getByText('Pause de 2 heures')).toBeVisible();
   await captureScreen(page, 'alerts-settings');
@@ -47,7 +47,7 @@ test('settings', async ({ page, device }) => {
   await captureScreen(page, 'alerts-settings-paused');
 });
 
-test('missing zone', async ({ page, device }) => {
+test('captures missing zone', async ({ page, device }) => {
   await device.openApp('/zones/removed');
   await expect(page.getByText('Zone introuvable')).toBeVisible();
   await captureScreen(page, 'alerts-zone-missing');

@@ -21,12 +21,12 @@ function buildQueueStorage(userId, placeNames) {
   return Object.fromEntries(entries);
 }
 
-test('unknown link', async ({ page, device }) => {
+test('captures unknown link', async ({ page, device }) => {
   await device.openApp('/unknown');
   await captureWithText(page, 'Fausse piste', 'not-found');
 });
 
-test('crash', async ({ page, device }) => {
+test('captures crash', async ({ page, device }) => {
   // The place screen formats its rating, so a failing number formatter makes it throw.
   await page.addInitScript(() => {
     Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: undefined });
@@ -37,7 +37,7 @@ test('crash', async ({ page, device }) => {
   await captureWithText(page, /^Cet écran n’a pas pu s’afficher/, 'crash');
 });
 
-test('pending changes', async ({ page, device }) => {
+test('captures pending changes', async ({ page, device }) => {
   const user = await createUser();
   const placeNames = [
     'Chez Marguerite',
@@ -56,7 +56,7 @@ test('pending changes', async ({ page, device }) => {
   await captureWithText(page, 'Le garder', 'sync-discard');
 });
 
-test('no pending change', async ({ page, device }) => {
+test('captures no pending change', async ({ page, device }) => {
   await openAppAs(device, await createUser(), '/account/pending');
   await captureWithText(page, 'Tout est à jour', 'sync-empty');
 });

@@ -20,7 +20,7 @@ function pressFirstButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
 
-test('info', async ({ page, device }) => {
+test('captures info', async ({ page, device }) => {
   await device.openApp('/info');
   await captureWithVisibleText(page, 'Vétérinaire d’urgence', 'info');
   await page.getByRole('searchbox').fill('rage');
@@ -36,7 +36,7 @@ test('info', async ({ page, device }) => {
   await captureScreen(page, 'info-article-end');
 });
 
-test('long texts', async ({ page, device }) => {
+test('captures long texts', async ({ page, device }) => {
   const period = { startsAt: Date.now() - millisecondsInDay, endsAt: Date.now() + millisecondsInDay };
   const title = 'Grande journée intercommunale de découverte des sports canins et de la marche nordique';
   const promotion = buildPromotion({
@@ -67,7 +67,7 @@ test('long texts', async ({ page, device }) => {
   }
 });
 
-test('loading tabs', async ({ page, device }) => {
+test('captures loading tabs', async ({ page, device }) => {
   await page.route(QUERY_URL, () => undefined);
   for (const tab of TABS) {
     await device.openApp(`/${tab}`);
@@ -76,7 +76,7 @@ test('loading tabs', async ({ page, device }) => {
   }
 });
 
-test('empty tabs', async ({ page, device }) => {
+test('captures empty tabs', async ({ page, device }) => {
   await page.route(QUERY_URL, (route) =>
     route.fulfill({ json: [], headers: { 'Access-Control-Allow-Origin': '*' } }),
   );
@@ -88,20 +88,20 @@ test('empty tabs', async ({ page, device }) => {
   await captureWithVisibleText(page, 'Rien à lire pour l’instant', 'info-empty');
 });
 
-test('unreachable server', async ({ page, device }) => {
+test('captures unreachable server', async ({ page, device }) => {
   await page.route(QUERY_URL, (route) => route.abort());
   await device.openApp('/events');
   await captureWithVisibleText(page, 'Cabot ne répond pas', 'events-error');
 });
 
-test('beaches', async ({ page, device }) => {
+test('captures beaches', async ({ page, device }) => {
   await device.openApp();
   await pressFirstButton(page, 'Liste');
   await page.getByRole('checkbox', { name: 'Plages' }).click();
   await captureWithVisibleText(page, 'Plages publiques interdites', 'map-list-beaches');
 });
 
-test('offers', async ({ page, device }) => {
+test('captures offers', async ({ page, device }) => {
   await device.openApp('/offers');
   await captureWithVisibleText(page, 'Premier toilettage complet', 'offers');
   await pressFirstButton(page, /Premier toilettage complet/);
@@ -114,7 +114,7 @@ test('offers', async ({ page, device }) => {
   await captureWithVisibleText(page, 'Offre indisponible', 'offer-missing');
 });
 
-test('offers without a network', async ({ page, device }) => {
+test('captures offers without a network', async ({ page, device }) => {
   await device.openApp('/offers', { device: { isOffline: true } });
   await captureWithVisibleText(page, 'Connexion nécessaire', 'offers-offline');
   await device.setOffline(false);
@@ -124,7 +124,7 @@ test('offers without a network', async ({ page, device }) => {
   await captureWithVisibleText(page, 'CABOT20', 'offer-offline');
 });
 
-test('events', async ({ page, device }) => {
+test('captures events', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/events');
   await expect(page.getByRole('button', { name: /^Retirer/ })).toBeVisible();
   await captureScreen(page, 'events');
@@ -134,7 +134,7 @@ test('events', async ({ page, device }) => {
   await captureWithVisibleText(page, 'Sera synchronisé', 'events-saved');
 });
 
-test('event', async ({ page, device }) => {
+test('captures event', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/events/comprendre-son-chien');
   await captureWithVisibleText(page, /^Rappel prévu/, 'event');
   await page.goto('/events/salon-du-chien-en-ville');
@@ -144,13 +144,13 @@ test('event', async ({ page, device }) => {
   await captureWithVisibleText(page, 'Annulé', 'event-cancelled');
 });
 
-test('saved events of a guest', async ({ page, device }) => {
+test('captures saved events of a guest', async ({ page, device }) => {
   await device.openApp('/events');
   await page.getByRole('radio', { name: 'Enregistrés' }).click();
   await captureWithVisibleText(page, 'Me connecter', 'events-saved-guest');
 });
 
-test('notifications', async ({ page, device }) => {
+test('captures notifications', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/account/notifications', { push: { permission: 'denied' } });
   await captureWithVisibleText(page, 'Notifications coupées', 'notifications');
 });

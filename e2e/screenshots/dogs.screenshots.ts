@@ -16,7 +16,7 @@ const LONG_NAMED_DOG = {
   traits: ['playful', 'independent', 'protective', 'sociable', 'curious'],
 };
 
-test('matches', async ({ page, device }) => {
+test('captures matches', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/friends');
   const oslo = page.getByRole('button', { name: /^Oslo,/ });
   await expect(page.getByRole('button', { name: /^Inviter/ }).first()).toBeEnabled();
@@ -36,7 +36,7 @@ test('matches', async ({ page, device }) => {
   await captureScreen(page, 'matches-offline');
 });
 
-test('dog editor', async ({ page, device }) => {
+test('captures dog editor', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/dogs/camille_0');
   await expect(page.getByRole('heading', { name: 'Profil de Nala' })).toBeVisible();
   await captureScreen(page, 'dog-editor');
@@ -46,7 +46,7 @@ test('dog editor', async ({ page, device }) => {
   await captureScreen(page, 'dog-delete');
 });
 
-test('new dog', async ({ page, device }) => {
+test('captures new dog', async ({ page, device }) => {
   await openAppAs(device, await createUser(), '/friends');
   await expect(page.getByRole('button', { name: 'Créer son profil' })).toBeVisible();
   await captureScreen(page, 'matches-no-dog');
@@ -62,7 +62,7 @@ test('new dog', async ({ page, device }) => {
   await captureScreen(page, 'dog-editor-banned-breed');
 });
 
-test('matches without a result', async ({ page, device }) => {
+test('captures matches without a result', async ({ page, device }) => {
   const owner = await createDogOwner({ dog: { name: 'Croquette de la Belle Époque', matchable: false } });
   await openAppAs(device, owner, '/friends', {
     device: { locationPermission: 'undetermined', position: createIsolatedPosition() },
@@ -77,7 +77,7 @@ test('matches without a result', async ({ page, device }) => {
   await captureScreen(page, 'matches-empty');
 });
 
-test('five dogs and long names', async ({ page, device }) => {
+test('captures five dogs and long names', async ({ page, device }) => {
   const position = createIsolatedPosition();
   await createDogOwner({ displayName: LONG_USER_NAME, position, dog: LONG_NAMED_DOG });
   const owner = await createDogOwner({ position, dog: LONG_NAMED_DOG });
@@ -108,7 +108,7 @@ test('five dogs and long names', async ({ page, device }) => {
   await captureWithText(page, 'Profil masqué par la modération', 'matches-moderated');
 });
 
-test('matches after a decline', async ({ page, device }) => {
+test('captures matches after a decline', async ({ page, device }) => {
   const position = createIsolatedPosition();
   const owner = await createDogOwner({ position });
   await insertFriendship(owner, await createDogOwner({ displayName: 'Inès', position }), 'declined');
@@ -117,7 +117,7 @@ test('matches after a decline', async ({ page, device }) => {
   await captureScreen(page, 'matches-declined');
 });
 
-test('loading and failed matches', async ({ page, device }) => {
+test('captures loading and failed matches', async ({ page, device }) => {
   const failRequests = await holdCallable(page, 'computeMatches');
   await openAppAs(device, CAMILLE, '/friends');
   await captureWithText(page, 'Pixel', 'matches-loading');
@@ -126,7 +126,7 @@ test('loading and failed matches', async ({ page, device }) => {
   await captureWithText(page, 'Il y a un os', 'matches-error');
 });
 
-test('failed photo upload and missing dog', async ({ page, device }) => {
+test('captures failed photo upload and missing dog', async ({ page, device }) => {
   const failRequests = await holdCallable(page, 'uploadPhoto');
   await openAppAs(device, CAMILLE, '/dogs/camille_4');
   await captureWithText(page, 'Profil introuvable', 'dog-missing');

@@ -11,7 +11,7 @@ function pressButton(page, name) {
   return page.getByRole('button', { name }).click();
 }
 
-test('editor home and lists', async ({ page, device }) => {
+test('captures editor home and lists', async ({ page, device }) => {
   await openAsEditor(device, '/editor');
   await expect(page.getByRole('button', { name: /\d\s*signalements/ })).toBeVisible();
   await expect(page.getByText('Chargement…')).toHaveCount(0);
@@ -33,7 +33,7 @@ test('editor home and lists', async ({ page, device }) => {
   await captureScreen(page, 'editor-offer-dates');
 });
 
-test('editor offline', async ({ page, device }) => {
+test('captures editor offline', async ({ page, device }) => {
   await openAsEditor(device, '/editor');
   await expect(page.getByRole('button', { name: /\d\s*lieux à vérifier/ })).toBeVisible();
   await expect(page.getByText('Chargement…')).toHaveCount(0);
@@ -47,7 +47,7 @@ test('editor offline', async ({ page, device }) => {
   await captureWithText(page, 'Modifier l’événement', 'editor-form-offline');
 });
 
-test('editor event form', async ({ page, device }) => {
+test('captures editor event form', async ({ page, device }) => {
   await openAsEditor(device, '/editor/events/new');
   await captureWithText(page, 'Nouvel événement', 'editor-event');
   await page.getByRole('textbox', { name: 'Titre' }).fill('Balade au bord de l’Arve');
@@ -55,7 +55,7 @@ test('editor event form', async ({ page, device }) => {
   await captureWithText(page, 'Abandonner les modifications', 'editor-discard');
 });
 
-test('editor place form', async ({ page, device }) => {
+test('captures editor place form', async ({ page, device }) => {
   await openAsEditor(device, '/editor/places/chez-marguerite');
   await expect(page.getByRole('textbox', { name: 'Nom' })).toBeVisible();
   await captureScreen(page, 'editor-place');
@@ -65,7 +65,7 @@ test('editor place form', async ({ page, device }) => {
   await captureScreen(page, 'editor-position');
 });
 
-test('editor conflict', async ({ page, device }) => {
+test('captures editor conflict', async ({ page, device }) => {
   const placeId = await insertPlace({ active: false });
   await openAsEditor(device, `/editor/places/${placeId}`);
   await page.getByRole('textbox', { name: 'Nom' }).fill('Promenade des Bastions');
@@ -75,7 +75,7 @@ test('editor conflict', async ({ page, device }) => {
   await captureScreen(page, 'editor-conflict');
 });
 
-test('editor zone form', async ({ page, device }) => {
+test('captures editor zone form', async ({ page, device }) => {
   await openAsEditor(device, '/editor/redZones/parc-gourgas');
   await page.getByRole('switch', { name: /^Zone saisonnière/ }).click();
   await captureScreen(page, 'editor-zone');
@@ -83,7 +83,7 @@ test('editor zone form', async ({ page, device }) => {
   await captureScreen(page, 'editor-zone-shape');
 });
 
-test('editor article form', async ({ page, device }) => {
+test('captures editor article form', async ({ page, device }) => {
   await openAsEditor(device, '/editor/infoArticles/laisse-et-saisons');
   await expect(page.getByRole('heading', { name: 'Aperçu' })).toBeVisible();
   await captureScreen(page, 'editor-article');
@@ -95,7 +95,7 @@ test('editor article form', async ({ page, device }) => {
   await captureScreen(page, 'editor-article-preview');
 });
 
-test('editor mode as a guest', async ({ page, device }) => {
+test('captures editor mode as a guest', async ({ page, device }) => {
   await device.openApp('/editor');
   await expect(page.getByRole('heading', { name: 'Réservé à l’équipe' })).toBeVisible();
   await captureScreen(page, 'editor-locked');

@@ -15,7 +15,7 @@ const LONG_NOTE =
 
 test.use(FAKE_CAMERA_OPTIONS);
 
-test('network, friend and blocked list', async ({ page, device }) => {
+test('captures network, friend and blocked list', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, NETWORK_PATH);
   await captureWithText(page, 'Léo et Sarah', 'network');
 
@@ -29,7 +29,7 @@ test('network, friend and blocked list', async ({ page, device }) => {
   await captureWithText(page, 'Débloquer', 'blocked');
 });
 
-test('walk and its form', async ({ page, device }) => {
+test('captures walk and its form', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/walks/demo-walk');
   await captureWithText(page, 'avec Biscotte', 'walk');
   await page.goto('/walks/new');
@@ -43,7 +43,7 @@ test('walk and its form', async ({ page, device }) => {
   await captureScreen(page, 'walk-form');
 });
 
-test('long names and walks of a host', async ({ page, device }) => {
+test('captures long names and walks of a host', async ({ page, device }) => {
   const host = await createUser();
   const friend = await createDogOwner({
     displayName: LONG_NAME,
@@ -69,7 +69,7 @@ test('long names and walks of a host', async ({ page, device }) => {
   await captureWithText(page, 'Balade introuvable', 'walk-missing');
 });
 
-test('signed-out, empty and offline network', async ({ page, device }) => {
+test('captures signed-out, empty and offline network', async ({ page, device }) => {
   await device.openApp(NETWORK_PATH);
   await captureWithText(page, 'Se connecter', 'network-signed-out');
   const position = createIsolatedPosition();
@@ -93,7 +93,7 @@ test('signed-out, empty and offline network', async ({ page, device }) => {
   await captureWithText(page, 'Sera synchronisé', 'network-offline');
 });
 
-test('loading and failed network', async ({ page, device }) => {
+test('captures loading and failed network', async ({ page, device }) => {
   const failRequests = await holdCallable(page, 'listNetwork');
   await openAppAs(device, await createUser(), NETWORK_PATH);
   await captureWithText(page, 'Mon QR', 'network-loading');
@@ -102,7 +102,7 @@ test('loading and failed network', async ({ page, device }) => {
   await captureWithText(page, 'Il y a un os', 'network-error');
 });
 
-test('loading and failed QR code', async ({ page, device }) => {
+test('captures loading and failed QR code', async ({ page, device }) => {
   const failRequests = await holdCallable(page, 'createQrPayload');
   await openAppAs(device, CAMILLE, '/friends/qr');
   await captureWithText(page, 'avec Nala et Pixel', 'my-qr-loading');
@@ -111,7 +111,7 @@ test('loading and failed QR code', async ({ page, device }) => {
   await captureWithText(page, 'Il y a un os', 'my-qr-error');
 });
 
-test('my QR and the scanner', async ({ page, device }) => {
+test('captures my QR and the scanner', async ({ page, device }) => {
   await openAppAs(device, CAMILLE, '/friends/qr');
   await captureWithText(page, /^Se renouvelle/, 'my-qr');
   await pointCameraAtQrCode(page);
@@ -119,7 +119,7 @@ test('my QR and the scanner', async ({ page, device }) => {
   await captureWithText(page, 'C’est votre propre code', 'scan-own-code');
 });
 
-test('new friend', async ({ page, device, secondDevice }) => {
+test('captures new friend', async ({ page, device, secondDevice }) => {
   const leo = await createDogOwner({ displayName: 'Léo', dog: { name: 'Biscotte', breed: 'Beagle' } });
   await openAppAs(secondDevice, leo, '/friends/qr');
   await pointCameraAtQrCode(secondDevice.page);
@@ -135,7 +135,7 @@ test('new friend', async ({ page, device, secondDevice }) => {
   await captureWithText(page, 'Voir mon réseau', 'scan-new-friend');
 });
 
-test('camera permission', async ({ page, context, device }) => {
+test('captures camera permission', async ({ page, context, device }) => {
   await context.clearPermissions();
   await openAppAs(device, CAMILLE, '/friends/scan');
   await captureWithText(page, /^Cabot a besoin/, 'scan-permission');

@@ -15,7 +15,7 @@ test.beforeEach(async ({ device }) => {
   await openAppAs(device, await createUser({ isEditor: true }), '/editor/import');
 });
 
-test('rejected files', async ({ page }) => {
+test('captures rejected files', async ({ page }) => {
   await captureWithText(page, 'Choisir un fichier', 'import-start');
   await selectImportFile(page, 'cadastre.csv', 'x'.repeat(6_000_000));
   await captureWithText(page, 'Ce fichier dépasse', 'import-too-large');
@@ -23,7 +23,7 @@ test('rejected files', async ({ page }) => {
   await captureWithText(page, 'Import impossible', 'import-rejected');
 });
 
-test('preview in progress, then failed', async ({ page }) => {
+test('captures preview in progress, then failed', async ({ page }) => {
   const previewRoute = new Promise((resolve) => void page.route(`**/${previewImportContract.name}`, resolve));
   await selectImportFile(page, 'Restaurants_et_terrasses_du_canton_de_Genève_2027_version_finale.csv', CSV);
   await captureWithText(page, 'Analyse en cours', 'import-loading');
@@ -31,7 +31,7 @@ test('preview in progress, then failed', async ({ page }) => {
   await captureWithText(page, 'Réessayer', 'import-error');
 });
 
-test('preview and job', async ({ page, device }) => {
+test('captures preview and job', async ({ page, device }) => {
   await selectImportFile(page, 'terrasses-2027.csv', CSV);
   await captureWithText(page, 'Premières fiches', 'import-preview');
   await page.getByRole('radio', { name: 'À revoir' }).click();

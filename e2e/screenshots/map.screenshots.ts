@@ -3,7 +3,7 @@ import { insertPlace } from '../../testing/emulator/admin';
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-test('map and list', async ({ page, device }) => {
+test('captures map and list', async ({ page, device }) => {
   await device.openApp();
   await expect(page.getByRole('button', { name: /^Groupe de/ }).first()).toBeVisible();
   await captureScreen(page, 'map');
@@ -18,7 +18,7 @@ test('map and list', async ({ page, device }) => {
   await captureScreen(page, 'map-zone');
 });
 
-test('empty list', async ({ page, device }) => {
+test('captures empty list', async ({ page, device }) => {
   await device.openApp();
   await page.getByRole('button', { name: 'Liste' }).click();
   for (const name of ['Parcs', 'Restos & bars', 'Zones rouges']) {
@@ -27,7 +27,7 @@ test('empty list', async ({ page, device }) => {
   await captureScreen(page, 'map-list-empty');
 });
 
-test('map without data', async ({ page, device }) => {
+test('captures map without data', async ({ page, device }) => {
   await device.openApp('/', { device: { isOffline: true } });
   await expect(page.getByText('Lieux indisponibles')).toBeVisible();
   await captureScreen(page, 'map-offline');
@@ -35,7 +35,7 @@ test('map without data', async ({ page, device }) => {
   await captureScreen(page, 'map-list-offline');
 });
 
-test('map while loading', async ({ page, device }) => {
+test('captures map while loading', async ({ page, device }) => {
   await page.route('**/documents:runQuery*', () => undefined);
   await device.openApp();
   await captureWithText(page, 'Chargement des lieux…', 'map-loading');
@@ -44,7 +44,7 @@ test('map while loading', async ({ page, device }) => {
   await captureScreen(page, 'map-list-loading');
 });
 
-test('stored data while offline', async ({ page, device }) => {
+test('captures stored data while offline', async ({ page, device }) => {
   await device.openApp();
   await expect(page.getByRole('button', { name: /^Groupe de/ }).first()).toBeVisible();
   await device.setOffline(true);
@@ -55,7 +55,7 @@ test('stored data while offline', async ({ page, device }) => {
   await captureWithText(page, /^Sans connexion/, 'search-offline');
 });
 
-test('search', async ({ page, device }) => {
+test('captures search', async ({ page, device }) => {
   await device.openApp('/search');
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen(page, 'search-idle');
@@ -77,21 +77,21 @@ for (const placeId of [
   'parc-des-bastions',
   'enclos-du-parc-liotard',
 ]) {
-  test(`place ${placeId}`, async ({ page, device }) => {
+  test(`captures place ${placeId}`, async ({ page, device }) => {
     await device.openApp(`/places/${placeId}`);
     await expect(page.getByRole('button', { name: 'Itinéraire' })).toBeVisible();
     await captureScreen(page, `place-${placeId}`);
   });
 }
 
-test('place inside a red zone, with a long name', async ({ page, device }) => {
+test('captures place inside a red zone, with a long name', async ({ page, device }) => {
   const { lat, lon } = POSITIONS.insideRedZone;
   const name = 'Buvette associative de la Maison de quartier de la Jonction et de Plainpalais';
   await device.openApp(`/places/${await insertPlace({ category: 'bar', name, lat, lon })}`);
   await captureWithText(page, /^Interdit aux chiens/, 'place-forbidden');
 });
 
-test('missing place', async ({ page, device }) => {
+test('captures missing place', async ({ page, device }) => {
   await device.openApp('/places/removed');
   await captureWithText(page, 'Ce lieu n’est plus sur la carte', 'place-missing');
 });

@@ -1,7 +1,7 @@
 import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
-test('onboarding', async ({ page, device }) => {
+test('captures onboarding', async ({ page, device }) => {
   const continueButton = page.getByRole('button', { name: 'Continuer', exact: true });
   await device.openApp('/', { isNewInstall: true });
   await expect(continueButton).toBeVisible();
@@ -12,7 +12,7 @@ test('onboarding', async ({ page, device }) => {
   }
 });
 
-test('onboarding with location denied', async ({ page, device }) => {
+test('captures onboarding with location denied', async ({ page, device }) => {
   await device.openApp('/', { isNewInstall: true, device: { locationPermission: 'denied' } });
   await page.getByRole('button', { name: 'Continuer', exact: true }).click();
   await captureWithText(page, 'Refusé', 'onboarding-location-denied');

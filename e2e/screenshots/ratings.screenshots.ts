@@ -8,7 +8,7 @@ const LONGEST_COMMENT = 'Une place au calme pour Nala, et la gamelle est arrivé
   .repeat(7)
   .slice(0, 500);
 
-test('reviews and an offline rating', async ({ page, device }) => {
+test('captures reviews and an offline rating', async ({ page, device }) => {
   await openAppAs(device, await createUser(), '/places/le-comptoir-des-tilleuls');
   await expect(page.getByRole('button', { name: 'Tout voir' })).toBeVisible();
   await page.getByRole('button', { name: 'Signaler un problème' }).scrollIntoViewIfNeeded();
@@ -27,7 +27,7 @@ test('reviews and an offline rating', async ({ page, device }) => {
   await captureScreen(page, 'ratings-edit');
 });
 
-test('a review of 500 characters and its deletion', async ({ page, device }) => {
+test('captures a review of 500 characters and its deletion', async ({ page, device }) => {
   const placeId = await insertVenue({ name: 'La Table des Longues Soirées' });
   await openAppAs(device, await createUser(), `/places/${placeId}`);
   await submitRatingForm(page, '5 étoiles', LONGEST_COMMENT);
@@ -46,18 +46,18 @@ test('a review of 500 characters and its deletion', async ({ page, device }) => 
   await captureWithText(page, 'Sera synchronisé', 'ratings-delete-pending');
 });
 
-test('reviews that fail to load', async ({ page, device }) => {
+test('captures reviews that fail to load', async ({ page, device }) => {
   await page.route('**/listReviews', (route) => route.abort());
   await device.openApp('/reviews/le-comptoir-des-tilleuls');
   await captureWithText(page, 'Réessayer', 'ratings-error');
 });
 
-test('reviews of an unrated venue', async ({ page, device }) => {
+test('captures reviews of an unrated venue', async ({ page, device }) => {
   await device.openApp('/reviews/chez-marguerite');
   await captureWithText(page, /Laissez le premier avis/, 'ratings-empty');
 });
 
-test('reports', async ({ page, device }) => {
+test('captures reports', async ({ page, device }) => {
   await device.openApp('/places/chez-marguerite');
   await page.getByRole('button', { name: 'Signaler un problème' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'reports-invitation');

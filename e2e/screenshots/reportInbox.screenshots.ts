@@ -35,7 +35,7 @@ async function openInboxWith(device, ...drafts) {
   await openInbox(device);
 }
 
-test('seeded reports', async ({ page, device }) => {
+test('captures seeded reports', async ({ page, device }) => {
   await openInbox(device);
   await expect(page.getByRole('button', { name: 'Masquer l’avis' })).toBeVisible();
   await captureScreen(page, 'editor-reports');
@@ -43,7 +43,7 @@ test('seeded reports', async ({ page, device }) => {
   await captureScreen(page, 'editor-reports-policy');
 });
 
-test('report on a dog', async ({ page, device }) => {
+test('captures report on a dog', async ({ page, device }) => {
   const subject = { name: 'Pixel', ownerName: 'Léo', dogs: [{ ...DOGS[1], photoUrl: PHOTO_PATH }] };
   await page.route(`**/${PHOTO_PATH}`, (route) =>
     route.fulfill({ path: 'assets/illustrations/dog-terrier.webp' }),
@@ -60,7 +60,7 @@ test('report on a dog', async ({ page, device }) => {
   await captureWithText(page, 'Cabot ne répond pas', 'editor-reports-failed');
 });
 
-test('report on a user with five dogs', async ({ page, device }) => {
+test('captures report on a user with five dogs', async ({ page, device }) => {
   const subject = { name: OWNER_NAME, dogs: DOGS };
   await openInboxWith(device, {
     subjectType: 'user',
@@ -74,12 +74,12 @@ test('report on a user with five dogs', async ({ page, device }) => {
   await captureScreen(page, 'editor-reports-user-message');
 });
 
-test('empty inbox', async ({ page, device }) => {
+test('captures empty inbox', async ({ page, device }) => {
   await openInboxWith(device);
   await captureWithText(page, 'Tout est en ordre', 'editor-reports-empty');
 });
 
-test('inbox loading, then failed', async ({ page, device }) => {
+test('captures inbox loading, then failed', async ({ page, device }) => {
   const listRoute = new Promise((resolve) => void page.route(`**/${listReportsContract.name}`, resolve));
   await openInbox(device);
   await captureWithText(page, 'Signalements', 'editor-reports-loading');

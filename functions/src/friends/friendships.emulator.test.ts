@@ -25,7 +25,7 @@ beforeEach(async () => {
   [camille, leo, noah] = await createClients('Camille', 'Léo', 'Noah');
 });
 
-function callOnUser(client, contract, { userId }) {
+function callWithUserId(client, contract, { userId }) {
   return callFunction(client, contract, { userId });
 }
 
@@ -64,7 +64,7 @@ describe('cancelRequest', () => {
   it('deletes the pending request of the caller', async () => {
     await insertFriendship(camille, leo, 'pending');
 
-    await callOnUser(camille, cancelRequestContract, leo);
+    await callWithUserId(camille, cancelRequestContract, leo);
 
     expect(await readFriendship(camille, leo)).toBeNull();
   });
@@ -72,13 +72,13 @@ describe('cancelRequest', () => {
   it('refuses the recipient', async () => {
     await insertFriendship(camille, leo, 'pending');
 
-    await expect(callOnUser(leo, cancelRequestContract, camille)).rejects.toMatchObject(UNAVAILABLE);
+    await expect(callWithUserId(leo, cancelRequestContract, camille)).rejects.toMatchObject(UNAVAILABLE);
   });
 
   it.each(['accepted', 'declined'])('refuses a request that is %s', async (status) => {
     await insertFriendship(camille, leo, status);
 
-    await expect(callOnUser(camille, cancelRequestContract, leo)).rejects.toMatchObject(UNAVAILABLE);
+    await expect(callWithUserId(camille, cancelRequestContract, leo)).rejects.toMatchObject(UNAVAILABLE);
   });
 });
 
@@ -86,7 +86,7 @@ describe.each([removeFriendContract, blockUserContract])('$name', (contract) => 
   it('ends the friendship', async () => {
     await insertFriendship(camille, leo);
 
-    await callOnUser(leo, contract, camille);
+    await callWithUserId(leo, contract, camille);
 
     expect(await readFriendship(camille, leo)).toBeNull();
   });
@@ -96,7 +96,7 @@ describe.each([removeFriendContract, blockUserContract])('$name', (contract) => 
     const camilleWalkId = await insertWalk(camille, [leo, noah]);
     const leoWalkId = await insertWalk(leo, [camille]);
 
-    await callOnUser(camille, contract, leo);
+    await callWithUserId(camille, contract, leo);
 
     expect((await readRecord(`walks/${camilleWalkId}`)).participantIds).toEqual([
       camille.userId,
@@ -109,7 +109,7 @@ describe.each([removeFriendContract, blockUserContract])('$name', (contract) => 
     await insertFriendship(camille, leo);
     const walkId = await insertWalk(noah, [camille, leo]);
 
-    await callOnUser(camille, contract, leo);
+    await callWithUserId(camille, contract, leo);
 
     expect((await readRecord(`walks/${walkId}`)).participantIds).toHaveLength(3);
   });
@@ -117,7 +117,7 @@ describe.each([removeFriendContract, blockUserContract])('$name', (contract) => 
   it('keeps a decline', async () => {
     await insertFriendship(camille, leo, 'declined');
 
-    await callOnUser(camille, contract, leo);
+    await callWithUserId(camille, contract, leo);
 
     expect(await readFriendship(camille, leo)).toMatchObject({ status: 'declined' });
   });
@@ -125,22 +125,22 @@ describe.each([removeFriendContract, blockUserContract])('$name', (contract) => 
 
 describe('blocks', () => {
   it('lists a blocked user by name', async () => {
-    await callOnUser(camille, blockUserContract, leo);
+    await callWithUserId(camille, blockUserContract, leo);
 
     expect(await fetchBlocks(camille, camille.userId)).toMatchObject([{ blockedName: 'Léo' }]);
   });
 
   it('refuses to block oneself', async () => {
-    await expect(callOnUser(leo, blockUserContract, leo)).rejects.toMatchObject(
+    await expect(callWithUserId(leo, blockUserContract, leo)).rejects.toMatchObject(
       buildRefusal('userUnavailable'),
     );
   });
 
   it('removes only the block of the caller', async () => {
-    await callOnUser(camille, blockUserContract, leo);
-    await callOnUser(leo, blockUserContract, camille);
+    await callWithUserId(camille, blockUserContract, leo);
+    await callWithUserId(leo, blockUserContract, camille);
 
-    await callOnUser(leo, unblockUserContract, camille);
+    await callWithUserId(leo, unblockUserContract, camille);
 
     expect(await fetchBlocks(leo, leo.userId)).toEqual([]);
     expect(await fetchBlocks(camille, camille.userId)).toHaveLength(1);
@@ -149,14 +149,14 @@ describe('blocks', () => {
   it('keeps the time of a decline through blocking and unblocking', async () => {
     await insertFriendship(camille, leo, 'declined', 1_700_000_000_000);
 
-    await callOnUser(camille, blockUserContract, leo);
-    await callOnUser(camille, unblockUserContract, leo);
+    await callWithUserId(camille, blockUserContract, leo);
+    await callWithUserId(camille, unblockUserContract, leo);
 
     expect(await readFriendship(camille, leo)).toMatchObject({ respondedAt: 1_700_000_000_000 });
   });
 
   it('rejects a userId that is a path', async () => {
-    await expect(callOnUser(leo, blockUserContract, { userId: 'a/b' })).rejects.toMatchObject({
+    await expect(callWithUserId(leo, blockUserContract, { userId: 'a/b' })).rejects.toMatchObject({
       code: 'functions/invalid-argument',
     });
   });

@@ -7,7 +7,7 @@ import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import { requestVerificationEmail } from '@/services/backend/authentication';
 import { useSessionStore } from '@/stores/session';
-import { showToast, toastError } from '@/stores/toast';
+import { showToast, showFailureToast } from '@/stores/toast';
 
 export function VerificationNotice(): ReactNode {
   const { backend } = useServices();
@@ -15,7 +15,7 @@ export function VerificationNotice(): ReactNode {
   const { mutate: resend, isPending } = useMutation({
     mutationFn: () => requestVerificationEmail(backend),
     onSuccess: () => showToast(translate('signIn.link.resent')),
-    onError: toastError,
+    onError: showFailureToast,
   });
   const resendOnce = useSinglePress(resend);
 

@@ -7,7 +7,7 @@ import { PermissionRow } from '@/components/ui/PermissionRow';
 import { useLocationAccess } from '@/hooks/location/useLocationAccess';
 import { translate } from '@/locales/translate';
 import { hasForegroundPermission } from '@/services/device/locationGateway';
-import { toastError } from '@/stores/toast';
+import { showFailureToast } from '@/stores/toast';
 
 import { OnboardingPage, type OnboardingStepProps } from './OnboardingPage';
 
@@ -16,8 +16,8 @@ export function LocationStep(props: OnboardingStepProps): ReactNode {
   const permission = access?.permission ?? 'undetermined';
   const isGranted = hasForegroundPermission(permission);
 
-  function request(level: 'whileUsing' | 'always'): void {
-    requestAccess(level).catch(toastError);
+  function requestLocationAccess(level: 'whileUsing' | 'always'): void {
+    requestAccess(level).catch(showFailureToast);
   }
 
   return (
@@ -29,7 +29,9 @@ export function LocationStep(props: OnboardingStepProps): ReactNode {
         permission === 'denied' ? 'onboarding.location.deniedMessage' : 'onboarding.location.message',
       )}
       // The explainer leads to the system prompt, where the user can refuse: Apple rejects a button that skips it.
-      action={permission === 'undetermined' ? { onPress: () => request('whileUsing') } : undefined}
+      action={
+        permission === 'undetermined' ? { onPress: () => requestLocationAccess('whileUsing') } : undefined
+      }
     >
       <ListGroup>
         <PermissionRow
@@ -45,7 +47,7 @@ export function LocationStep(props: OnboardingStepProps): ReactNode {
           title={translate('onboarding.location.alwaysTitle')}
           subtitle={translate('onboarding.location.alwaysMessage')}
           status={permission === 'always' ? 'granted' : 'undetermined'}
-          onRequest={isGranted ? () => request('always') : undefined}
+          onRequest={isGranted ? () => requestLocationAccess('always') : undefined}
         />
       </ListGroup>
     </OnboardingPage>

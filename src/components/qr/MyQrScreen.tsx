@@ -90,7 +90,7 @@ export function MyQrScreen({ user }: { user: SessionUser }): ReactNode {
             label={
               code === undefined
                 ? translate('common.loading')
-                : translate('friends.qr.renewal', { time: formatCountdown(code.msUntilRenewal) })
+                : translate('friends.qr.renewal', { time: formatCountdown(code.renewalDelayMs) })
             }
           />
         </View>

@@ -1,7 +1,7 @@
 import { Share } from 'react-native';
 
-import { toastError } from '@/stores/toast';
+import { showFailureToast } from '@/stores/toast';
 
 export function shareText(message: string): void {
-  Share.share({ message }).catch(toastError);
+  Share.share({ message }).catch(showFailureToast);
 }

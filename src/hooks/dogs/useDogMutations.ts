@@ -45,7 +45,7 @@ export function useDogMutations(ownerId: string): DogMutations {
     }
   }
 
-  function onError(error: Error): void {
+  function handleError(error: Error): void {
     showErrorToast(
       error instanceof DogLimitError
         ? translate('dogs.errors.limit', { maximum: MAX_DOG_COUNT })
@@ -63,18 +63,18 @@ export function useDogMutations(ownerId: string): DogMutations {
         applyChange((dogs) => [...dogs.filter(({ id }) => id !== dogId), dog]);
         selectDog(dogId);
       },
-      onError,
+      onError: handleError,
     }),
     update: useMutation({
       mutationFn: ({ dogId, changes }) => updateDog(backend, dogId, changes),
       onSuccess: (_result, { dogId, changes }) =>
         applyChange((dogs) => dogs.map((dog) => (dog.id === dogId ? { ...dog, ...changes } : dog))),
-      onError,
+      onError: handleError,
     }),
     deletion: useMutation({
       mutationFn: (dogId) => deleteDog(backend, dogId),
       onSuccess: (_result, dogId) => applyChange((dogs) => dogs.filter(({ id }) => id !== dogId)),
-      onError,
+      onError: handleError,
     }),
   };
 }

@@ -9,7 +9,7 @@ import { callFunction } from '@/services/backend/callFunction';
 import { getErrorMessage } from '@/services/errorMessage';
 import { type PhotoSource, pickPhoto, recoverPhotoUri } from '@/services/photos/pickPhoto';
 import { resizePhoto } from '@/services/photos/resizePhoto';
-import { showErrorToast, toastError } from '@/stores/toast';
+import { showErrorToast, showFailureToast } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 
@@ -68,7 +68,7 @@ export function usePhotoUpload(subject: PhotoSubject, onUploaded: (photoPath: st
   });
 
   useEffect(() => {
-    recoverPhotoUri().then((photoUri) => photoUri !== undefined && upload(photoUri), toastError);
+    recoverPhotoUri().then((photoUri) => photoUri !== undefined && upload(photoUri), showFailureToast);
   }, [upload]);
 
   return {

@@ -17,7 +17,7 @@ const RENEWAL_INTERVAL_MS = QR_LIFETIME_MS - RENEWAL_MARGIN_MS;
 
 interface MyQrCode {
   /** Undefined while there is no valid code. */
-  code: { payload: string; issuedAt: number; msUntilRenewal: number } | undefined;
+  code: { payload: string; issuedAt: number; renewalDelayMs: number } | undefined;
   error: Error | null;
   refetch: () => Promise<unknown>;
 }
@@ -53,7 +53,7 @@ export function useMyQrCode(userId: string): MyQrCode {
   const code = {
     payload: data.payload,
     issuedAt: data.expiresAt - QR_LIFETIME_MS,
-    msUntilRenewal: Math.max(0, RENEWAL_INTERVAL_MS - ageMs),
+    renewalDelayMs: Math.max(0, RENEWAL_INTERVAL_MS - ageMs),
   };
   return { code, error, refetch };
 }
