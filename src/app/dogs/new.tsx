@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { CreateDogPrompt } from '@/components/dogs/CreateDogPrompt';
 import { DogEditor } from '@/components/dogs/DogEditor';
 import { Screen } from '@/components/ui/Screen';
-import { requireAccount } from '@/hooks/account/requireAccount';
+import { openSignIn } from '@/hooks/account/requireAccount';
 import { useUser } from '@/stores/session';
 
 export default function NewDogScreen(): ReactNode {
@@ -11,7 +11,7 @@ export default function NewDogScreen(): ReactNode {
   if (user === null) {
     return (
       <Screen>
-        <CreateDogPrompt onPress={() => requireAccount(() => undefined)} />
+        <CreateDogPrompt onPress={openSignIn} />
       </Screen>
     );
   }

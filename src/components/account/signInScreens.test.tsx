@@ -56,6 +56,16 @@ describe('password sign-in', () => {
     expect(action).toHaveBeenCalledTimes(1);
   });
 
+  it('opens the dog editor for a guest who asked to create a profile and has no dog', async () => {
+    await renderApp('/friends');
+    await press('Créer son profil');
+
+    await submitCredentials();
+    await advanceTime();
+
+    expect(screen).toHavePathname('/dogs/new');
+  });
+
   it('drops the interrupted action when the guest leaves', async () => {
     await startAccountAction();
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import friendsIllustration from '@assets/illustrations/state-friends.webp';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { requireAccount } from '@/hooks/account/requireAccount';
+import { openSignIn } from '@/hooks/account/requireAccount';
 import { translate } from '@/locales/translate';
 
 export function SignInPrompt(): ReactNode {
@@ -14,7 +14,7 @@ export function SignInPrompt(): ReactNode {
       message={translate('friends.signedOut.message')}
       action={{
         label: translate('friends.signedOut.action'),
-        onPress: () => requireAccount(() => undefined),
+        onPress: openSignIn,
       }}
     />
   );

@@ -6,9 +6,13 @@ import { isVisibleForMatching } from '@domain/dogs/dog';
 import { CreateDogPrompt } from '@/components/dogs/CreateDogPrompt';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { requireAccount } from '@/hooks/account/requireAccount';
+import { useServices } from '@/hooks/app/useServices';
 import { useMyDogs } from '@/hooks/dogs/useMyDogs';
 import { useSelectedDog } from '@/hooks/dogs/useSelectedDog';
-import { useUser } from '@/stores/session';
+import type { Backend } from '@/services/backend/backend';
+import { queryClient } from '@/services/queryClient';
+import { getDogsQuery } from '@/stores/ownDogs';
+import { useSessionStore, useUser } from '@/stores/session';
 
 import { HiddenDogState } from './HiddenDogState';
 import { MatchFilters } from './MatchFilters';
@@ -16,15 +20,27 @@ import { MatchList } from './MatchList';
 import { MatchSkeleton } from './MatchSkeleton';
 import { MatchState } from './MatchState';
 
+/** A guest who signs in may turn out to have dogs already. */
+async function openFirstDogEditor(backend: Backend): Promise<void> {
+  const dogs = await queryClient.fetchQuery(getDogsQuery(backend, useSessionStore.getState().user?.id));
+  if (dogs.length === 0) {
+    router.navigate('/dogs/new');
+  }
+}
+
 export function MatchesPanel(): ReactNode {
+  const { backend } = useServices();
   const user = useUser();
   const { data: dogs, error, refetch } = useMyDogs();
   const dog = useSelectedDog();
 
   function renderState(): ReactNode {
-    // A guest who signs in may already have dogs, so the editor does not open by itself afterwards.
     if (user === null) {
-      return <CreateDogPrompt onPress={() => requireAccount(() => undefined)} />;
+      return (
+        <CreateDogPrompt
+          onPress={() => requireAccount(() => void openFirstDogEditor(backend).catch(console.warn))}
+        />
+      );
     }
     if (dogs !== undefined) {
       return <CreateDogPrompt onPress={() => router.navigate('/dogs/new')} />;
