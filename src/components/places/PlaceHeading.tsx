@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { useCityPosition } from '@/hooks/location/useCityPosition';
+import { usePendingRatings } from '@/hooks/ratings/usePendingRatings';
 import { formatTrip } from '@/locales/formatNumbers';
 import { translate } from '@/locales/translate';
 import { colors, spacing } from '@/theme/theme';
@@ -17,6 +18,7 @@ import { RatingSummary } from './RatingSummary';
 
 export function PlaceHeading({ place, isAllowed }: { place: Place; isAllowed: boolean }): ReactNode {
   const position = useCityPosition();
+  const hasPendingRating = usePendingRatings().has(place.id);
   return (
     <View style={styles.heading}>
       <Row isWrapping>
@@ -29,6 +31,7 @@ export function PlaceHeading({ place, isAllowed }: { place: Place; isAllowed: bo
             {formatTrip(getDistanceMeters(position, place))}
           </AppText>
         )}
+        {hasPendingRating && <Tag icon="cloud-upload-outline" label={translate('ratings.pendingTag')} />}
       </Row>
       <AppText role="heading" variant="title">
         {place.name}

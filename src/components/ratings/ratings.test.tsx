@@ -65,6 +65,7 @@ it('shows an offline rating at once, marked as pending', async () => {
 
   expect(screen.getByText('4,0 (1)')).toBeOnTheScreen();
   expect(screen.getByText('Sera synchronisé')).toBeOnTheScreen();
+  expect(screen.getByText('Avis en attente')).toBeOnTheScreen();
 });
 
 it('replaces the published rating in the average', async () => {

@@ -32,6 +32,7 @@ export const ratings = {
   deleteTitle: 'Delete your review?',
   deleteMessage: 'Your rating and comment will be removed from this place.',
   deleted: 'Your review is deleted.',
+  pendingTag: 'Review waiting',
   pendingDeletion: 'Deleting your review',
   hiddenTitle: 'Hidden by our team',
   hiddenMessage:

@@ -32,6 +32,7 @@ export const ratings = {
   deleteTitle: 'Supprimer votre avis ?',
   deleteMessage: 'Votre note et votre commentaire seront retirés de ce lieu.',
   deleted: 'Votre avis est supprimé.',
+  pendingTag: 'Avis en attente',
   pendingDeletion: 'Suppression de votre avis',
   hiddenTitle: 'Masqué par notre équipe',
   hiddenMessage:
