@@ -147,7 +147,7 @@ test('captures event', async ({ page, device }) => {
 test('captures saved events of a guest', async ({ page, device }) => {
   await device.openApp('/events');
   await page.getByRole('radio', { name: 'Enregistrés' }).click();
-  await captureWithVisibleText(page, 'Me connecter', 'events-saved-guest');
+  await captureWithVisibleText(page, 'Se connecter', 'events-saved-guest');
 });
 
 test('captures notifications', async ({ page, device }) => {

@@ -38,6 +38,8 @@ export function SampleList({ preview: { sample, counts } }: { preview: ImportPre
         {sample.map(({ row, status, label, detail }, index) => (
           <ListRow
             key={index}
+            icon={status === 'new' ? 'add' : 'create-outline'}
+            tone={STATUS_TONES[status]}
             title={label}
             subtitle={[getRowLabel(row), detail].filter(Boolean).join(' · ')}
             trailing={

@@ -55,5 +55,5 @@ export function CityDateTimeField({
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1 },
+  field: { flexGrow: 1, flexBasis: 130 },
 });

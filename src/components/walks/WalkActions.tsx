@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Row } from '@/components/ui/Row';
 import { openDirections } from '@/hooks/map/directions';
 import type { UserWalk } from '@/hooks/walks/useWalks';
 import { useCancelWalk, useRespondWalk } from '@/hooks/walks/walkMutations';
@@ -13,10 +15,10 @@ function CancelWalkButton({ walkId }: { walkId: string }): ReactNode {
   return (
     <>
       <Button
-        isSmall
         label={translate('walks.cancel.action')}
         variant="dangerTint"
         isLoading={cancel.isPending}
+        style={styles.button}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
@@ -39,11 +41,23 @@ export function WalkActions({ walk, isHost }: { walk: UserWalk; isHost: boolean 
   const respond = useRespondWalk(walk.id);
   const hasAccepted = walk.status === 'accepted';
   return (
-    <>
+    <Row isWrapping>
+      {isHost && <CancelWalkButton walkId={walk.id} />}
+      {!isHost && walk.status !== 'declined' && (
+        <Button
+          label={translate(hasAccepted ? 'walks.withdraw' : 'walks.decline')}
+          variant="secondary"
+          isLoading={respond.pendingInput === 'declined'}
+          isDisabled={respond.pendingInput === 'accepted'}
+          style={styles.button}
+          onPress={() => respond.run('declined')}
+        />
+      )}
       {hasAccepted ? (
         <Button
           label={translate('common.navigate')}
           icon="navigate-outline"
+          style={styles.button}
           onPress={() => openDirections(walk.place)}
         />
       ) : (
@@ -51,20 +65,14 @@ export function WalkActions({ walk, isHost }: { walk: UserWalk; isHost: boolean 
           label={translate('walks.accept')}
           isLoading={respond.pendingInput === 'accepted'}
           isDisabled={respond.pendingInput === 'declined'}
+          style={styles.button}
           onPress={() => respond.run('accepted')}
         />
       )}
-      {isHost && <CancelWalkButton walkId={walk.id} />}
-      {!isHost && walk.status !== 'declined' && (
-        <Button
-          isSmall
-          label={translate(hasAccepted ? 'walks.withdraw' : 'walks.decline')}
-          variant="secondary"
-          isLoading={respond.pendingInput === 'declined'}
-          isDisabled={respond.pendingInput === 'accepted'}
-          onPress={() => respond.run('declined')}
-        />
-      )}
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

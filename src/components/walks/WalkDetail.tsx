@@ -82,7 +82,7 @@ export function WalkDetail({ walk }: { walk: UserWalk }): ReactNode {
       {note !== '' && <FactLine icon="chatbubble-outline" text={translate('walks.detail.note', { note })} />}
       <FactLine
         icon="location-outline"
-        text={place.address || translate('walks.detail.openPlace')}
+        text={[place.address, translate('walks.detail.openPlace')].filter(Boolean).join(' · ')}
         onPress={() => router.navigate(`/places/${place.id}`)}
       />
       {isHost && shareNotice}

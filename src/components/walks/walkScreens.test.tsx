@@ -118,7 +118,7 @@ describe('a walk', () => {
     await press('Pas cette fois');
 
     expect(respond).toHaveBeenCalledWith({ walkId: 'walk-1', response: 'declined' });
-    expect(screen.getByText('Ne vient pas')).toBeOnTheScreen();
+    expect(screen.getByText('Non')).toBeOnTheScreen();
   });
 
   it('shows an answer whose response was lost', async () => {
@@ -128,7 +128,7 @@ describe('a walk', () => {
 
     await press('Pas cette fois');
 
-    expect(screen.getByText('Ne vient pas')).toBeOnTheScreen();
+    expect(screen.getByText('Non')).toBeOnTheScreen();
   });
 
   it('is cancelled by its host after a confirmation', async () => {

@@ -54,11 +54,11 @@ export const dogs = {
   moderatedTitle: 'Profil masqué par la modération',
   moderatedMessage: 'À la suite d’un signalement, les autres membres ne voient plus %{name}.',
   moderatedTag: 'Masqué',
-  saved: 'Profil enregistré',
+  saved: 'Profil enregistré.',
   deleteLabel: 'Supprimer ce profil',
   deleteTitle: 'Supprimer %{name} ?',
   deleteMessage: 'Son profil et sa photo seront effacés définitivement.',
-  deleted: 'Profil supprimé',
+  deleted: 'Profil supprimé.',
   missingTitle: 'Profil introuvable',
   missingMessage: 'Ce chien ne figure plus dans votre compte.',
   photo: {

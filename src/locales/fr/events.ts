@@ -41,7 +41,7 @@ export const events = {
     guest: {
       title: 'Gardez vos sorties',
       message: 'Avec un compte, vos événements vous suivent d’un téléphone à l’autre.',
-      action: 'Me connecter',
+      action: 'Se connecter',
     },
   },
   missingTitle: 'Événement introuvable',

@@ -21,7 +21,7 @@ export const friends = {
   request: {
     send: 'Inviter',
     sendLabel: 'Inviter %{name}',
-    sent: 'Demande envoyée à %{name}',
+    sent: 'Demande envoyée à %{name}.',
     actionLabel: 'Demande à %{name}',
     sending: 'Envoi en cours',
     pending: 'Demande envoyée',
@@ -30,9 +30,9 @@ export const friends = {
     acceptLabel: 'Accepter la demande : %{name}',
     declineLabel: 'Refuser la demande : %{name}',
     cancelLabel: 'Annuler la demande à %{name}',
-    cancelled: 'Demande annulée',
+    cancelled: 'Demande annulée.',
     declinedUntil: 'Possible dès le %{date}',
-    responded: { accept: '%{name} rejoint vos amis', decline: 'Demande refusée' },
+    responded: { accept: '%{name} rejoint vos amis.', decline: 'Demande refusée.' },
   },
   profile: {
     dogs: { one: 'Son chien', other: 'Ses chiens' },
@@ -46,14 +46,14 @@ export const friends = {
     title: 'Retirer %{name} de vos amis ?',
     message: 'Vos invitations à des balades, dans un sens comme dans l’autre, seront retirées.',
     confirm: 'Retirer',
-    done: '%{name} ne fait plus partie de vos amis',
+    done: '%{name} ne fait plus partie de vos amis.',
   },
   block: {
     action: 'Bloquer',
     title: 'Bloquer %{name} ?',
     message:
       'Vous ne vous verrez plus dans les rencontres. Votre amitié, vos demandes et vos invitations seront retirées. Cette personne n’en sera pas avertie.',
-    done: 'Vous avez bloqué %{name}',
+    done: 'Vous avez bloqué %{name}.',
   },
   blocked: {
     title: 'Personnes bloquées',
@@ -61,7 +61,7 @@ export const friends = {
     hint: 'Ces personnes ne voient pas vos chiens et ne peuvent pas vous inviter. Les débloquer ne rétablit pas l’amitié.',
     unblock: 'Débloquer',
     unblockLabel: 'Débloquer %{name}',
-    unblocked: 'Vous avez débloqué %{name}',
+    unblocked: 'Vous avez débloqué %{name}.',
     emptyTitle: 'Personne n’est bloqué',
     emptyMessage: 'Vous pouvez bloquer quelqu’un depuis son profil ou celui de son chien.',
   },

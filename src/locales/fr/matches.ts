@@ -7,7 +7,7 @@ export const matches = {
   dogChoice: 'Rencontres pour',
   radiusTitle: 'Rayon des rencontres',
   radiusHint: 'Un chien apparaît s’il est dans votre rayon, et vous dans le sien.',
-  offline: 'Connexion nécessaire pour actualiser. Vos invitations partiront au retour du réseau.',
+  offline: 'Connexion nécessaire pour actualiser. Vos demandes partiront au retour du réseau.',
   loadMoreError: 'La suite n’a pas pu être chargée.',
   noDog: {
     title: 'Présentez-nous votre chien',

@@ -14,7 +14,7 @@ export const walks = {
   decline: 'Pas cette fois',
   withdraw: 'Je ne viens plus',
   statuses: { accepted: 'Vous y serez', declined: 'Vous n’y serez pas', cancelled: 'Annulée' },
-  responded: { accepted: 'C’est noté, bonne balade !', declined: 'C’est noté, ce sera pour une autre fois' },
+  responded: { accepted: 'C’est noté, bonne balade !', declined: 'C’est noté, ce sera pour une autre fois.' },
   detail: {
     hostedBy: 'Proposée par %{name}',
     hostedByYou: 'Proposée par vous',
@@ -22,11 +22,11 @@ export const walks = {
     openPlace: 'Voir la fiche du lieu',
     participants: 'Qui vient',
     attendeeCount: '%{count} sur %{total}',
-    responses: { accepted: 'Vient', declined: 'Ne vient pas', unanswered: 'Sans réponse' },
+    responses: { accepted: 'Oui', declined: 'Non', unanswered: 'Sans réponse' },
     cancelledTitle: 'Balade annulée',
     cancelledMessage: 'Ce rendez-vous n’aura pas lieu.',
     shareTitle: 'Prévenez vos amis',
-    shareMessage: 'Ils ne verront les changements qu’en ouvrant Cabot. Un message ira plus vite.',
+    shareMessage: 'Ils ne le verront qu’en ouvrant Cabot. Un message ira plus vite.',
     missingTitle: 'Balade introuvable',
     missingMessage: 'Elle est terminée, ou l’invitation a été retirée.',
   },
@@ -36,7 +36,7 @@ export const walks = {
     title: 'Annuler cette balade ?',
     message: 'Vos amis le verront en ouvrant Cabot. Pensez à les prévenir.',
     keep: 'La garder',
-    done: 'Balade annulée',
+    done: 'Balade annulée.',
   },
   form: {
     place: 'Lieu',
@@ -52,7 +52,7 @@ export const walks = {
     deliveryHint:
       'Vos amis verront l’invitation en ouvrant Cabot. Vous pourrez aussi la leur envoyer par message.',
     submit: 'Proposer la balade',
-    done: 'Balade proposée',
+    done: 'Balade proposée.',
     noFriendsTitle: 'Il vous faut d’abord un ami',
   },
   errors: {
