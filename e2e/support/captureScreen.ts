@@ -38,6 +38,8 @@ export async function captureScreen(page, name, { showsNotifications = false } =
   const { width, height } = page.viewportSize();
   const style = HIDDEN_REFRESH_BADGE_STYLE + (showsNotifications ? '' : HIDDEN_NOTIFICATIONS_STYLE);
 
+  // A phone has no pointer, so no control may keep the hover state of the last click.
+  await page.mouse.move(0, 0);
   await waitForAssets(page);
   await saveStableFrame(page, `${width}x${height}`, name, style);
 
