@@ -19,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
   const isShortScreen = useIsShortScreen();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortScreen && styles.shortContainer]}>
       <Image
         source={illustration}
         accessibilityLabel=""
@@ -32,7 +32,7 @@ export function EmptyState({ illustration, title, message, action }: EmptyStateP
       <AppText color={colors.textSecondary} isCentered style={styles.message}>
         {message}
       </AppText>
-      {action && <Button {...action} style={styles.action} />}
+      {action && <Button {...action} style={[styles.action, isShortScreen && styles.shortAction]} />}
     </View>
   );
 }
@@ -45,8 +45,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xl,
   },
+  shortContainer: { gap: spacing.sm, paddingVertical: spacing.sm },
   illustration: { width: 280, height: 180 },
   shortIllustration: { height: 100 },
   message: { maxWidth: 300 },
   action: { minWidth: 160, marginTop: spacing.md },
+  shortAction: { marginTop: spacing.xs },
 });

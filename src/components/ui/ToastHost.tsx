@@ -59,6 +59,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.field,
+    // Separates the toast from a black button under it.
+    borderWidth: 2,
+    borderColor: colors.surface,
     backgroundColor: colors.primary,
     boxShadow: shadows.floating,
   },
