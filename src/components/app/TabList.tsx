@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Notice } from '@/components/ui/Notice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 import { useTabBarInset } from '@/hooks/app/useTabBarInset';
 import type { ContentState } from '@/hooks/content/useContent';
-import { translate } from '@/locales/translate';
 import { spacing } from '@/theme/theme';
+
+import { StaleListNotice } from './StaleListNotice';
 
 const SKELETON_CARD_HEIGHT = 112;
 
@@ -38,18 +38,7 @@ export function TabList<Item>({ content, emptyState, ...listProps }: TabListProp
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
       ItemSeparatorComponent={CardGap}
-      ListHeaderComponent={
-        status === 'ready' && error !== null ? (
-          <View style={styles.notice}>
-            <Notice
-              icon="cloud-offline-outline"
-              message={translate('common.staleList')}
-              actionLabel={translate('common.retry')}
-              onPress={() => void refresh()}
-            />
-          </View>
-        ) : null
-      }
+      ListHeaderComponent={<StaleListNotice {...content} />}
       ListEmptyComponent={
         <>
           {status === 'loading' && <Skeleton cardHeight={SKELETON_CARD_HEIGHT} />}
@@ -63,6 +52,5 @@ export function TabList<Item>({ content, emptyState, ...listProps }: TabListProp
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen },
-  notice: { marginBottom: spacing.md },
   gap: { height: spacing.md },
 });

@@ -9,11 +9,11 @@ import type { ContentByKind, ContentKind } from '@domain/editor/contentKinds';
 import { createRecordSearch } from '@domain/editor/recordList';
 
 import { FilterChips } from '@/components/app/FilterChips';
+import { StaleListNotice } from '@/components/app/StaleListNotice';
 import { ResultRow } from '@/components/map/ResultRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -125,16 +125,7 @@ export function RecordList<Kind extends ContentKind>({
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...styles.list, paddingBottom: bottom + spacing.screen }}
-        ListHeaderComponent={
-          status === 'ready' && error !== null ? (
-            <Notice
-              icon="cloud-offline-outline"
-              message={translate('editor.list.stale')}
-              actionLabel={translate('common.retry')}
-              onPress={() => void refresh()}
-            />
-          ) : null
-        }
+        ListHeaderComponent={<StaleListNotice status={status} error={error} refresh={refresh} />}
         ListEmptyComponent={renderEmptyState()}
       />
     </Screen>

@@ -151,7 +151,7 @@ describe('after an earlier launch loaded an offer', () => {
   it('says offline that the list could not be refreshed', async () => {
     await restartOffline('/offers');
 
-    expect(screen.getByText('Cette liste n’a pas pu être actualisée.')).toBeOnTheScreen();
+    expect(screen.getByText('Cette liste n’a pas pu être mise à jour.')).toBeOnTheScreen();
   });
 
   it('shows its code offline', async () => {

@@ -73,7 +73,6 @@ export const editor = {
     },
     unpublished: 'Unpublished',
     articleOrder: '%{section} · position %{order}',
-    stale: 'This list could not be updated.',
     empty: {
       title: 'Nothing here yet',
       message: 'Add a first item, or import a file.',

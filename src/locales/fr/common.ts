@@ -53,7 +53,7 @@ export const common = {
   crashMessage: 'Cet écran n’a pas pu s’afficher. Vos données sont intactes.',
   offlineTitle: 'Connexion nécessaire',
   offlineMessage: 'Vous êtes hors ligne. Cet écran se chargera au retour du réseau.',
-  staleList: 'Cette liste n’a pas pu être actualisée.',
+  staleList: 'Cette liste n’a pas pu être mise à jour.',
   notFoundTitle: 'Fausse piste',
   notFoundMessage: 'Ce lien ne mène nulle part dans Cabot.',
   account: 'Mon compte',

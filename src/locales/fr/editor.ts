@@ -73,7 +73,6 @@ export const editor = {
     },
     unpublished: 'Non publié',
     articleOrder: '%{section} · rang %{order}',
-    stale: 'Cette liste n’a pas pu être mise à jour.',
     empty: {
       title: 'Tout reste à écrire',
       message: 'Ajoutez un premier contenu, ou importez un fichier.',
