@@ -114,6 +114,14 @@ test('captures offers', async ({ page, device }) => {
   await captureWithVisibleText(page, 'Offre indisponible', 'offer-missing');
 });
 
+test('captures stored offers after a failed refresh', async ({ page, device }) => {
+  await device.openApp('/offers');
+  await expect(page.getByText('Exclusif').first()).toBeVisible();
+  await device.setOffline(true);
+  await device.restartApp();
+  await captureWithVisibleText(page, 'n’a pas pu être mise à jour', 'offers-stale');
+});
+
 test('captures offers without a network', async ({ page, device }) => {
   await device.openApp('/offers', { device: { isOffline: true } });
   await captureWithVisibleText(page, 'Connexion nécessaire', 'offers-offline');
