@@ -67,9 +67,7 @@ export async function insertUser({ displayName = 'Camille', isEditor = false } =
   return { userId, email, password };
 }
 
-export async function clearFirestore() {
-  const host = process.env.FIRESTORE_EMULATOR_HOST;
-  await fetch(`http://${host}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`, {
-    method: 'DELETE',
-  });
+/** The emulator's endpoint for clearing the whole database fails while any transaction, such as a trigger's, holds a lock. */
+export function deleteAllPlaces() {
+  return adminFirestore.recursiveDelete(adminFirestore.collection('places'));
 }

@@ -1,4 +1,4 @@
-import { clearFirestore, insertPlace } from '../../../testing/emulator/admin';
+import { deleteAllPlaces, insertPlace } from '../../../testing/emulator/admin';
 import { createGuestClient } from '../../../testing/emulator/clients';
 import { placeSource } from './placeSource';
 import { fetchContent } from './fetchContent';
@@ -13,8 +13,8 @@ function listNames({ records }) {
   return records.map(({ name }) => name).sort();
 }
 
-beforeEach(clearFirestore);
-afterAll(clearFirestore);
+beforeEach(deleteAllPlaces);
+afterAll(deleteAllPlaces);
 
 it('loads the active places of every category', async () => {
   await insertPlace({ name: 'A', category: 'park' });
