@@ -4,9 +4,8 @@ import { useMemo } from 'react';
 import type { CityEvent } from '@domain/events/event';
 import { applySaveChanges } from '@domain/events/savedEvent';
 
-import { getStoredSavedEvents } from '@/services/storage/userData';
 import { getSavedEventsQuery } from '@/stores/savedEvents';
-import { getUserQueryKey, useUser } from '@/stores/session';
+import { useUser } from '@/stores/session';
 import { usePendingItems } from '@/stores/syncQueue';
 
 import { useServices } from '../app/useServices';
@@ -25,20 +24,13 @@ export function useSavedEvents(): SavedEvents {
   const isSignedIn = userId !== '';
   const pendingItems = usePendingItems();
   const {
-    data: serverEvents,
+    data: events,
     error,
     refetch,
   } = useQuery({
     ...getSavedEventsQuery(backend, userId),
     enabled: isSignedIn,
   });
-  const { data: storedEvents, isPending: isReadingStorage } = useQuery({
-    queryKey: getUserQueryKey(userId, 'savedEvents', 'device'),
-    queryFn: () => getStoredSavedEvents(userId).read(),
-    enabled: isSignedIn,
-    staleTime: 'static',
-  });
-  const events = serverEvents ?? storedEvents ?? null;
 
   const currentState = useMemo(() => {
     const changes = pendingItems.flatMap(({ action }) =>
@@ -51,13 +43,8 @@ export function useSavedEvents(): SavedEvents {
   }, [events, pendingItems]);
 
   const refresh = (): Promise<unknown> => (isSignedIn ? refetch() : Promise.resolve());
-  if (isSignedIn && events === null) {
-    return {
-      ...currentState,
-      status: error === null || isReadingStorage ? 'loading' : 'error',
-      error,
-      refresh,
-    };
+  if (isSignedIn && events === undefined) {
+    return { ...currentState, status: error === null ? 'loading' : 'error', error, refresh };
   }
   return { ...currentState, status: 'ready', error, refresh };
 }

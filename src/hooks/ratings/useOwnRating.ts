@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { RatingFields } from '@domain/ratings/rating';
 
-import { getOwnRatingsQuery, getStoredRatingsQuery } from '@/stores/ownRatings';
+import { getOwnRatingsQuery } from '@/stores/ownRatings';
 import { useUser } from '@/stores/session';
 
 import { useServices } from '../app/useServices';
@@ -23,10 +23,10 @@ interface OwnRatingState {
 export function useOwnRating(placeId: string): OwnRatingState {
   const { backend } = useServices();
   const userId = useUser()?.id;
-  const { data: storedRatings } = useQuery(getStoredRatingsQuery(userId));
-  const { data: serverRatings } = useQuery(getOwnRatingsQuery(backend, userId));
+  const { data: ratings } = useQuery(getOwnRatingsQuery(backend, userId));
   const pendingRating = usePendingRatings().get(placeId);
-  const rating = (serverRatings ?? storedRatings)?.find((candidate) => candidate.placeId === placeId);
+  // The device's copy is not keyed by user.
+  const rating = ratings?.find((candidate) => candidate.placeId === placeId && candidate.userId === userId);
   const isHidden = rating?.status === 'hidden';
 
   if (pendingRating !== undefined) {

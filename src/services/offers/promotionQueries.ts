@@ -5,25 +5,15 @@ import { type Promotion, promotionSchema } from '@domain/promotions/promotion';
 
 import type { Backend } from '../backend/backend';
 import { fetchPromotions } from '../backend/promotions';
+import { fetchWithStoredCopy } from '../storage/fetchWithStoredCopy';
 import { defineStoredValue } from '../storage/storedValue';
 
 /** The rules hide unpublished promotions, so the content cache's query for changes cannot serve them. */
 const storedPromotions = defineStoredValue('promotions', 1, z.array(promotionSchema));
 
-export const storedPromotionsQuery = queryOptions({
-  queryKey: ['promotions', 'device'],
-  queryFn: () => storedPromotions.read(),
-  staleTime: 'static',
-});
-
-/** Fetches the promotions and stores them on the device. */
 export function getPromotionsQuery(backend: Backend): UseQueryOptions<Promotion[]> {
   return queryOptions<Promotion[]>({
     queryKey: ['promotions', 'list'],
-    queryFn: async () => {
-      const promotions = await fetchPromotions(backend);
-      await storedPromotions.write(promotions).catch(console.warn);
-      return promotions;
-    },
+    queryFn: (context) => fetchWithStoredCopy(context, storedPromotions, () => fetchPromotions(backend)),
   });
 }

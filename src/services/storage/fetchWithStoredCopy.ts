@@ -1,0 +1,22 @@
+import type { QueryFunctionContext } from '@tanstack/react-query';
+
+import type { StoredValue } from './storedValue';
+
+/** For a query function: gives a query without data the device's copy, then fetches and stores the server's value. */
+export async function fetchWithStoredCopy<Value>(
+  { client, queryKey, signal }: QueryFunctionContext,
+  storedValue: StoredValue<Value>,
+  fetchValue: () => Promise<Value>,
+): Promise<Value> {
+  const storedCopy = await storedValue.read();
+  // A newer request or a sign-out aborts `signal`.
+  if (storedCopy !== null && !signal.aborted && client.getQueryData(queryKey) === undefined) {
+    client.setQueryData(queryKey, storedCopy, { updatedAt: 0 });
+  }
+
+  const value = await fetchValue();
+  if (!signal.aborted) {
+    await storedValue.write(value).catch(console.warn);
+  }
+  return value;
+}
