@@ -18,7 +18,7 @@ export function showErrorToast(message: string): void {
 }
 
 /** Shows the generic message for `error`. Fits `onError` and `catch`. */
-export function showFailureToast(error: unknown): void {
+export function showToastForError(error: unknown): void {
   showErrorToast(getErrorMessage(error));
 }
 

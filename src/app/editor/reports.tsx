@@ -14,7 +14,7 @@ import { goBack } from '@/hooks/app/goBack';
 import { useNow } from '@/hooks/app/useNow';
 import { useReportInbox } from '@/hooks/editor/useReportInbox';
 import { translate } from '@/locales/translate';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 export default function ReportInboxScreen(): ReactNode {
   const { data: inbox, error, isFetching, refetch } = useReportInbox();
@@ -62,7 +62,7 @@ export default function ReportInboxScreen(): ReactNode {
           icon="refresh-outline"
           label={translate('editor.reports.refresh')}
           isDisabled={isFetching}
-          onPress={() => void refetch({ throwOnError: true }).catch(showFailureToast)}
+          onPress={() => void refetch({ throwOnError: true }).catch(showToastForError)}
         />
       }
     >

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
 import { deleteAccount } from '@/stores/sessionActions';
-import { showToast, showFailureToast } from '@/stores/toast';
+import { showToast, showToastForError } from '@/stores/toast';
 
 export function DeleteAccountRow({ userId }: { userId: string }): ReactNode {
   const { backend } = useServices();
@@ -14,7 +14,7 @@ export function DeleteAccountRow({ userId }: { userId: string }): ReactNode {
   const deletion = useMutation({
     mutationFn: () => deleteAccount(backend, userId),
     onSuccess: () => showToast(translate('account.deletion.done')),
-    onError: showFailureToast,
+    onError: showToastForError,
   });
 
   return (

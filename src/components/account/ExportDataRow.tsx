@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import { callFunction } from '@/services/backend/callFunction';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 export function ExportDataRow(): ReactNode {
   const { backend, shareFile } = useServices();
@@ -22,7 +22,7 @@ export function ExportDataRow(): ReactNode {
         content: JSON.stringify(accountData, null, 2),
       });
     },
-    onError: showFailureToast,
+    onError: showToastForError,
   });
   const exportOnce = useSinglePress(exportData);
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { translate } from '@/locales/translate';
-import { showToast, showFailureToast } from '@/stores/toast';
+import { showToast, showToastForError } from '@/stores/toast';
 
 import { PasteLinkSheet } from './PasteLinkSheet';
 
@@ -22,7 +22,7 @@ export function MagicLinkSent({ email, onResend }: MagicLinkSentProps): ReactNod
   const resend = useMutation({
     mutationFn: onResend,
     onSuccess: () => showToast(translate('signIn.link.resent')),
-    onError: showFailureToast,
+    onError: showToastForError,
   });
   return (
     <Screen>

@@ -7,7 +7,7 @@ import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import { requestVerificationEmail } from '@/services/backend/authentication';
 import { useSessionStore } from '@/stores/session';
-import { showToast, showFailureToast } from '@/stores/toast';
+import { showToast, showToastForError } from '@/stores/toast';
 
 export function VerificationNotice(): ReactNode {
   const { backend } = useServices();
@@ -15,7 +15,7 @@ export function VerificationNotice(): ReactNode {
   const { mutate: resend, isPending } = useMutation({
     mutationFn: () => requestVerificationEmail(backend),
     onSuccess: () => showToast(translate('signIn.link.resent')),
-    onError: showFailureToast,
+    onError: showToastForError,
   });
   const resendOnce = useSinglePress(resend);
 

@@ -6,7 +6,7 @@ import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermiss
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
 import { showTestAlert } from '@/services/zoneAlerts/alertNotifications';
-import { showToast, showFailureToast } from '@/stores/toast';
+import { showToast, showToastForError } from '@/stores/toast';
 
 export function TestAlertButton(): ReactNode {
   const { push } = useServices();
@@ -14,7 +14,7 @@ export function TestAlertButton(): ReactNode {
   const { mutate: sendTestAlert, isPending } = useMutation({
     mutationFn: () => showTestAlert(push),
     onSuccess: () => showToast(translate('alerts.test.sent')),
-    onError: showFailureToast,
+    onError: showToastForError,
   });
 
   return (

@@ -9,7 +9,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { useSinglePress } from '@/hooks/app/useSinglePress';
 import { translate } from '@/locales/translate';
 import { callFunction } from '@/services/backend/callFunction';
-import { showToast, showFailureToast } from '@/stores/toast';
+import { showToast, showToastForError } from '@/stores/toast';
 
 export function ExportPlacesRow(): ReactNode {
   const { backend, shareFile } = useServices();
@@ -27,7 +27,7 @@ export function ExportPlacesRow(): ReactNode {
     });
   }
 
-  const { mutate, isPending } = useMutation({ mutationFn: exportPlaces, onError: showFailureToast });
+  const { mutate, isPending } = useMutation({ mutationFn: exportPlaces, onError: showToastForError });
   const exportOnce = useSinglePress(mutate);
   return (
     <ListRow

@@ -11,7 +11,7 @@ import { useCancelRequest } from '@/hooks/friends/friendMutations';
 import { type QueuedRequest, useQueuedRequests } from '@/hooks/friends/useQueuedRequests';
 import { translate } from '@/locales/translate';
 import { removeItem } from '@/stores/syncQueue';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 import { sizes } from '@/theme/theme';
 
 import { ContactActionRow } from './ContactRow';
@@ -57,7 +57,7 @@ function QueuedRequestRow({
         <CancelButton
           name={displayName}
           isLoading={isSending}
-          onPress={() => void removeItem(item).catch(showFailureToast)}
+          onPress={() => void removeItem(item).catch(showToastForError)}
         />
       }
     />

@@ -12,7 +12,7 @@ import {
 } from '@domain/map/viewport';
 
 import { useIsOnline } from '@/hooks/app/useIsOnline';
-import { useAccessibilitySetting } from '@/hooks/map/useAccessibilitySetting';
+import { useAccessibilitySetting } from '@/hooks/app/useAccessibilitySetting';
 import type { MapViewProps } from '@/services/device/mapViewProps';
 import { prepareTileCache } from '@/services/device/tileCache';
 import type { TileSource } from '@/services/device/tileSource';

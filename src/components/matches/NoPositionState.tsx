@@ -5,7 +5,7 @@ import locationIllustration from '@assets/illustrations/state-location.webp';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLocationAccess } from '@/hooks/location/useLocationAccess';
 import { translate } from '@/locales/translate';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 /** Calls `onRetry` as soon as the permission is granted, in the prompt or in the system settings. */
 export function NoPositionState({ onRetry }: { onRetry: () => unknown }): ReactNode {
@@ -32,7 +32,7 @@ export function NoPositionState({ onRetry }: { onRetry: () => unknown }): ReactN
           ? {
               label: translate('matches.noPosition.action'),
               icon: 'location-outline',
-              onPress: () => void requestAccess('whileUsing').catch(showFailureToast),
+              onPress: () => void requestAccess('whileUsing').catch(showToastForError),
             }
           : { label: translate('common.retry'), icon: 'refresh-outline', onPress: onRetry }
       }

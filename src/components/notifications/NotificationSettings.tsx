@@ -9,7 +9,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
 import { translate } from '@/locales/translate';
 import { updateNotificationPreferences, useNotificationPreferences } from '@/stores/notificationPreferences';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 export function NotificationSettings(): ReactNode {
   const preferences = useNotificationPreferences();
@@ -24,7 +24,7 @@ export function NotificationSettings(): ReactNode {
           title={translate('notifications.permissionTitle')}
           message={translate(`notifications.permissionMessages.${permission}`)}
           actionLabel={translate('common.permission.enable')}
-          onPress={() => void requestPermission().catch(showFailureToast)}
+          onPress={() => void requestPermission().catch(showToastForError)}
         />
       )}
       <SectionTitle title={translate('notifications.remindersTitle')} />

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { translate } from '@/locales/translate';
 import { playSuccessHaptic } from '@/services/device/haptics';
-import { showToast, showFailureToast } from '@/stores/toast';
+import { showToast, showToastForError } from '@/stores/toast';
 import { colors, radii, spacing } from '@/theme/theme';
 
 /** A longer code does not fit one line of a small phone in the display size. */
@@ -36,7 +36,7 @@ export function OfferCode({ code }: { code: string }): ReactNode {
       <Button
         label={translate('offers.copyCode')}
         icon="copy-outline"
-        onPress={() => void copyCode(code).catch(showFailureToast)}
+        onPress={() => void copyCode(code).catch(showToastForError)}
       />
     </View>
   );

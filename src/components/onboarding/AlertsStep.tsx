@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { PermissionRow } from '@/components/ui/PermissionRow';
 import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermission';
 import { translate } from '@/locales/translate';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 import { OnboardingPage, type OnboardingStepProps } from './OnboardingPage';
 
@@ -14,7 +14,7 @@ export function AlertsStep(props: OnboardingStepProps): ReactNode {
   const { permission = 'undetermined', requestPermission } = useNotificationPermission();
 
   function requestAndComplete(): void {
-    requestPermission().catch(showFailureToast).finally(props.onComplete);
+    requestPermission().catch(showToastForError).finally(props.onComplete);
   }
 
   return (

@@ -7,7 +7,7 @@ import { PermissionRow } from '@/components/ui/PermissionRow';
 import { useLocationAccess } from '@/hooks/location/useLocationAccess';
 import { translate } from '@/locales/translate';
 import { hasForegroundPermission } from '@/services/device/locationGateway';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 import { OnboardingPage, type OnboardingStepProps } from './OnboardingPage';
 
@@ -17,7 +17,7 @@ export function LocationStep(props: OnboardingStepProps): ReactNode {
   const isGranted = hasForegroundPermission(permission);
 
   function requestLocationAccess(level: 'whileUsing' | 'always'): void {
-    requestAccess(level).catch(showFailureToast);
+    requestAccess(level).catch(showToastForError);
   }
 
   return (

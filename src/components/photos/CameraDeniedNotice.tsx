@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 export function CameraDeniedNotice(): ReactNode {
   const { openSystemSettings } = useServices();
@@ -14,7 +14,7 @@ export function CameraDeniedNotice(): ReactNode {
       title={translate('dogs.photo.cameraDeniedTitle')}
       message={translate('dogs.photo.cameraDeniedMessage')}
       actionLabel={translate('dogs.photo.openSettings')}
-      onPress={() => void openSystemSettings().catch(showFailureToast)}
+      onPress={() => void openSystemSettings().catch(showToastForError)}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useIsForeground } from '@/hooks/app/useIsForeground';
 import { useServices } from '@/hooks/app/useServices';
 import { translate } from '@/locales/translate';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 /** Renders `children` once the camera is allowed. Until then it explains why it is needed. */
 export function CameraPermissionGate({ children }: { children: ReactNode }): ReactNode {
@@ -20,7 +20,7 @@ export function CameraPermissionGate({ children }: { children: ReactNode }): Rea
   // The user may come back from the system settings with another choice.
   useEffect(() => {
     if (isForeground) {
-      readPermission().catch(showFailureToast);
+      readPermission().catch(showToastForError);
     }
   }, [isForeground, readPermission]);
 
@@ -38,7 +38,7 @@ export function CameraPermissionGate({ children }: { children: ReactNode }): Rea
           <Button
             label={translate('friends.scan.camera.askAgain')}
             variant="secondary"
-            onPress={() => void requestPermission().catch(showFailureToast)}
+            onPress={() => void requestPermission().catch(showToastForError)}
           />
         )
       }
@@ -51,7 +51,7 @@ export function CameraPermissionGate({ children }: { children: ReactNode }): Rea
           action={{
             label: translate(isDenied ? 'friends.scan.camera.openSettings' : 'friends.scan.camera.allow'),
             onPress: () =>
-              void (isDenied ? openSystemSettings() : requestPermission()).catch(showFailureToast),
+              void (isDenied ? openSystemSettings() : requestPermission()).catch(showToastForError),
           }}
         />
       )}

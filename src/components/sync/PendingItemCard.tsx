@@ -13,7 +13,7 @@ import { formatLongDate } from '@/locales/formatDates';
 import { translate } from '@/locales/translate';
 import { getActionLabel } from '@/stores/syncActions/registry';
 import { type PendingItem, removeItem, requestRetry, useSyncQueueStore } from '@/stores/syncQueue';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 import { colors, spacing } from '@/theme/theme';
 
 import { PendingSyncTag } from './PendingSyncTag';
@@ -60,7 +60,7 @@ export function PendingItemCard({ item }: { item: PendingItem }): ReactNode {
           message={label}
           confirmLabel={translate('sync.discard.confirm')}
           cancelLabel={translate('sync.discard.cancel')}
-          onConfirm={() => void removeItem(item).catch(showFailureToast)}
+          onConfirm={() => void removeItem(item).catch(showToastForError)}
           onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}

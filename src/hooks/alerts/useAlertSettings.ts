@@ -4,7 +4,7 @@ import type { AlertSettings } from '@domain/alerts/alertSettings';
 
 import { queryClient } from '@/services/queryClient';
 import { readAlertSettings } from '@/services/zoneAlerts/storedAlertSettings';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 import { useZoneMonitor } from './useZoneMonitor';
 
@@ -28,7 +28,7 @@ export function useUpdateAlertSettings(): (changes: Partial<AlertSettings>) => v
   const zoneMonitor = useZoneMonitor();
   return useMutation({
     mutationFn: (changes: Partial<AlertSettings>) => zoneMonitor.updateSettings(changes),
-    onError: showFailureToast,
+    onError: showToastForError,
     onSettled: refreshAlertSettings,
   }).mutate;
 }

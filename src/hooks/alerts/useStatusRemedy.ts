@@ -4,7 +4,7 @@ import { refreshContent } from '@/services/content/contentQueries';
 import { redZoneSource } from '@/services/content/redZoneSource';
 import { queryClient } from '@/services/queryClient';
 import type { MonitoringStatus } from '@/services/zoneAlerts/monitoringStatus';
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 import { useLocationAccess } from '../location/useLocationAccess';
@@ -34,7 +34,7 @@ export function useStatusRemedy(): { applyRemedy: (status: RemediableStatus) => 
 
   const { mutate, isPending } = useMutation({
     mutationFn: (status: RemediableStatus) => remedies[status](),
-    onError: showFailureToast,
+    onError: showToastForError,
     onSettled: () => queryClient.invalidateQueries({ queryKey: ['device'] }),
   });
   return { applyRemedy: mutate, isPending };

@@ -1,7 +1,7 @@
 import { Share } from 'react-native';
 
-import { showFailureToast } from '@/stores/toast';
+import { showToastForError } from '@/stores/toast';
 
 export function shareText(message: string): void {
-  Share.share({ message }).catch(showFailureToast);
+  Share.share({ message }).catch(showToastForError);
 }

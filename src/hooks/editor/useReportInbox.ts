@@ -9,7 +9,7 @@ import { getRefusalReason } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { queryClient } from '@/services/queryClient';
 import { getUserQueryKey, useUser } from '@/stores/session';
-import { showErrorToast, showToast, showFailureToast } from '@/stores/toast';
+import { showErrorToast, showToast, showToastForError } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 import { getEditorQueryKey, refreshKind } from './editorQueries';
@@ -45,7 +45,7 @@ function showCloseError(error: unknown): void {
   if (getRefusalReason(error) === 'reportChanged') {
     showErrorToast(translate('editor.refusals.reportChanged'));
   } else {
-    showFailureToast(error);
+    showToastForError(error);
   }
 }
 

@@ -11,7 +11,7 @@ import { getRefusalReason } from '@/services/backend/backendErrors';
 import { callFunction } from '@/services/backend/callFunction';
 import { playSuccessHaptic } from '@/services/device/haptics';
 import { fetchEditableRecord } from '@/services/editor/editorRecords';
-import { showErrorToast, showToast, showFailureToast } from '@/stores/toast';
+import { showErrorToast, showToast, showToastForError } from '@/stores/toast';
 
 import { goBack } from '../app/goBack';
 import { useServices } from '../app/useServices';
@@ -38,7 +38,7 @@ function showSaveError(error: unknown): void {
   if (reason === 'invalidBody' || reason === 'recordMissing') {
     showErrorToast(translate(`editor.refusals.${reason}`));
   } else {
-    showFailureToast(error);
+    showToastForError(error);
   }
 }
 

@@ -5,7 +5,7 @@ import type { Backend } from '@/services/backend/backend';
 import { getRefusalReason } from '@/services/backend/backendErrors';
 import { invalidateUserQueries, type UserQuery } from '@/stores/networkQueries';
 import { useUser } from '@/stores/session';
-import { showErrorToast, showToast, showFailureToast } from '@/stores/toast';
+import { showErrorToast, showToast, showToastForError } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 
@@ -48,7 +48,7 @@ export function useNetworkMutation<Input = void>({
         showErrorToast(translate('friends.outOfDate'));
         await invalidateUserQueries(userId, affectedQueries);
       } else {
-        showFailureToast(error);
+        showToastForError(error);
         // The change is applied if only the response was lost.
         void invalidateUserQueries(userId, affectedQueries);
       }

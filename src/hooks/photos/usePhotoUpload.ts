@@ -9,7 +9,7 @@ import { callFunction } from '@/services/backend/callFunction';
 import { getErrorMessage } from '@/services/errorMessage';
 import { type PhotoSource, pickPhoto, recoverPhotoUri } from '@/services/photos/pickPhoto';
 import { resizePhoto } from '@/services/photos/resizePhoto';
-import { showErrorToast, showFailureToast } from '@/stores/toast';
+import { showErrorToast, showToastForError } from '@/stores/toast';
 
 import { useServices } from '../app/useServices';
 
@@ -68,7 +68,7 @@ export function usePhotoUpload(subject: PhotoSubject, onUploaded: (photoPath: st
   });
 
   useEffect(() => {
-    recoverPhotoUri().then((photoUri) => photoUri !== undefined && upload(photoUri), showFailureToast);
+    recoverPhotoUri().then((photoUri) => photoUri !== undefined && upload(photoUri), showToastForError);
   }, [upload]);
 
   return {
