@@ -1,6 +1,6 @@
 import { deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore/lite';
 
-import { createId, insertContent } from '../emulator/admin';
+import { adminFirestore, createId, insertContent } from '../emulator/admin';
 import { createGuestClient, createSignedInClient } from '../emulator/clients';
 
 const DENIED = { code: 'permission-denied' };
@@ -17,6 +17,9 @@ describe.each(['places', 'redZones', 'events', 'infoArticles', 'promotions'])('%
   beforeAll(async () => {
     recordId = await insertContent(collectionName, { id: createId(), active: true });
   });
+
+  // The record is incomplete, so a function that reads the collection in a later test would log it.
+  afterAll(() => adminFirestore.doc(`${collectionName}/${recordId}`).delete());
 
   describe.each(CLIENT_FACTORIES)('as %s', (_role, createClient) => {
     let firestore;

@@ -13,8 +13,8 @@ function listNames({ records }) {
   return records.map(({ name }) => name).sort();
 }
 
-beforeEach(deleteAllPlaces);
-afterAll(deleteAllPlaces);
+beforeAll(deleteAllPlaces);
+afterEach(deleteAllPlaces);
 
 it('loads the active places of every category', async () => {
   await insertPlace({ name: 'A', category: 'park' });
