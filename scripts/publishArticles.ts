@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { articles } from '../content/articles';
 import { sanitizeArticleHtml } from '../functions/src/content/sanitizeArticleHtml';
 import type { ImportRecord } from '../functions/src/import/importRecord';
-import { articleKind } from '../functions/src/import/kinds/articleKind';
+import { articleKind } from '../functions/src/import/kinds/contentKinds';
 import { describeProblem } from './import/describeProblem';
 import { formatCounts, publishRecords } from './import/publishRecords';
 import { runScript } from './runScript';

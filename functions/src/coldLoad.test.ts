@@ -32,6 +32,7 @@ it.each([
   ['requestMagicLink', ['nodemailer']],
   ['exportPlaces', ['papaparse']],
   ['uploadPhoto', ['date-fns', 'sharp']],
+  ['applyImport', ['date-fns', 'date-fns-tz']],
   ['computeMatches', ['date-fns', 'date-fns-tz', 'geofire-common']],
 ])('%s loads only the shared packages and %j', (functionName, expectedPackages) => {
   expect(listOwnPackages(functionName)).toEqual(expectedPackages);

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { parseFixture } from '../../../testing/importFiles';
 import { buildPlace } from '../../../testing/records';
 import { formatPlacesCsv } from './formatPlacesCsv';
-import { placeKind } from './kinds/placeKind';
+import { placeKind } from './kinds/contentKinds';
 import { planImport } from './storage/planImport';
 
 const textArbitrary = fc

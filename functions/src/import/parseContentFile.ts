@@ -12,6 +12,7 @@ import type { ImportRecord } from './importRecord';
 import { type ContentKind, type RecordSummary, toImportError } from './kinds/contentKind';
 import { CONTENT_KINDS } from './kinds/contentKinds';
 import { type ParsedFile, parseFile } from './parseFile';
+import { ROW_PARSERS } from './rows/rowParsers';
 import { parseNumber } from './values/scalarValues';
 
 const OSM_ID = /^(node|way|relation)\/\d{1,15}(#\d+)?$/;
@@ -78,12 +79,10 @@ export function parseContentFile(
   }
 
   return parseFile(bytes, kindName, options, (row, refusals) =>
-    kind
-      .parseRow(row)
-      .flatMap((readFields, partIndex) =>
-        collectRefusal(refusals, row.number, () => [
-          toUniqueRecord(row, omitUndefined(readFields()), partIndex),
-        ]),
-      ),
+    ROW_PARSERS[kindName](row).flatMap((readFields, partIndex) =>
+      collectRefusal(refusals, row.number, () => [
+        toUniqueRecord(row, omitUndefined(readFields()), partIndex),
+      ]),
+    ),
   );
 }

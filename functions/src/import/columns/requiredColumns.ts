@@ -1,6 +1,6 @@
 import { type ImportField, type ImportKind, POLICY_FIELDS } from '../../../../domain/import/importFields';
 import { ImportError } from '../importError';
-import { hasOsmCategoryColumn } from '../kinds/osmTags';
+import { hasOsmCategoryColumn } from '../rows/osmTags';
 import type { SourceTable } from '../reading/sourceTable';
 import type { RowOptions } from './mappedRow';
 

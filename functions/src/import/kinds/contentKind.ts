@@ -4,7 +4,6 @@ import type { Coordinates } from '../../../../domain/geo/coordinates';
 import type { ImportField } from '../../../../domain/import/importFields';
 import { importFieldSchema } from '../../../../domain/import/importProblem';
 import type { ContentFields } from '../../content/writeContent';
-import type { MappedRow } from '../columns/mappedRow';
 import { ImportError } from '../importError';
 
 /** How a record is shown in a preview, and recognised when it has no stable id. */
@@ -21,18 +20,12 @@ interface ContentKindDefinition<Fields> {
   schema: z.ZodType<Fields>;
   /** The values of the fields for which the file has no column. */
   defaults: Partial<Fields>;
-  /**
-   * Returns one reader for each record of the row, so that one invalid polygon refuses no other.
-   * A reader leaves undefined the fields for which the file has no column.
-   */
-  parseRow: (row: MappedRow) => (() => Partial<Fields>)[];
   summarize: (fields: Fields) => RecordSummary;
 }
 
 export interface ContentKind {
   collectionName: string;
   defaults: ContentFields;
-  parseRow: (row: MappedRow) => (() => ContentFields)[];
   /** Throws an `ImportError` unless `fields`, completed by the defaults, form a valid record. */
   validateFields: (fields: ContentFields) => RecordSummary;
   summarizeIfValid: (fields: ContentFields) => RecordSummary | undefined;

@@ -2,7 +2,7 @@ import osm2geojson from 'osm2geojson-lite';
 import { z } from 'zod';
 
 import { ImportError } from '../importError';
-import { getOsmPlaceCategory, getOsmZoneKind } from '../kinds/osmTags';
+import { getOsmPlaceCategory, getOsmZoneKind } from '../rows/osmTags';
 import { assertRowCount } from './sourceTable';
 
 const elementSchema = z.looseObject({

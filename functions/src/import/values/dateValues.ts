@@ -6,7 +6,7 @@ import { fr } from 'date-fns/locale/fr';
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 
-import { fromCityTime, toCityTime } from '../../../../domain/time/cityTime';
+import { fromCityTime } from '../../../../domain/time/cityTime';
 import { type MappedRow, readLine, readValue } from '../columns/mappedRow';
 import { ImportError } from '../importError';
 
@@ -119,9 +119,4 @@ export function assertDayFirstDates(row: MappedRow): void {
       throw new ImportError('monthFirstDates', { row: row.number, field, value: text });
     }
   }
-}
-
-/** Shows in a preview how a date was understood. */
-export function formatCityDateTime(instant: number): string {
-  return lightFormat(toCityTime(instant), "dd.MM.yyyy HH'h'mm");
 }

@@ -1,14 +1,10 @@
-import { getBounds, getBoundsCenter } from '../../../../domain/geo/coordinates';
-import { type RedZoneFields, redZoneFieldsSchema } from '../../../../domain/zones/redZone';
+import type { RedZoneFields } from '../../../../domain/zones/redZone';
 import { type MappedRow, readLine, readText, readValue } from '../columns/mappedRow';
 import { readPolygons, toZoneShape } from '../geometry/zoneShape';
 import { ImportError } from '../importError';
 import { parseMonthDay } from '../values/dateValues';
 import { parseDogAccess, parseUrl } from '../values/scalarValues';
-import { defineContentKind } from './contentKind';
 import { getOsmPlaceCategory, getOsmZoneKind } from './osmTags';
-
-const MATCH_RADIUS_METERS = 25;
 
 const GENERIC_ZONE = {
   name: 'Zone interdite aux chiens',
@@ -27,7 +23,7 @@ function readSeason(row: MappedRow): RedZoneFields['season'] | undefined {
   return start === undefined ? undefined : null;
 }
 
-function parseZoneRow(row: MappedRow): (() => Partial<RedZoneFields>)[] {
+export function parseZoneRow(row: MappedRow): (() => Partial<RedZoneFields>)[] {
   const dogAccess = readLine(row, 'dogAccess') ?? '';
   const isDogPark = getOsmPlaceCategory(row.cells) === 'offleash';
   if (parseDogAccess(dogAccess) ?? isDogPark) {
@@ -42,16 +38,3 @@ function parseZoneRow(row: MappedRow): (() => Partial<RedZoneFields>)[] {
   };
   return readPolygons(row).map((rings) => () => ({ ...fields, ...toZoneShape(rings, row) }));
 }
-
-export const zoneKind = defineContentKind<RedZoneFields>({
-  collectionName: 'redZones',
-  schema: redZoneFieldsSchema,
-  defaults: { season: null, sourceUrl: null },
-  parseRow: parseZoneRow,
-  summarize: ({ name, ruleText, polygon }) => ({
-    label: name,
-    detail: ruleText,
-    qualifier: '',
-    area: { center: getBoundsCenter(getBounds(polygon)), radiusMeters: MATCH_RADIUS_METERS },
-  }),
-});

@@ -1,12 +1,5 @@
 import type { DogSize } from '../../../../domain/dogs/dogSize';
-import {
-  PLACE_DEFAULTS,
-  type DogPolicy,
-  isVenue,
-  type PlaceCategory,
-  type PlaceFields,
-  placeFieldsSchema,
-} from '../../../../domain/places/place';
+import type { DogPolicy, PlaceCategory, PlaceFields } from '../../../../domain/places/place';
 import { type MappedRow, readLine, readText, readValue } from '../columns/mappedRow';
 import { readLocation } from '../geometry/readLocation';
 import { createProblem, ImportError } from '../importError';
@@ -14,13 +7,7 @@ import { readAddress } from '../values/address';
 import { parsePlaceCategory, readCategory } from '../values/categories';
 import { translateOpeningHours } from '../values/openingHours';
 import { createEnumParser, parseBoolean, parseDogAccess, parsePhone, parseUrl } from '../values/scalarValues';
-import { defineContentKind } from './contentKind';
 import { getOsmPlaceCategory } from './osmTags';
-
-const MATCH_RADIUS_METERS = 100;
-
-/** Two sources can put the pin of one large park far apart. */
-const PARK_MATCH_RADIUS_METERS = 300;
 
 const UNNAMED_OFFLEASH_NAME = 'Espace de liberté pour chiens';
 
@@ -77,7 +64,7 @@ function readPlaceCategory(row: MappedRow): PlaceCategory {
   return getOsmPlaceCategory(row.cells) ?? readCategory(row, parsePlaceCategory);
 }
 
-function readPlace(row: MappedRow): Partial<PlaceFields> {
+export function readPlace(row: MappedRow): Partial<PlaceFields> {
   const dogAccess = readLine(row, 'dogAccess') ?? '';
   if (parseDogAccess(dogAccess) === false) {
     throw new ImportError('dogsForbidden', { field: 'dogAccess', value: dogAccess });
@@ -103,19 +90,3 @@ function readPlace(row: MappedRow): Partial<PlaceFields> {
     sourceUrl: readValue(row, 'sourceUrl', parseUrl),
   };
 }
-
-export const placeKind = defineContentKind<PlaceFields>({
-  collectionName: 'places',
-  schema: placeFieldsSchema,
-  defaults: PLACE_DEFAULTS,
-  parseRow: (row) => [() => readPlace(row)],
-  summarize: ({ name, address, category, lat, lon }) => ({
-    label: name,
-    detail: address,
-    qualifier: isVenue({ category }) ? 'venue' : category,
-    area: {
-      center: { lat, lon },
-      radiusMeters: category === 'park' ? PARK_MATCH_RADIUS_METERS : MATCH_RADIUS_METERS,
-    },
-  }),
-});

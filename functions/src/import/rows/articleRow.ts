@@ -1,10 +1,9 @@
-import { type InfoArticleFields, infoArticleFieldsSchema } from '../../../../domain/articles/infoArticle';
+import type { InfoArticleFields } from '../../../../domain/articles/infoArticle';
 import { sanitizeArticleHtml } from '../../content/sanitizeArticleHtml';
 import { type MappedRow, readLine, readText, readValue } from '../columns/mappedRow';
 import { ImportError } from '../importError';
 import { parseArticleSection, readCategory } from '../values/categories';
 import { createEnumParser, parseNumber, parsePhone, parseUrl } from '../values/scalarValues';
-import { defineContentKind } from './contentKind';
 
 /** The sanitiser's time is quadratic in the depth of the markup. */
 const MAX_UNSANITIZED_LENGTH = 50_000;
@@ -31,7 +30,7 @@ function readBody(row: MappedRow): string {
   return sanitizeArticleHtml(toHtml(text));
 }
 
-function readArticle(row: MappedRow): Partial<InfoArticleFields> {
+export function readArticle(row: MappedRow): Partial<InfoArticleFields> {
   return {
     section: readCategory(row, parseArticleSection),
     title: readLine(row, 'title'),
@@ -43,16 +42,3 @@ function readArticle(row: MappedRow): Partial<InfoArticleFields> {
     sourceUrl: readValue(row, 'sourceUrl', parseUrl),
   };
 }
-
-export const articleKind = defineContentKind<InfoArticleFields>({
-  collectionName: 'infoArticles',
-  schema: infoArticleFieldsSchema,
-  defaults: { summary: '', phone: null, order: 0, locale: 'fr', sourceUrl: null, verifiedAt: null },
-  parseRow: (row) => [() => readArticle(row)],
-  summarize: ({ title, summary, section, locale }) => ({
-    label: title,
-    detail: summary,
-    qualifier: `${section} ${locale}`,
-    area: null,
-  }),
-});
