@@ -37,7 +37,7 @@ it('reads a venue from OpenStreetMap tags, and gives it no policy', async () => 
       category: 'bar',
       name: 'Le Terrier',
       address: 'Rue des Saules 3, 1205 Genève',
-      openingNotes: 'Mar.–sam. 17h–1h',
+      openingNotes: 'Mar.–sam. 17\u00a0h–1\u00a0h',
       lat: 46.2,
       lon: 6.14,
     },

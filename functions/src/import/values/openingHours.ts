@@ -54,15 +54,17 @@ function parseSchedule(text: string): Schedule | null {
   return schedule;
 }
 
+/** "11:30-23:00" becomes "11 h 30–23 h", with no-break spaces. */
 function formatTimeRange(range: string): string {
   return range
     .replace(/-00:00$/, '-24:00')
     .replace(
       /(\d\d):(\d\d)/g,
-      (_, hour: string, minutes: string) => `${Number(hour)}h${minutes === '00' ? '' : minutes}`,
+      (_, hour: string, minutes: string) => `${Number(hour)} h${minutes === '00' ? '' : ` ${minutes}`}`,
     )
     .replace('-', '–')
-    .replace(/^0h–24h$/, '24h/24');
+    .replace(/^0 h–24 h$/, '24 h/24')
+    .replaceAll(' ', '\u00a0');
 }
 
 function formatDays(first: number, last: number): string {
