@@ -140,3 +140,11 @@ test('captures camera permission', async ({ page, context, device }) => {
   await openAppAs(device, CAMILLE, '/friends/scan');
   await captureWithText(page, /^Cabot a besoin/, 'scan-permission');
 });
+
+test('captures a denied camera', async ({ page, context, device }) => {
+  // Granting a list of permissions denies every other.
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await openAppAs(device, CAMILLE, '/friends/scan');
+  await captureWithText(page, 'Appareil photo refusé', 'scan-denied');
+});

@@ -21,6 +21,8 @@ test('captures reviews and an offline rating', async ({ page, device }) => {
   await page.getByRole('textbox', { name: /^Commentaire/ }).fill('Une place au calme pour Nala.');
   await captureScreen(page, 'ratings-form');
   await pressLastButton(page, 'Publier mon avis');
+  await page.getByText('Avis en attente').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ratings-pending');
   await pressLastButton(page, 'Tout voir');
   await captureScreen(page, 'ratings-list');
   await pressLastButton(page, 'Modifier');
