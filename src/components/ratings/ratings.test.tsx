@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { FirebaseError } from 'firebase/app';
 
 import { listReviewsContract } from '@domain/ratings/ratingContracts';
@@ -100,6 +101,20 @@ it('keeps a sent rating pending until the refreshed data has arrived', async () 
 
   expect(screen.queryByText('Sera synchronisé')).toBeNull();
   expect(screen.getByText('4,0 (1)')).toBeOnTheScreen();
+});
+
+it('shows a rating whose place was closed before the refreshed data arrived', async () => {
+  await openPlace(UNRATED_VENUE);
+  saveRating.mockResolvedValue(undefined);
+  fetchOwnRatings.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 2000, [OWN_RATING])));
+  await publishRating('4 étoiles');
+  await press('Retour');
+  await advanceTime(5000);
+
+  act(() => router.push('/places/place-1'));
+  await advanceTime();
+
+  expect(screen.getByText('Votre avis')).toBeOnTheScreen();
 });
 
 it('restores the average after a refusal', async () => {

@@ -9,8 +9,9 @@ export async function fetchWithStoredCopy<Value>(
   fetchValue: () => Promise<Value>,
 ): Promise<Value> {
   const storedCopy = await storedValue.read();
-  // A newer request or a sign-out aborts `signal`.
+  // A newer request, a sign-out or the last observer's unmount aborts `signal`.
   if (storedCopy !== null && !signal.aborted && client.getQueryData(queryKey) === undefined) {
+    // With `updatedAt: 0` the copy counts as stale, so a failed request is retried on mount or reconnection.
     client.setQueryData(queryKey, storedCopy, { updatedAt: 0 });
   }
 
