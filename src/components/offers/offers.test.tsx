@@ -154,6 +154,15 @@ describe('after an earlier launch loaded an offer', () => {
     expect(screen.getByText('Cette liste n’a pas pu être mise à jour.')).toBeOnTheScreen();
   });
 
+  it('hides that notice during a retry', async () => {
+    await restartOffline('/offers');
+    fetchPromotions.mockReturnValue(new Promise(() => undefined));
+
+    await press(/Réessayer/);
+
+    expect(screen.queryByText('Cette liste n’a pas pu être mise à jour.')).toBeNull();
+  });
+
   it('shows its code offline', async () => {
     await restartOffline('/offers/promotion-1');
 

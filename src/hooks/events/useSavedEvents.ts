@@ -26,6 +26,7 @@ export function useSavedEvents(): SavedEvents {
   const {
     data: events,
     error,
+    isFetching,
     refetch,
   } = useQuery({
     ...getSavedEventsQuery(backend, userId),
@@ -46,5 +47,5 @@ export function useSavedEvents(): SavedEvents {
   if (isSignedIn && events === undefined) {
     return { ...currentState, status: error === null ? 'loading' : 'error', error, refresh };
   }
-  return { ...currentState, status: 'ready', error, refresh };
+  return { ...currentState, status: 'ready', error: isFetching ? null : error, refresh };
 }

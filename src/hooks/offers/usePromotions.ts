@@ -12,12 +12,12 @@ import { type LinkedRecord, useLinkedRecord } from '../content/useLinkedRecord';
 /** Returns the promotions of the last refresh, from the device until the server answers. */
 export function usePromotions(): ContentState<Promotion> {
   const { backend } = useServices();
-  const { data: records, error, refetch } = useQuery(getPromotionsQuery(backend));
+  const { data: records, error, isFetching, refetch } = useQuery(getPromotionsQuery(backend));
 
   if (records === undefined) {
     return { records: [], status: error === null ? 'loading' : 'error', error, refresh: refetch };
   }
-  return { records, status: 'ready', error, refresh: refetch };
+  return { records, status: 'ready', error: isFetching ? null : error, refresh: refetch };
 }
 
 export function usePromotion(id: string): LinkedRecord<Promotion> {
