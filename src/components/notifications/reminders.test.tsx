@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { fetchSavedEvents } from '@/services/backend/events';
 import { refreshContent } from '@/services/content/contentQueries';
 import { queryClient } from '@/services/queryClient';
 import { fetchUpcomingWalks } from '@/services/walks/walkRecords';
@@ -7,6 +8,7 @@ import { useNotificationPreferences } from '@/stores/notificationPreferences';
 import * as userData from '@/services/storage/userData';
 import { setSessionUser } from '@/stores/session';
 
+import { NETWORK_ERROR } from '../../../testing/app/fakeAccounts';
 import { stubSavedEvents } from '../../../testing/app/fakeSavedEvents';
 import { setServerContent } from '../../../testing/app/fakeServer';
 import { advanceTime, press, renderApp, TEST_USER } from '../../../testing/app/renderApp';
@@ -98,6 +100,15 @@ describe('event reminder', () => {
 
     const { getPushState } = await openApp(undefined, { push, isOnline: false });
     storageSpy.mockRestore();
+
+    expect(getPushState().scheduled).toEqual([{ id: 'eventReminder/event-1' }]);
+  });
+
+  it('stays scheduled when the saved events fail to load', async () => {
+    fetchSavedEvents.mockRejectedValue(NETWORK_ERROR);
+    const push = { permission: 'granted', scheduled: [{ id: 'eventReminder/event-1' }] };
+
+    const { getPushState } = await openApp(undefined, { push });
 
     expect(getPushState().scheduled).toEqual([{ id: 'eventReminder/event-1' }]);
   });

@@ -33,5 +33,5 @@ export function useEventReminders(): void {
     () => records.filter(({ id, active }) => active && eventsById.has(id)),
     [records, eventsById],
   );
-  useReminders('event', status === 'loading' ? undefined : events, toEventNotification);
+  useReminders('event', status === 'ready' ? events : undefined, toEventNotification);
 }
