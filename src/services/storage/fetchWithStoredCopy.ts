@@ -8,9 +8,10 @@ export async function fetchWithStoredCopy<Value>(
   storedValue: StoredValue<Value>,
   fetchValue: () => Promise<Value>,
 ): Promise<Value> {
-  const storedCopy = await storedValue.read();
+  const hasData = (): boolean => client.getQueryData(queryKey) !== undefined;
+  const storedCopy = hasData() ? null : await storedValue.read();
   // A newer request, a sign-out or the last observer's unmount aborts `signal`.
-  if (storedCopy !== null && !signal.aborted && client.getQueryData(queryKey) === undefined) {
+  if (storedCopy !== null && !signal.aborted && !hasData()) {
     // With `updatedAt: 0` the copy counts as stale, so a failed request is retried on mount or reconnection.
     client.setQueryData(queryKey, storedCopy, { updatedAt: 0 });
   }
