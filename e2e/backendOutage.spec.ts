@@ -1,10 +1,8 @@
-import { PORTS } from '../dev/config';
 import { insertPlace, readRecord } from '../testing/emulator/admin';
 import { createUser, openAppAs } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { isBackendUrl } from './support/isBackendUrl';
 import { submitRatingForm, waitUntilSynced } from './support/ratings';
-
-const BACKEND_URL = new RegExp(`:(${PORTS.auth}|${PORTS.firestore}|${PORTS.functions})/`);
 
 test('a rating made while the backend refuses connections is counted once it returns', async ({
   page,
@@ -13,11 +11,11 @@ test('a rating made while the backend refuses connections is counted once it ret
   const placeId = await insertPlace({ category: 'bar', name: 'Le Relais' });
   await openAppAs(device, await createUser(), `/places/${placeId}`);
   await expect(page.getByRole('heading', { name: 'Le Relais' })).toBeVisible();
-  await page.route(BACKEND_URL, (route) => route.abort('connectionrefused'));
+  await page.route(isBackendUrl, (route) => route.abort('connectionrefused'));
   await submitRatingForm(page, '4 étoiles');
   await expect(page.getByText('Sera synchronisé')).toBeVisible();
 
-  await page.unroute(BACKEND_URL);
+  await page.unroute(isBackendUrl);
 
   await waitUntilSynced(page);
   expect(await readRecord(`places/${placeId}`)).toMatchObject({ ratingSum: 4, ratingCount: 1 });
